@@ -1,0 +1,68 @@
+/** Packages that ship ES modules only, which Jest must transform. */
+const ES_MODULE_PACKAGES = [
+  "@noble",
+  "apns2",
+  "cookie",
+  "crypto-es",
+  "jose",
+  "kdbush",
+];
+
+const REACT_NATIVE_PACKAGES = [
+  "(jest-)?react-native[^/]*",
+  "@react-native[^/]*",
+  "@react-navigation",
+  "@gorhom",
+  "@mhpdev",
+  "@notifee",
+  "@shopify",
+];
+
+function buildIgnorePatterns(transformedPackages) {
+  return [
+    `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join("|")})/)`,
+  ];
+}
+
+const nodeProject = {
+  testEnvironment: "node",
+  transform: {
+    "\\.(ts|m?js)$": [
+      "babel-jest",
+      {
+        configFile: false,
+        presets: [
+          ["@babel/preset-env", { targets: { node: "current" } }],
+          "@babel/preset-typescript",
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: buildIgnorePatterns(ES_MODULE_PACKAGES),
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
+    },
+    {
+      displayName: "app",
+      preset: "@react-native/jest-preset",
+      testMatch: ["<rootDir>/test/**/*.test.tsx"],
+      transformIgnorePatterns: buildIgnorePatterns([
+        ...ES_MODULE_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+    {
+      ...nodeProject,
+      displayName: "browser",
+      testMatch: ["<rootDir>/test/e2e/**/*.test.ts"],
+    },
+  ],
+};
