@@ -1,0 +1,10 @@
+import type { AppState } from "../../models/AppState";
+import type { AppEvent } from "../state/AppEvent";
+
+export function reduceMorning(
+  state: AppState,
+  _event: AppEvent,
+  _nowMs: number,
+): AppState {
+  return state;
+}

@@ -1,0 +1,35 @@
+import type { Unsubscribe } from "./systemInterfaces";
+
+export interface Receipt {
+  store: "appStore" | "googlePlay";
+  /** The signed transaction or the purchase token. */
+  token: string;
+}
+
+export type BillingStatus =
+  | { isAvailable: false }
+  | { isAvailable: true; priceText: string; isTrialAvailable: boolean };
+
+export type PurchaseResult =
+  | { outcome: "purchased"; receipt: Receipt }
+  | { outcome: "cancelled" | "refused" | "unavailable" };
+
+export interface Billing {
+  getStatus(): Promise<BillingStatus>;
+  /** The store attaches `accountToken` to the purchase, which binds it to the account. */
+  purchasePlus(accountToken: string): Promise<PurchaseResult>;
+  restorePurchases(): Promise<Receipt[]>;
+}
+
+export interface PushToken {
+  service: "apns" | "apnsSandbox" | "fcm";
+  token: string;
+}
+
+/** The device's side of push. A message only signals that the account API has news. */
+export interface PushReceiver {
+  /** Contacts the platform's push service. Resolves to null where push is not configured. */
+  requestToken(): Promise<PushToken | null>;
+  deleteToken(): Promise<void>;
+  onMessage(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,6 @@
+import type { PermissionStatuses } from "../../models/DeviceStatus";
+
+export type ReadinessEvent = {
+  type: "permissionsRead";
+  permissions: PermissionStatuses;
+};
