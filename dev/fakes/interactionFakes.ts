@@ -31,7 +31,9 @@ export function createFakeSpeech(): FakeSpeech {
   const spokenTexts: string[] = [];
   return {
     spokenTexts,
-    speakText: async (text) => void spokenTexts.push(text),
+    speakText: async (text) => {
+      spokenTexts.push(text);
+    },
     stopSpeaking: () => Promise.resolve(),
   };
 }
@@ -60,7 +62,9 @@ export function createFakeLinks(): FakeLinks {
     getInitialLink: async () => links.initialLink,
     onLink: incomingLinks.subscribe,
     deliverLink: incomingLinks.emit,
-    openExternalLink: async (link) => void links.externalLinks.push(link),
+    openExternalLink: async (link) => {
+      links.externalLinks.push(link);
+    },
   };
   return links;
 }
@@ -77,9 +81,12 @@ export function createFakeSharing(): FakeSharing {
     sharedTexts: [],
     sharedFiles: [],
     fileToPick: null,
-    shareText: async (text) => void sharing.sharedTexts.push(text),
-    shareJsonFile: async (fileName, json) =>
-      void sharing.sharedFiles.push({ fileName, json }),
+    shareText: async (text) => {
+      sharing.sharedTexts.push(text);
+    },
+    shareJsonFile: async (fileName, json) => {
+      sharing.sharedFiles.push({ fileName, json });
+    },
     pickFile: async () => sharing.fileToPick,
   };
   return sharing;

@@ -16,8 +16,12 @@ export function createFakeKeychain(): FakeKeychain {
   return {
     secrets,
     readSecret: async (name) => secrets.get(name) ?? null,
-    writeSecret: async (name, value) => void secrets.set(name, value),
-    deleteSecret: async (name) => void secrets.delete(name),
+    writeSecret: async (name, value) => {
+      secrets.set(name, value);
+    },
+    deleteSecret: async (name) => {
+      secrets.delete(name);
+    },
   };
 }
 
@@ -64,6 +68,8 @@ export function createFakeSystemSettings(
     openedPages,
     getCondition: async () => ({ ...condition }),
     getLanguageCodes: () => languageCodes,
-    openPage: async (page) => void openedPages.push(page),
+    openPage: async (page) => {
+      openedPages.push(page);
+    },
   };
 }
