@@ -1,6 +1,5 @@
-import type { Settings } from "../../models/Settings";
 import { createAccountReconcilers } from "../account/createAccountReconcilers";
-import { createI18n } from "../i18n/createI18n";
+import { createI18n, selectLanguage } from "../i18n/createI18n";
 import { createNotificationReconciler } from "../notifications/createNotificationReconciler";
 import { createMorningReconcilers } from "../occurrence/createMorningReconcilers";
 import { createPlanningReconcilers } from "../planning/createPlanningReconcilers";
@@ -22,18 +21,6 @@ export interface Runtime extends AppContext {
   /** Runs every reconciler, and resolves when all are done. */
   synchronize(cause: ReconcileCause): Promise<void>;
   stop(): void;
-}
-
-function selectLanguage(
-  setting: Settings["language"],
-  deviceLanguageCodes: string[],
-): "de" | "en" {
-  if (setting !== "system") {
-    return setting;
-  }
-  return (
-    deviceLanguageCodes.find((code) => code === "de" || code === "en") ?? "en"
-  );
 }
 
 /** Loads the stored state and starts to reconcile. Rejects as `loadState` does. */
