@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing } from "../app/spacing";
+import { type AppTheme, useAppTheme } from "../app/theme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { IconButton } from "./IconButton";
+
+type BannerTone = "neutral" | "info" | "success" | "warning" | "error";
+
+interface BannerProps {
+  icon: IconName;
+  title?: string;
+  message?: string;
+  tone?: BannerTone;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+}
+
+function getToneColors(
+  tone: BannerTone,
+  { colors, buffer }: AppTheme,
+): { color: string; container: string } {
+  return {
+    neutral: {
+      color: colors.onSurfaceVariant,
+      container: colors.surfaceVariant,
+    },
+    info: {
+      color: colors.onPrimaryContainer,
+      container: colors.primaryContainer,
+    },
+    success: buffer.relaxed,
+    warning: buffer.tight,
+    error: buffer.hurry,
+  }[tone];
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = "neutral",
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { color, container } = getToneColors(tone, useAppTheme());
+
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: container }]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={20} color={color} />
+        <View style={styles.texts}>
+          {title ? (
+            <AppText variant="label" color={color}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="caption" color={color}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            iconSize={20}
+            label={t("common.close")}
+            color={color}
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>
+      {action && (
+        <Button
+          {...action}
+          variant="text"
+          size="compact"
+          color={color}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radii.tile },
+  content: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  dismissButton: {
+    marginVertical: -14,
+    marginRight: -14,
+    marginLeft: -spacing.md,
+  },
+  action: { alignSelf: "flex-end", marginTop: -spacing.md },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import { AppText } from "./AppText";
+
+interface FieldErrorProps {
+  message: string | undefined;
+}
+
+export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  const { colors } = useAppTheme();
+  if (!message) {
+    return null;
+  }
+  return (
+    <AppText
+      role="alert"
+      aria-live="polite"
+      variant="caption"
+      color={colors.error}
+      style={styles.error}
+    >
+      {message}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.sm },
+});

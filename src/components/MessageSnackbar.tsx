@@ -1,0 +1,34 @@
+import { useAtom } from "jotai";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { radii } from "../app/spacing";
+import { messageAtom } from "../hooks/useShowMessage";
+
+/** Clears the tab bar and a footer's button. */
+const BOTTOM_OFFSET = 80;
+
+export function MessageSnackbar(): ReactElement | null {
+  const [message, setMessage] = useAtom(messageAtom);
+  if (!message) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={message.text}
+      visible
+      action={message.action}
+      onDismiss={() => setMessage(null)}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {message.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: { borderRadius: radii.tile },
+});

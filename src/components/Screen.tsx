@@ -1,0 +1,153 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { FAB } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { radii, spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import type { IconAction } from "./IconButton";
+import { type LeadingAction, ScreenHeader } from "./ScreenHeader";
+
+const FLOATING_ACTION_CLEARANCE = 88;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Without a title there is no header. */
+  title?: string;
+  /** `none` on a tab and `back` elsewhere, unless given. */
+  leading?: LeadingAction;
+  /** Goes back, unless given. */
+  onLeadingPress?: () => void;
+  actions?: IconAction[];
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Sets the footer off on a card. */
+  isFooterRaised?: boolean;
+  floatingAction?: IconAction;
+  /** False if the content is a list or a map, which then fills the screen without padding. */
+  isScrollable?: boolean;
+  backgroundColor?: string;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The frame of every screen, and the only place that handles safe areas and the keyboard. */
+export function Screen({
+  children,
+  title,
+  leading,
+  onLeadingPress,
+  actions,
+  footer,
+  isFooterRaised,
+  floatingAction,
+  isScrollable = true,
+  backgroundColor,
+  contentStyle,
+}: ScreenProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const contentBottomInset = footer ? 0 : bottomInset;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content and the footer already keep clear.
+      keyboardVerticalOffset={-bottomInset}
+      style={[
+        styles.fill,
+        {
+          backgroundColor: backgroundColor ?? colors.background,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {title !== undefined && (
+        <ScreenHeader
+          title={title}
+          leading={leading ?? (isTab ? "none" : "back")}
+          onLeadingPress={onLeadingPress}
+          actions={actions}
+        />
+      )}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.scrollContent,
+              {
+                paddingBottom:
+                  contentBottomInset +
+                  (floatingAction ? FLOATING_ACTION_CLEARANCE : spacing.lg),
+              },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View
+            style={[
+              styles.fill,
+              { paddingBottom: contentBottomInset },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </View>
+        )}
+        {floatingAction && (
+          <FAB
+            icon={floatingAction.icon}
+            accessibilityLabel={floatingAction.label}
+            onPress={() => floatingAction.onPress()}
+            style={[
+              styles.floatingAction,
+              { bottom: contentBottomInset + spacing.lg },
+            ]}
+          />
+        )}
+      </View>
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: Math.max(bottomInset, spacing.sm) + spacing.sm },
+            isFooterRaised && { backgroundColor: colors.surface },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  floatingAction: { position: "absolute", right: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+});
