@@ -1,0 +1,62 @@
+import { useAtomValue } from "jotai";
+import { type ReactElement, useState } from "react";
+import { Portal } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { settingsAtom } from "../atoms/stateAtoms";
+import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
+import { editorRoutes } from "./routes/editorRoutes";
+import { familyRoutes } from "./routes/familyRoutes";
+import { morningRoutes } from "./routes/morningRoutes";
+import { planRoutes } from "./routes/planRoutes";
+import { progressRoutes } from "./routes/progressRoutes";
+import { readinessRoutes } from "./routes/readinessRoutes";
+import { settingsRoutes } from "./routes/settingsRoutes";
+import { Stack } from "./Stack";
+import { TabNavigator } from "./TabNavigator";
+
+/** Sheets and dialogs belong to their screen, so an alarm that opens covers them too. */
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <Portal.Host>{children}</Portal.Host>;
+}
+
+export function StackNavigator(): ReactElement {
+  const { isOnboardingComplete } = useAtomValue(settingsAtom);
+  const [isFirstLaunch] = useState(!isOnboardingComplete);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? "fade" : "default",
+      }}
+      // A link that arrives during onboarding, such as an invite, opens once it is complete.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
+      {isOnboardingComplete ? (
+        <>
+          <Stack.Screen
+            name="Tabs"
+            component={TabNavigator}
+            initialParams={isFirstLaunch ? { screen: "Places" } : undefined}
+          />
+          {editorRoutes}
+          {familyRoutes}
+          {morningRoutes}
+          {planRoutes}
+          {progressRoutes}
+          {readinessRoutes}
+          {settingsRoutes}
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
