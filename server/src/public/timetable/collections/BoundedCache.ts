@@ -1,0 +1,18 @@
+/** Holds at most `maxSize` computed values, and is emptied when it is full. */
+export class BoundedCache<Key, Value> {
+  private readonly values = new Map<Key, Value>();
+
+  constructor(private readonly maxSize: number) {}
+
+  getOrCompute(key: Key, computeValue: () => Value): Value {
+    if (this.values.has(key)) {
+      return this.values.get(key) as Value;
+    }
+    if (this.values.size >= this.maxSize) {
+      this.values.clear();
+    }
+    const value = computeValue();
+    this.values.set(key, value);
+    return value;
+  }
+}

@@ -1,0 +1,166 @@
+import {
+  type ApiConnection,
+  type ApiLeg,
+  formatStopId,
+  getDistanceMeters,
+  transitModeSchema,
+} from "@startklar/api-schema/public";
+
+import { BoundedCache } from "../collections/BoundedCache";
+import type { TextPool } from "../collections/InternPool";
+import {
+  ceilToMinute,
+  floorToMinute,
+  type Journey,
+  listRides,
+  type Ride,
+} from "../routing/Journey";
+import type { ServiceCalendar } from "../routing/ServiceCalendar";
+import { getArrivalSec, getDepartureSec } from "../routing/tripTimes";
+import { getTextPool } from "../storage/getTextPool";
+import type { TimetableData } from "../storage/TimetableData";
+import { getWalkDurationSec } from "../walking";
+import { PolylineBuilder } from "./PolylineBuilder";
+import { formatTripId } from "./tripIds";
+
+type StopTime = ApiLeg["stopTimes"][number];
+
+const MAX_CACHED_COUNT = 20_000;
+
+function formatInstant(epochSec: number, utcOffsetSec: number): string {
+  const localTime = new Date((epochSec + utcOffsetSec) * 1000).toISOString();
+  const offset = new Date(Math.abs(utcOffsetSec) * 1000).toISOString();
+  const sign = utcOffsetSec < 0 ? "-" : "+";
+  return `${localTime.slice(0, 19)}${sign}${offset.slice(11, 16)}`;
+}
+
+function getLast<T>(items: T[]): T {
+  return items[items.length - 1];
+}
+
+/** Turns the router's journeys into the connections of the API. */
+export class ConnectionBuilder {
+  private readonly texts: TextPool;
+  private readonly polylines: PolylineBuilder;
+  private readonly instants = new BoundedCache<number, string>(
+    MAX_CACHED_COUNT,
+  );
+  private readonly stations = new BoundedCache<number, Omit<StopTime, "time">>(
+    MAX_CACHED_COUNT,
+  );
+
+  constructor(
+    private readonly data: TimetableData,
+    private readonly calendar: ServiceCalendar,
+  ) {
+    this.texts = getTextPool(data.arrays, "text");
+    this.polylines = new PolylineBuilder(data.arrays);
+  }
+
+  buildConnection(journey: Journey): ApiConnection {
+    const legs: ApiLeg[] = [];
+    for (const ride of listRides(journey)) {
+      const leg = this.buildRideLeg(ride);
+      const alighting = legs.at(-1)?.stopTimes.at(-1);
+      if (alighting && alighting.stopId !== leg.stopTimes[0].stopId) {
+        legs.push(this.buildWalkLeg(alighting, leg.stopTimes[0]));
+      }
+      legs.push(leg);
+    }
+    return {
+      fromStopId: legs[0].stopTimes[0].stopId,
+      toStopId: getLast(getLast(legs).stopTimes).stopId,
+      departureAt: legs[0].departureAt,
+      arrivalAt: getLast(legs).arrivalAt,
+      legs,
+    };
+  }
+
+  private buildRideLeg(ride: Ride): ApiLeg {
+    const { arrays, feedVersion } = this.data;
+    const { day, trip } = ride;
+    const route = arrays.tripRoutes[trip];
+    const stopTimes = this.buildStopTimes(ride);
+    const color = this.texts.getText(arrays.routeColors[route]);
+    const polyline = this.polylines.getPolyline(ride);
+    return {
+      mode: transitModeSchema.options[arrays.routeModes[route]],
+      tripId: formatTripId({ feedVersion, epochDay: day.epochDay, trip }),
+      routeName: this.texts.getText(arrays.routeNames[route]),
+      headsign: this.getHeadsign(ride),
+      ...(color && { color }),
+      departureAt: stopTimes[0].time,
+      arrivalAt: getLast(stopTimes).time,
+      ...(polyline && { polyline }),
+      stopTimes,
+    };
+  }
+
+  /** The walk starts on alighting; the wait for the next vehicle follows it. */
+  private buildWalkLeg(alighting: StopTime, boarding: StopTime): ApiLeg {
+    const distanceMeters = getDistanceMeters(alighting, boarding);
+    const walkSec = ceilToMinute(getWalkDurationSec(distanceMeters, true));
+    const arrivalAt = this.getInstant(
+      Math.min(
+        Date.parse(alighting.time) / 1000 + walkSec,
+        Date.parse(boarding.time) / 1000,
+      ),
+    );
+    return {
+      mode: "walk",
+      tripId: "",
+      routeName: "",
+      headsign: "",
+      departureAt: alighting.time,
+      arrivalAt,
+      stopTimes: [alighting, { ...boarding, time: arrivalAt }],
+    };
+  }
+
+  private buildStopTimes(ride: Ride): StopTime[] {
+    const { arrays } = this.data;
+    const { alightingCall, boardingCall, day, trip } = ride;
+    const firstCall = arrays.patternCallOffsets[arrays.tripPatterns[trip]];
+    const stopTimes: StopTime[] = [];
+    for (let call = boardingCall; call <= alightingCall; call++) {
+      const timeSec =
+        call === alightingCall
+          ? ceilToMinute(getArrivalSec(arrays, trip, call - firstCall))
+          : floorToMinute(getDepartureSec(arrays, trip, call - firstCall));
+      const { stopId, stopName, lat, lon } = this.getStationOfCall(call);
+      const time = this.getInstant(day.startEpochSec + timeSec);
+      stopTimes.push({ stopId, stopName, time, lat, lon });
+    }
+    return stopTimes;
+  }
+
+  /** The stop's headsign, else the trip's, else the name of its last station. */
+  private getHeadsign({ boardingCall, trip }: Ride): string {
+    const { arrays } = this.data;
+    const pattern = arrays.tripPatterns[trip];
+    const position = boardingCall - arrays.patternCallOffsets[pattern];
+    const detailIndex = arrays.tripDetailIndexes[trip] + position * 2;
+    return (
+      this.texts.getText(arrays.callDetails[detailIndex + 1]) ||
+      this.texts.getText(arrays.tripHeadsigns[trip]) ||
+      this.getStationOfCall(arrays.patternCallOffsets[pattern + 1] - 1).stopName
+    );
+  }
+
+  private getStationOfCall(call: number): Omit<StopTime, "time"> {
+    const { arrays } = this.data;
+    const station = arrays.stopStations[arrays.callStops[call]];
+    return this.stations.getOrCompute(station, () => {
+      const lat = arrays.stationLats[station];
+      const lon = arrays.stationLons[station];
+      const stopName = this.texts.getText(arrays.stationNames[station]);
+      return { stopId: formatStopId({ lat, lon }), stopName, lat, lon };
+    });
+  }
+
+  private getInstant(epochSec: number): string {
+    return this.instants.getOrCompute(epochSec, () =>
+      formatInstant(epochSec, this.calendar.getUtcOffsetSec(epochSec)),
+    );
+  }
+}

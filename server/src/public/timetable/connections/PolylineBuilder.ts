@@ -1,0 +1,88 @@
+import { encode } from "@googlemaps/polyline-codec";
+
+import { BoundedCache } from "../collections/BoundedCache";
+import type { Ride } from "../routing/Journey";
+import {
+  SHAPE_UNITS_PER_DEGREE,
+  type TimetableArrays,
+} from "../storage/TimetableData";
+import { matchShape } from "./matchShape";
+
+const MAX_CACHED_COUNT = 10_000;
+/** Matching takes time and memory in proportion to stops times points. */
+const MAX_MATCHING_COST = 2_000_000;
+
+/** The position at a fractional point index, in degrees. */
+function getPosition(points: Int32Array, location: number): [number, number] {
+  const before = Math.floor(location) * 2;
+  const after = Math.ceil(location) * 2;
+  const interpolate = (axis: number) =>
+    (points[before + axis] +
+      (points[after + axis] - points[before + axis]) * (location % 1)) /
+    SHAPE_UNITS_PER_DEGREE;
+  return [interpolate(0), interpolate(1)];
+}
+
+/** Cuts the part of a ride out of its trip's shape. */
+export class PolylineBuilder {
+  private readonly stopLocations = new BoundedCache<string, (number | null)[]>(
+    MAX_CACHED_COUNT,
+  );
+  private readonly polylines = new BoundedCache<string, string | undefined>(
+    MAX_CACHED_COUNT,
+  );
+
+  constructor(private readonly arrays: TimetableArrays) {}
+
+  /** Returns undefined if the trip has no shape that fits its stops. */
+  getPolyline(ride: Ride): string | undefined {
+    const shape = this.arrays.tripShapes[ride.trip];
+    return shape < 0
+      ? undefined
+      : this.polylines.getOrCompute(
+          `${shape} ${ride.boardingCall} ${ride.alightingCall}`,
+          () => this.buildPolyline(shape, ride),
+        );
+  }
+
+  private buildPolyline(shape: number, ride: Ride): string | undefined {
+    const { patternCallOffsets, shapeOffsets, shapePoints, tripPatterns } =
+      this.arrays;
+    const pattern = tripPatterns[ride.trip];
+    const points = shapePoints.subarray(
+      shapeOffsets[shape],
+      shapeOffsets[shape + 1],
+    );
+    const locations = this.stopLocations.getOrCompute(
+      `${shape} ${pattern}`,
+      () => this.locateStops(points, pattern),
+    );
+    const start = locations[ride.boardingCall - patternCallOffsets[pattern]];
+    const end = locations[ride.alightingCall - patternCallOffsets[pattern]];
+    if (typeof start !== "number" || typeof end !== "number" || start >= end) {
+      return undefined;
+    }
+    const path = [getPosition(points, start)];
+    for (let location = Math.floor(start) + 1; location < end; location++) {
+      path.push(getPosition(points, location));
+    }
+    return encode([...path, getPosition(points, end)]);
+  }
+
+  private locateStops(points: Int32Array, pattern: number): (number | null)[] {
+    const { arrays } = this;
+    const stops = arrays.callStops.subarray(
+      arrays.patternCallOffsets[pattern],
+      arrays.patternCallOffsets[pattern + 1],
+    );
+    const pointCount = points.length / 2;
+    if (pointCount < 2 || pointCount * stops.length > MAX_MATCHING_COST) {
+      return [];
+    }
+    const coordinates = Array.from(stops, (stop) => ({
+      lat: arrays.stationLats[arrays.stopStations[stop]],
+      lon: arrays.stationLons[arrays.stopStations[stop]],
+    }));
+    return matchShape(points, coordinates);
+  }
+}

@@ -1,0 +1,189 @@
+import { SparseMap } from "../collections/SparseMap";
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type TimetableArrays,
+} from "../storage/TimetableData";
+import { RoundLabels, UNREACHABLE_SEC } from "./RoundLabels";
+import type { SearchScope } from "./SearchScope";
+
+/**
+ * Lower bounds of the time left to the destination, from a backward RAPTOR that ignores waiting.
+ * A bound's round is the number of transfers that may still follow.
+ *
+ * A journey has at most four rides. Its last two are among the patterns within two rides of the
+ * destination, and its first two among those within two rides of the origin. No other pattern is
+ * ever looked at, which bounds a query by these two neighbourhoods rather than by the network.
+ */
+export class LowerBounds {
+  /** From alighting at a stop. */
+  readonly afterAlighting: RoundLabels;
+  /** From boarding at a stop. */
+  readonly afterBoarding: RoundLabels;
+  /** From boarding at a call, in any round. Valid only for the patterns in `firstRounds`. */
+  readonly afterCallSec: Int32Array;
+  /** The first round in which each pattern was scanned. */
+  private readonly firstRounds: SparseMap<number>;
+  private readonly patterns: SparseMap<true>;
+  private readonly boardingStops: SparseMap<true>;
+  private readonly alightingStops: SparseMap<true>;
+
+  constructor(
+    private readonly arrays: TimetableArrays,
+    private readonly scope: SearchScope,
+  ) {
+    const stopCount = arrays.stopStations.length;
+    const patternCount = arrays.patternLongDistanceFlags.length;
+    this.afterAlighting = new RoundLabels(stopCount);
+    this.afterBoarding = new RoundLabels(stopCount);
+    this.afterCallSec = new Int32Array(arrays.callStops.length);
+    this.firstRounds = new SparseMap(patternCount);
+    this.patterns = new SparseMap(patternCount);
+    this.boardingStops = new SparseMap(stopCount);
+    this.alightingStops = new SparseMap(stopCount);
+  }
+
+  /** Whether `pattern` can lead to the destination with at most `transferCount` transfers. */
+  isPatternUseful(pattern: number, transferCount: number): boolean {
+    const { firstRounds } = this;
+    return (
+      firstRounds.has(pattern) && firstRounds.get(pattern) <= transferCount
+    );
+  }
+
+  compute(): void {
+    this.afterAlighting.reset();
+    this.afterBoarding.reset();
+    this.firstRounds.clear();
+    this.alightingStops.clear();
+    for (const stop of this.scope.destinationStops) {
+      this.afterAlighting.improve(stop, 0, 0);
+      this.alightingStops.set(stop, true);
+    }
+    for (const round of [0, 1]) {
+      this.selectPatterns(this.alightingStops, CAN_ALIGHT);
+      this.scanPatterns(round);
+      this.relaxTransfers(round + 1);
+    }
+    this.selectSecondRidePatterns();
+    this.scanPatterns(2);
+    this.relaxTransfers(3);
+    this.selectFirstRidePatterns();
+    this.scanPatterns(3);
+  }
+
+  private selectPatterns(stops: SparseMap<true>, requiredFlag: number): void {
+    const { callFlags, callPatterns, stopCallOffsets, stopCalls } = this.arrays;
+    this.patterns.clear();
+    for (let index = 0; index < stops.size; index++) {
+      const stop = stops.keys[index];
+      for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
+        const call = stopCalls[i];
+        if (
+          callFlags[call] & requiredFlag &&
+          this.scope.getDayMask(callPatterns[call]) !== 0
+        ) {
+          this.patterns.set(callPatterns[call], true);
+        }
+      }
+    }
+  }
+
+  private selectFirstRidePatterns(): void {
+    this.boardingStops.clear();
+    this.scope.originStops.forEach((stop) =>
+      this.boardingStops.set(stop, true),
+    );
+    this.selectPatterns(this.boardingStops, CAN_BOARD);
+  }
+
+  private selectSecondRidePatterns(): void {
+    const { callStops, patternCallOffsets, transferOffsets, transferTargets } =
+      this.arrays;
+    const { alightingStops, boardingStops, patterns } = this;
+    this.selectFirstRidePatterns();
+    alightingStops.clear();
+    for (let index = 0; index < patterns.size; index++) {
+      const pattern = patterns.keys[index];
+      const endCall = patternCallOffsets[pattern + 1];
+      let call = patternCallOffsets[pattern];
+      while (!boardingStops.has(callStops[call])) {
+        call++;
+      }
+      while (++call < endCall) {
+        alightingStops.set(callStops[call], true);
+      }
+    }
+    boardingStops.clear();
+    for (let index = 0; index < alightingStops.size; index++) {
+      const stop = alightingStops.keys[index];
+      for (let i = transferOffsets[stop]; i < transferOffsets[stop + 1]; i++) {
+        boardingStops.set(transferTargets[i], true);
+      }
+    }
+    this.selectPatterns(boardingStops, CAN_BOARD);
+  }
+
+  private scanPatterns(round: number): void {
+    this.boardingStops.clear();
+    for (let index = 0; index < this.patterns.size; index++) {
+      const pattern = this.patterns.keys[index];
+      this.scanPattern(pattern, round);
+      if (!this.firstRounds.has(pattern)) {
+        this.firstRounds.set(pattern, round);
+      }
+    }
+  }
+
+  private scanPattern(pattern: number, round: number): void {
+    const { callFlags, callMinElapsedSec, callStops, patternCallOffsets } =
+      this.arrays;
+    const firstCall = patternCallOffsets[pattern];
+    /** The bound from the pattern's first call, by way of a call after the current one. */
+    let totalSec = UNREACHABLE_SEC;
+    for (
+      let call = patternCallOffsets[pattern + 1] - 1;
+      call >= firstCall;
+      call--
+    ) {
+      const stop = callStops[call];
+      const boundSec =
+        callFlags[call] & CAN_BOARD
+          ? totalSec - callMinElapsedSec[call]
+          : UNREACHABLE_SEC;
+      this.afterCallSec[call] = boundSec;
+      if (
+        boundSec <= this.scope.durationSec &&
+        this.afterBoarding.improve(stop, round, boundSec)
+      ) {
+        this.boardingStops.set(stop, true);
+      }
+      if (callFlags[call] & CAN_ALIGHT) {
+        const remainingSec = this.afterAlighting.get(stop, round);
+        totalSec = Math.min(totalSec, callMinElapsedSec[call] + remainingSec);
+      }
+    }
+  }
+
+  private relaxTransfers(round: number): void {
+    const offsets = this.arrays.reverseTransferOffsets;
+    const sources = this.arrays.reverseTransferSources;
+    const durationsSec = this.arrays.reverseTransferDurationsSec;
+    this.alightingStops.clear();
+    for (let index = 0; index < this.boardingStops.size; index++) {
+      const stop = this.boardingStops.keys[index];
+      const boundSec = this.afterBoarding.get(stop, round - 1);
+      for (let i = offsets[stop]; i < offsets[stop + 1]; i++) {
+        if (
+          this.afterAlighting.improve(
+            sources[i],
+            round,
+            boundSec + durationsSec[i],
+          )
+        ) {
+          this.alightingStops.set(sources[i], true);
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import { ceilToMinute, floorToMinute, type Journey } from "./Journey";
+import type { Router } from "./Router";
+import type { SearchRequest } from "./SearchScope";
+
+export type JourneyRequest = Omit<
+  SearchRequest,
+  "startEpochSec" | "durationSec"
+>;
+
+const WINDOW_SEC = 6 * 3600;
+/** The latest on-time journey and three before it. */
+const MAX_ON_TIME_COUNT = 4;
+const MAX_LATER_COUNT = 12;
+const FIRST_RANGE_SEC = 2 * 3600;
+
+/** The first `count` departures from `startSec`, each with its fewest transfers. */
+function findNextJourneys(
+  router: Router,
+  startSec: number,
+  endSec: number,
+  count: number,
+): Journey[] {
+  const journeys: Journey[] = [];
+  // A range is searched backwards, so a short first one saves most of the work on a frequent line.
+  let rangeStartSec = startSec;
+  for (const rangeEndSec of [startSec + FIRST_RANGE_SEC, endSec + 60]) {
+    if (journeys.length < count) {
+      const departures = [...router.findDepartures(rangeStartSec, rangeEndSec)];
+      journeys.push(...departures.reverse().map(([journey]) => journey));
+      rangeStartSec = rangeEndSec;
+    }
+  }
+  return journeys.slice(0, count);
+}
+
+/** The latest on-time journey with up to 3 before and 12 after it, sorted by departure. */
+export function findJourneysArrivingBy(
+  router: Router,
+  request: JourneyRequest,
+  arriveByEpochSec: number,
+): Journey[] {
+  const startEpochSec = ceilToMinute(arriveByEpochSec) - WINDOW_SEC;
+  const deadlineSec = floorToMinute(arriveByEpochSec) - startEpochSec;
+  const durationSec = deadlineSec + WINDOW_SEC;
+  router.startSearch({ ...request, startEpochSec, durationSec });
+
+  const onTimeJourneys: Journey[] = [];
+  const lateJourneys: Journey[] = [];
+  const afterDeadlineSec = deadlineSec + 60;
+  for (const journeys of router.findDepartures(0, afterDeadlineSec)) {
+    const onTimeJourney = journeys.find((j) => j.arrivalSec <= deadlineSec);
+    if (!onTimeJourney) {
+      lateJourneys.unshift(journeys[0]);
+    } else if (onTimeJourneys.unshift(onTimeJourney) === MAX_ON_TIME_COUNT) {
+      break;
+    }
+  }
+  const missingCount = Math.max(MAX_LATER_COUNT - lateJourneys.length, 0);
+  return [
+    ...onTimeJourneys,
+    ...lateJourneys.slice(0, MAX_LATER_COUNT),
+    ...findNextJourneys(router, afterDeadlineSec, durationSec, missingCount),
+  ];
+}
+
+/** The next 12 journeys, sorted by departure. */
+export function findJourneysDepartingAt(
+  router: Router,
+  request: JourneyRequest,
+  departAtEpochSec: number,
+): Journey[] {
+  const startEpochSec = ceilToMinute(departAtEpochSec);
+  const durationSec =
+    floorToMinute(departAtEpochSec) + WINDOW_SEC - startEpochSec;
+  router.startSearch({ ...request, startEpochSec, durationSec });
+  return findNextJourneys(router, 0, durationSec, MAX_LATER_COUNT);
+}
