@@ -17,7 +17,7 @@ import {
   findJourneysDepartingAt,
 } from "./routing/selectJourneys";
 import { ServiceCalendar } from "./routing/ServiceCalendar";
-import { getTextPool } from "./storage/getTextPool";
+import { getStationCoordinate, getTextPool } from "./storage/accessors";
 import type { TimetableData } from "./storage/TimetableData";
 import type { ScheduledTrip, Station, Timetable } from "./Timetable";
 
@@ -66,8 +66,7 @@ export class CompiledTimetable implements Timetable {
     const { arrays } = this.data;
     return {
       name: this.texts.getText(arrays.stationNames[stationIndex]),
-      lat: arrays.stationLats[stationIndex],
-      lon: arrays.stationLons[stationIndex],
+      ...getStationCoordinate(arrays, stationIndex),
       stopTimeCount: arrays.stationStopTimeCounts[stationIndex],
     };
   }
@@ -106,8 +105,8 @@ export class CompiledTimetable implements Timetable {
     return this.tripLookup.getTrip(tripId);
   }
 
-  hasFeedTripId(feedTripId: string): boolean {
-    return this.tripLookup.hasFeedTripId(feedTripId);
+  getFeedStopIds(feedTripId: string): string[] | null {
+    return this.tripLookup.getFeedStopIds(feedTripId);
   }
 
   getPlatform(feedStopId: string): string | null {

@@ -46,6 +46,8 @@ export interface Timetable {
   findConnections(query: ConnectionsQuery): ApiConnection[];
   /** Returns null if `tripId` is malformed or belongs to another feed version. */
   getTrip(tripId: string): ScheduledTrip | null;
-  hasFeedTripId(feedTripId: string): boolean;
+  /** The feed's `stop_id`s of a trip in driving order; null if it is unknown or not planned on. */
+  getFeedStopIds(feedTripId: string): string[] | null;
+  /** Knows every platform of the feed, also those without stop times. */
   getPlatform(feedStopId: string): string | null;
 }

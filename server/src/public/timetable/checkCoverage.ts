@@ -1,7 +1,7 @@
 import { formatStopId } from "@startklar/api-schema/public";
 
 import { FeedError } from "./gtfs/FeedError";
-import { getTextPool } from "./storage/getTextPool";
+import { getStationCoordinate, getTextPool } from "./storage/accessors";
 import type { TimetableArrays } from "./storage/TimetableData";
 
 /**
@@ -70,9 +70,7 @@ function describeBusiestStation(arrays: TimetableArrays, area: Area): string {
   const name = getTextPool(arrays, "text").getText(
     arrays.stationNames[station],
   );
-  const lat = arrays.stationLats[station];
-  const lon = arrays.stationLons[station];
-  return `"${name}" (${formatStopId({ lat, lon })})`;
+  return `"${name}" (${formatStopId(getStationCoordinate(arrays, station))})`;
 }
 
 /** Throws if `candidate` lacks most of the service that `active` has in some region. */

@@ -87,14 +87,24 @@ export function compileTrips(
   patterns: Pattern[],
   { detailProfiles, timeProfiles }: CollectedTrips,
 ): ArraysOf<
-  "trip" | "patternTrip" | "patternLong" | "relativeTimes" | "callDetails"
+  | "trip"
+  | "patternTrip"
+  | "patternLong"
+  | "relativeTimes"
+  | "callDetails"
+  | "feedTripTrips"
 > {
   const trips = patterns.flatMap((pattern) => pattern.trips);
   const mapTrips = (getValue: (trip: CollectedTrip) => number) =>
     new Int32Array(trips.map(getValue));
   const tripFeedIds = mapTrips(({ feedTrip }) => feedTrip);
   const patternTripOffsets = buildOffsets(patterns.map((p) => p.trips.length));
+  const feedTripTrips = new Int32Array(feed.trips.length).fill(NOT_FOUND);
+  tripFeedIds.forEach((feedTrip, trip) => {
+    feedTripTrips[feedTrip] = trip;
+  });
   return {
+    feedTripTrips,
     patternTripOffsets,
     patternLongDistanceFlags: Uint8Array.from(patterns, (pattern) =>
       Number(pattern.isLongDistance),

@@ -61,7 +61,9 @@ function compileRoutes({ routes, texts }: Feed): ArraysOf<"route"> {
 }
 
 /** Must run last, when all texts are interned. */
-function compilePools(feed: Feed): ArraysOf<"feed" | "text" | "shape"> {
+function compilePools(
+  feed: Feed,
+): ArraysOf<"feedStop" | "feedTripId" | "text" | "shape"> {
   const feedStopPlatforms = Int32Array.from(feed.stops, ({ platform }) =>
     feed.texts.internText(platform),
   );

@@ -17,7 +17,7 @@ import {
 } from "../routing/Journey";
 import type { ServiceCalendar } from "../routing/ServiceCalendar";
 import { getArrivalSec, getDepartureSec } from "../routing/tripTimes";
-import { getTextPool } from "../storage/getTextPool";
+import { getStationCoordinate, getTextPool } from "../storage/accessors";
 import type { TimetableData } from "../storage/TimetableData";
 import { getWalkDurationSec } from "../walking";
 import { PolylineBuilder } from "./PolylineBuilder";
@@ -151,8 +151,7 @@ export class ConnectionBuilder {
     const { arrays } = this.data;
     const station = arrays.stopStations[arrays.callStops[call]];
     return this.stations.getOrCompute(station, () => {
-      const lat = arrays.stationLats[station];
-      const lon = arrays.stationLons[station];
+      const { lat, lon } = getStationCoordinate(arrays, station);
       const stopName = this.texts.getText(arrays.stationNames[station]);
       return { stopId: formatStopId({ lat, lon }), stopName, lat, lon };
     });

@@ -2,6 +2,7 @@ import { encode } from "@googlemaps/polyline-codec";
 
 import { BoundedCache } from "../collections/BoundedCache";
 import type { Ride } from "../routing/Journey";
+import { getStationCoordinate, getTripStops } from "../storage/accessors";
 import {
   SHAPE_UNITS_PER_DEGREE,
   type TimetableArrays,
@@ -55,7 +56,7 @@ export class PolylineBuilder {
     );
     const locations = this.stopLocations.getOrCompute(
       `${shape} ${pattern}`,
-      () => this.locateStops(points, pattern),
+      () => this.locateStops(points, ride.trip),
     );
     const start = locations[ride.boardingCall - patternCallOffsets[pattern]];
     const end = locations[ride.alightingCall - patternCallOffsets[pattern]];
@@ -69,20 +70,16 @@ export class PolylineBuilder {
     return encode([...path, getPosition(points, end)]);
   }
 
-  private locateStops(points: Int32Array, pattern: number): (number | null)[] {
+  private locateStops(points: Int32Array, trip: number): (number | null)[] {
     const { arrays } = this;
-    const stops = arrays.callStops.subarray(
-      arrays.patternCallOffsets[pattern],
-      arrays.patternCallOffsets[pattern + 1],
-    );
+    const stops = getTripStops(arrays, trip);
     const pointCount = points.length / 2;
     if (pointCount < 2 || pointCount * stops.length > MAX_MATCHING_COST) {
       return [];
     }
-    const coordinates = Array.from(stops, (stop) => ({
-      lat: arrays.stationLats[arrays.stopStations[stop]],
-      lon: arrays.stationLons[arrays.stopStations[stop]],
-    }));
+    const coordinates = Array.from(stops, (stop) =>
+      getStationCoordinate(arrays, arrays.stopStations[stop]),
+    );
     return matchShape(points, coordinates);
   }
 }

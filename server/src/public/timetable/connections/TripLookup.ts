@@ -4,7 +4,11 @@ import { NOT_FOUND, type TextPool } from "../collections/InternPool";
 import { formatIsoDate } from "../epochDays";
 import type { ServiceCalendar, ServiceDay } from "../routing/ServiceCalendar";
 import { getArrivalSec, getDepartureSec } from "../routing/tripTimes";
-import { getTextPool } from "../storage/getTextPool";
+import {
+  getStationCoordinate,
+  getTextPool,
+  getTripStops,
+} from "../storage/accessors";
 import type { TimetableData } from "../storage/TimetableData";
 import type { ScheduledStopTime, ScheduledTrip } from "../Timetable";
 import { parseTripId } from "./tripIds";
@@ -46,8 +50,16 @@ export class TripLookup {
     };
   }
 
-  hasFeedTripId(feedTripId: string): boolean {
-    return this.feedTripIds.findText(feedTripId) !== NOT_FOUND;
+  getFeedStopIds(feedTripId: string): string[] | null {
+    const { arrays } = this.data;
+    const feedTrip = this.feedTripIds.findText(feedTripId);
+    const trip =
+      feedTrip === NOT_FOUND ? NOT_FOUND : arrays.feedTripTrips[feedTrip];
+    return trip === NOT_FOUND
+      ? null
+      : Array.from(getTripStops(arrays, trip), (stop) =>
+          this.feedStopIds.getText(arrays.stopFeedIds[stop]),
+        );
   }
 
   getPlatform(feedStopId: string): string | null {
@@ -87,22 +99,14 @@ export class TripLookup {
 
   private buildStopTimes(trip: number, day: ServiceDay): ScheduledStopTime[] {
     const { arrays } = this.data;
-    const pattern = arrays.tripPatterns[trip];
-    const stops = arrays.callStops.subarray(
-      arrays.patternCallOffsets[pattern],
-      arrays.patternCallOffsets[pattern + 1],
-    );
     const toEpochMs = (timeSec: number) => (day.startEpochSec + timeSec) * 1000;
-    return Array.from(stops, (stop, position) => {
+    return Array.from(getTripStops(arrays, trip), (stop, position) => {
       const station = arrays.stopStations[stop];
       return {
         feedStopId: this.feedStopIds.getText(arrays.stopFeedIds[stop]),
         stopSequence:
           arrays.callDetails[arrays.tripDetailIndexes[trip] + position * 2],
-        stopId: formatStopId({
-          lat: arrays.stationLats[station],
-          lon: arrays.stationLons[station],
-        }),
+        stopId: formatStopId(getStationCoordinate(arrays, station)),
         arrivalAtMs: toEpochMs(getArrivalSec(arrays, trip, position)),
         departureAtMs: toEpochMs(getDepartureSec(arrays, trip, position)),
         platform: this.getPlatformOf(arrays.stopFeedIds[stop]),

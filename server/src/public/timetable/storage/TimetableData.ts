@@ -24,6 +24,8 @@ export const ARRAY_TYPES = {
   feedTripIdElements: Uint8Array,
   feedTripIdOffsets: Int32Array,
   feedTripIdSlots: Int32Array,
+  /** A compiled trip of each feed trip; negative if it has none. */
+  feedTripTrips: Int32Array,
 
   stationNames: Int32Array,
   stationLats: Float64Array,
