@@ -1,0 +1,113 @@
+import { transit_realtime } from "gtfs-realtime-bindings";
+
+import type { ScheduledStopTime, ScheduledTrip } from "../timetable/Timetable";
+
+type TripUpdate = transit_realtime.ITripUpdate;
+export type StopTimeUpdate = transit_realtime.TripUpdate.IStopTimeUpdate;
+
+const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
+const HALF_DAY_MS = 12 * 3_600_000;
+
+export interface MatchedTripUpdate {
+  tripUpdate: TripUpdate;
+  /** By index of the trip's stop times. */
+  stopTimeUpdates: Map<number, StopTimeUpdate>;
+}
+
+/** protobufjs puts defaults on the prototype, so only an own property tells 0 from an absent field. */
+export function getOwnField<Message extends object, Key extends keyof Message>(
+  message: Message,
+  key: Key,
+): NonNullable<Message[Key]> | null {
+  return Object.hasOwn(message, key) ? (message[key] ?? null) : null;
+}
+
+/** An update without `start_date` belongs to the run that is nearest to the feed's creation. */
+function isForServiceDate(
+  { trip: descriptor }: TripUpdate,
+  { serviceDate, stopTimes }: ScheduledTrip,
+  createdAtMs: number,
+): boolean {
+  if (descriptor.startDate) {
+    return descriptor.startDate === serviceDate.replaceAll("-", "");
+  }
+  const lastStopTime = stopTimes[stopTimes.length - 1];
+  const middleMs = (stopTimes[0].departureAtMs + lastStopTime.arrivalAtMs) / 2;
+  return Math.abs(middleMs - createdAtMs) < HALF_DAY_MS;
+}
+
+/** An added or duplicated trip can carry the ID of a scheduled one without describing it. */
+function isForScheduledRun({ trip: descriptor }: TripUpdate): boolean {
+  return (
+    descriptor.scheduleRelationship !== TripRelationship.ADDED &&
+    descriptor.scheduleRelationship !== TripRelationship.DUPLICATED
+  );
+}
+
+/**
+ * Prefers `stop_sequence`, which tells apart the calls of a loop. With a platform change the
+ * `stop_id` is the new platform's.
+ */
+function findStopTimeIndex(
+  update: StopTimeUpdate,
+  stopTimes: ScheduledStopTime[],
+  firstIndex: number,
+): number {
+  const stopSequence = getOwnField(update, "stopSequence");
+  const isReassigned = Boolean(update.stopTimeProperties?.assignedStopId);
+  const sequenceIndex = stopTimes.findIndex(
+    (stopTime) =>
+      stopTime.stopSequence === stopSequence &&
+      (!update.stopId || isReassigned || update.stopId === stopTime.feedStopId),
+  );
+  if (sequenceIndex !== -1) {
+    return sequenceIndex;
+  }
+  return stopTimes.findIndex(
+    ({ feedStopId }, index) =>
+      index >= firstIndex && feedStopId === update.stopId,
+  );
+}
+
+/** Returns null if the update names stops and none of them is the trip's. */
+function matchStopTimes(
+  tripUpdate: TripUpdate,
+  { stopTimes }: ScheduledTrip,
+): MatchedTripUpdate | null {
+  const updates = tripUpdate.stopTimeUpdate ?? [];
+  const stopTimeUpdates = new Map<number, StopTimeUpdate>();
+  let nextIndex = 0;
+  for (const update of updates) {
+    const index = findStopTimeIndex(update, stopTimes, nextIndex);
+    if (index !== -1) {
+      stopTimeUpdates.set(index, update);
+      nextIndex = index + 1;
+    }
+  }
+  const isForeign = updates.length > 0 && stopTimeUpdates.size === 0;
+  return isForeign ? null : { tripUpdate, stopTimeUpdates };
+}
+
+export function isCancelled({ trip: descriptor }: TripUpdate): boolean {
+  // The bindings predate DELETED, which is a cancellation that boards need not show.
+  const DELETED = 7;
+  const relationship: number = descriptor.scheduleRelationship ?? 0;
+  return relationship === TripRelationship.CANCELED || relationship === DELETED;
+}
+
+/** Picks the update that describes this run. Of a trip's duplicates, one that still runs wins. */
+export function matchTripUpdate(
+  tripUpdates: TripUpdate[],
+  trip: ScheduledTrip,
+  createdAtMs: number,
+): MatchedTripUpdate | null {
+  const matches = tripUpdates
+    .filter(isForScheduledRun)
+    .filter((tripUpdate) => isForServiceDate(tripUpdate, trip, createdAtMs))
+    .flatMap((tripUpdate) => matchStopTimes(tripUpdate, trip) ?? []);
+  return (
+    matches.find(({ tripUpdate }) => !isCancelled(tripUpdate)) ??
+    matches[0] ??
+    null
+  );
+}

@@ -1,0 +1,152 @@
+import fc from "fast-check";
+
+import { PlaceIndex } from "../../../../server/src/public/places/PlaceIndex";
+
+const FREIBURG = { lat: 48, lon: 7.85 };
+const MUNICH = { lat: 48.14, lon: 11.56 };
+
+function buildIndex(stations, postcodeAreas = []) {
+  const getStation = (index) => ({ stopTimeCount: 100, ...stations[index] });
+  return PlaceIndex.build(
+    { stationCount: stations.length, getStation },
+    postcodeAreas,
+  );
+}
+
+const STATIONS = [
+  { name: "München Hauptbahnhof", ...MUNICH, stopTimeCount: 50_000 },
+  { name: "München Ost", ...MUNICH },
+  { name: "Goethestraße, München", ...MUNICH },
+  { name: "Freiburg (Breisgau) Hbf", ...FREIBURG, stopTimeCount: 9_000 },
+  { name: "Goethe-Str.", ...FREIBURG },
+  { name: "Bertoldsbrunnen", ...FREIBURG },
+  { name: "Münchener Straße", ...FREIBURG },
+  { name: "St. Georgen Kirche", ...FREIBURG },
+];
+const AREAS = [
+  {
+    postcode: "79098",
+    townName: "Freiburg im Breisgau",
+    districtName: "Freiburg",
+    ...FREIBURG,
+  },
+  {
+    postcode: "80331",
+    townName: "München",
+    districtName: "München",
+    lat: 48.13,
+    lon: 11.55,
+  },
+  {
+    postcode: "80333",
+    townName: "München",
+    districtName: "München",
+    lat: 48.15,
+    lon: 11.57,
+  },
+];
+
+async function findPlaces(text, position = FREIBURG) {
+  return (await buildIndex(STATIONS, AREAS)).findPlaces({ text, position });
+}
+
+test.each([
+  ["muenchen hbf", "München Hauptbahnhof"],
+  ["MUNCHEN Hauptbahnhof", "München Hauptbahnhof"],
+  ["Mu\u0308nchen Ost", "München Ost"],
+  ["hauptbahnhof freiburg", "Freiburg (Breisgau) Hbf"],
+  ["Bahnhof München", "München Hauptbahnhof"],
+  ["Goethestr.", "Goethe-Str."],
+  ["goethestrasse", "Goethe-Str."],
+  ["Goethe Straße München", "Goethestraße, München"],
+  ["Goethestr. 12a", "Goethe-Str."],
+  ["Goethestr. 12, 80331", "Goethestraße, München"],
+  ["sankt georgen", "St. Georgen Kirche"],
+  ["bert", "Bertoldsbrunnen"],
+  ["Freiburg Bertoldsbrunnen", "Bertoldsbrunnen"],
+  ["Bertoldsbrunen", "Bertoldsbrunnen"],
+  ["Bretoldsbrunnen", "Bertoldsbrunnen"],
+  ["Bertoltsbr", "Bertoldsbrunnen"],
+  ["Berttoldsbrunnen", "Bertoldsbrunnen"],
+  ["7909", "79098 Freiburg im Breisgau"],
+  ["Unbekannter Weg 3, 79098", "79098 Freiburg im Breisgau"],
+])("%j finds %s first", async (text, name) => {
+  expect((await findPlaces(text))[0].name).toBe(name);
+});
+
+test.each(["Zugspitze", "?!", "79099", "München Bertoldsbrunnen"])(
+  "%j finds nothing",
+  async (text) => {
+    expect(await findPlaces(text)).toEqual([]);
+  },
+);
+
+test("the nearer of two stops ranks first", async () => {
+  expect((await findPlaces("Goethestraße", MUNICH))[0].name).toBe(
+    "Goethestraße, München",
+  );
+});
+
+test("without a position the busier stop ranks first", async () => {
+  expect((await findPlaces("hbf", null))[0].name).toBe("München Hauptbahnhof");
+});
+
+test("a town is listed once, at the centre of its postcodes", async () => {
+  const towns = (await findPlaces("München", null)).filter(
+    ({ kind }) => kind === "town",
+  );
+  expect(towns).toEqual([
+    { kind: "town", name: "München", detail: "München", ...MUNICH },
+  ]);
+});
+
+test("a stop gets the nearest town as its detail unless its name holds one", async () => {
+  expect(
+    (await findPlaces("Goethestraße")).map(({ detail }) => detail),
+  ).toEqual(["Freiburg im Breisgau", ""]);
+});
+
+test("the ten nearest of many matches are returned, nearest first", async () => {
+  const stations = Array.from({ length: 2500 }, (_, index) => ({
+    name: "Kirche",
+    lat: 53 - index / 500,
+    lon: FREIBURG.lon,
+  }));
+  const places = (await buildIndex(stations)).findPlaces({
+    text: "ki",
+    position: FREIBURG,
+  });
+  expect(places.map(({ lat }) => lat)).toEqual(
+    stations
+      .slice(-10)
+      .reverse()
+      .map(({ lat }) => lat),
+  );
+});
+
+test("a stop is found by every prefix of its name", async () => {
+  const word = fc.constantFrom(
+    "Goethe",
+    "straße",
+    "Str.",
+    "Aue",
+    "Mühl",
+    "St",
+    "Hbf",
+    "7",
+    "-",
+    " ",
+    ", ",
+  );
+  const name = fc
+    .array(word, { maxLength: 7 })
+    .map((words) => `A${words.join("")}`);
+  await fc.assert(
+    fc.asyncProperty(name, fc.nat(), async (stopName, length) => {
+      const index = await buildIndex([{ name: stopName, ...FREIBURG }]);
+      const text = stopName.slice(0, 1 + (length % stopName.length));
+      expect(index.findPlaces({ text, position: null })).toHaveLength(1);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});

@@ -1,0 +1,41 @@
+import { parsePostcodes } from "../../../../server/src/public/places/postcodes";
+import { POSTCODES_CSV } from "../operatorFileFixtures";
+
+test.each([
+  ["as published", POSTCODES_CSV],
+  [
+    "saved by a German spreadsheet",
+    POSTCODES_CSV.replaceAll(",", ";")
+      .replaceAll(".", ",")
+      .replace("01067", "1067")
+      .replaceAll(";00;", ";0;"),
+  ],
+])("a file %s is read", (_, text) => {
+  expect(parsePostcodes(text)[0]).toEqual({
+    postcode: "01067",
+    townName: "Dresden",
+    districtName: "Kreisfreie Stadt Dresden",
+    lat: 51.06,
+    lon: 13.72,
+  });
+});
+
+test("the postcodes of organisations are left out, and towns with similar names are kept", () => {
+  const areas = parsePostcodes(`zipcode,place,province_code,latitude,longitude
+10875,Nordlicht,,52.5,13.4
+70001,"Beispiel GmbH & Co. KG",081,48.7,9.1
+70001,Zweitmarke,081,48.7,9.1
+70002,Finanzamt Stuttgart,081,48.7,9.1
+67487,Maikammer,00,49.3,8.1
+79348,Freiamt,083,48.1,7.9`);
+  expect(areas.map(({ townName }) => townName)).toEqual([
+    "Maikammer",
+    "Freiamt",
+  ]);
+});
+
+test("a bad coordinate is named by line and column", () => {
+  expect(() =>
+    parsePostcodes(POSTCODES_CSV.replace("52.82", "52°49'")),
+  ).toThrow("line 3, column latitude: must be decimal degrees");
+});
