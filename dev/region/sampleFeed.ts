@@ -1,4 +1,5 @@
-import { addDaysToDate, buildSampleSchoolHolidays } from "./sampleCalendar";
+import { addCalendarDays } from "../../src/core/time/calendar";
+import { buildSampleSchoolHolidays } from "./sampleCalendar";
 import { SAMPLE_LINES, type SampleLine } from "./sampleLines";
 import { SAMPLE_STOPS } from "./samplePlaces";
 
@@ -72,7 +73,7 @@ function buildHolidayExceptionRows(startDate: string): Row[] {
   const rows: Row[] = [];
   for (const holiday of buildSampleSchoolHolidays(startDate)) {
     let date = holiday.startDate;
-    for (; date <= holiday.endDate; date = addDaysToDate(date, 1)) {
+    for (; date <= holiday.endDate; date = addCalendarDays(date, 1)) {
       rows.push({
         service_id: "schoolDays",
         date: formatGtfsDate(date),
@@ -165,8 +166,8 @@ export function buildSampleFeed(
       route_color: line.color,
     })),
     "calendar.txt": buildCalendarRows(
-      addDaysToDate(startDate, -7),
-      addDaysToDate(startDate, 365),
+      addCalendarDays(startDate, -7),
+      addCalendarDays(startDate, 365),
     ),
     "calendar_dates.txt": buildHolidayExceptionRows(startDate),
     "shapes.txt": directions.flatMap(({ shapeRows }) => shapeRows),
