@@ -1,0 +1,51 @@
+import { TZDate } from "@date-fns/tz";
+import type { Profile } from "@startklar/api-schema/account";
+
+import { AccountError } from "../AccountError";
+import type { AccountRecord } from "../store/records";
+
+export interface AgeGroup {
+  isAdult: boolean;
+  isChild: boolean;
+}
+
+function getCalendarYear(now: Date): number {
+  return new TZDate(now, "Europe/Berlin").getFullYear();
+}
+
+/** Only the birth year is known, so this year's birthday counts as not yet reached. */
+export function getAgeGroup(
+  account: AccountRecord,
+  isMarkedAsChild: boolean,
+  now: Date,
+): AgeGroup {
+  if (!account.profile) {
+    return { isAdult: false, isChild: false };
+  }
+  const minimumAge = getCalendarYear(now) - account.profile.birthYear - 1;
+  const isChild = isMarkedAsChild || minimumAge < 16;
+  // An account without an email address came from a child's invite.
+  return {
+    isChild,
+    isAdult: !isChild && minimumAge >= 18 && account.email !== null,
+  };
+}
+
+export function validateBirthYear({ birthYear }: Profile, now: Date): void {
+  if (birthYear > getCalendarYear(now)) {
+    throw new AccountError(
+      "invalid_request",
+      `birthYear ${birthYear} is in the future`,
+    );
+  }
+}
+
+export function requireProfile(account: AccountRecord): Profile {
+  if (!account.profile) {
+    throw new AccountError(
+      "profile_required",
+      "The account has no display name and birth year yet",
+    );
+  }
+  return account.profile;
+}

@@ -1,0 +1,6 @@
+import type { AccountRecord } from "../store/records";
+
+export interface Caller {
+  sessionId: string;
+  account: AccountRecord;
+}

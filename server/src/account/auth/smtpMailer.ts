@@ -1,0 +1,20 @@
+import { createTransport } from "nodemailer";
+
+import type { Mailer } from "./Mailer";
+
+/** Below the app's request timeout of 10 seconds. */
+const SMTP_TIMEOUT_MS = 8_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import swagger from "@fastify/swagger";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+
+import { type ApiServer, createBaseServer } from "../shared/createBaseServer";
+import type { AccountDependencies } from "./AccountDependencies";
+import { registerApiRoutes } from "./http/apiRoutes";
+import { registerDeletionRoutes } from "./http/deletionRoutes";
+import { logServiceError } from "./http/logServiceError";
+import { registerStoreNotificationRoutes } from "./http/storeNotificationRoutes";
+
+/** Builds the server without listening or running jobs. `server.swagger()` describes its routes. */
+export async function buildAccountServer(
+  dependencies: AccountDependencies,
+): Promise<ApiServer> {
+  const server = await createBaseServer({
+    logger: dependencies.logger,
+    trustedProxies: dependencies.trustedProxies,
+    checkHealth: () => dependencies.store.checkHealth(),
+  });
+  await server.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Startklar account API", version: "1" },
+      components: {
+        securitySchemes: { session: { type: "http", scheme: "bearer" } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.addHook("onRequest", async (_request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+  server.addHook("onError", async (request, _reply, error) =>
+    logServiceError(request, error),
+  );
+
+  registerApiRoutes(server, dependencies);
+  registerStoreNotificationRoutes(server, dependencies);
+  await server.register(registerDeletionRoutes, { dependencies });
+  return server;
+}

@@ -1,0 +1,19 @@
+import { type Kysely, type Migration, Migrator } from "kysely";
+
+import { createInitialTables } from "./migrations/001_createTables";
+
+/** Listed rather than read from the directory, so that a bundled server has them too. */
+const MIGRATIONS: Record<string, Migration> = {
+  "001_createTables": { up: createInitialTables },
+};
+
+/** Kysely holds a lock meanwhile, so replicas can start at the same time. */
+export async function migrateDatabase<Schema>(
+  db: Kysely<Schema>,
+): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,175 @@
+import { setTimeout } from "node:timers/promises";
+
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
+import { DatabaseError, Pool } from "pg";
+
+import type { Clock } from "../../../shared/Clock";
+import { ConfigurationError } from "../../../shared/configuration";
+import type { Logger } from "../../../shared/logger";
+import {
+  type AccountStore,
+  createTables,
+  type Database,
+} from "../AccountStore";
+import { TABLE_NAMES } from "../records";
+import { type JobQueue, startJobQueue } from "./jobQueue";
+import { migrateDatabase } from "./migrateDatabase";
+import { createPostgresTable, type Schema } from "./postgresTable";
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5_000;
+const MAX_ATTEMPT_COUNT = 12;
+const RETRY_DELAY_STEP_MS = 20;
+/** serialization_failure and deadlock_detected. */
+const CONFLICT_CODES = ["40001", "40P01"];
+
+/** A named statement, so that each connection plans it once. */
+const REPLACE_LOCATION_STATEMENT = {
+  name: "replace_location",
+  text: `
+    update trips set location_envelopes = $2, location_sent_at = $3
+    from shares
+    where trips.id = $1 and shares.id = $1
+      and trips.accepts_locations and trips.expires_at > $4
+      and (trips.location_sent_at is null or trips.location_sent_at < $3)
+      and shares.recipient_ids ?& $5`,
+};
+
+interface PostgresStoreOptions {
+  databaseUrl: string;
+  clock: Clock;
+  logger: Logger;
+}
+
+function createPool({ databaseUrl, logger }: PostgresStoreOptions): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // Frees the locks of a replica that vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // Without listeners, a lost connection is an uncaught error. The pool hears only idle clients.
+  const logError = (error: Error) =>
+    logger.warn({ err: error }, "database connection lost");
+  pool.on("error", logError);
+  pool.on("connect", (client) => client.on("error", logError));
+  return pool;
+}
+
+function createDatabase(
+  db: Kysely<Schema>,
+  jobQueue: JobQueue,
+  clock: Clock,
+): Database {
+  return {
+    ...createTables((name) => createPostgresTable(db, name, clock)),
+    enqueueJob: (job) => jobQueue.enqueueJob(db, job),
+    async incrementCounter(key, windowMs) {
+      const now = new Date(clock.getNowMs());
+      const { rows } = await sql<{ callCount: number }>`
+        insert into rate_counters as counter (id, call_count, expires_at)
+        values (${key}, 1, ${new Date(now.getTime() + windowMs)})
+        on conflict (id) do update set
+          call_count = case when counter.expires_at > ${now} then counter.call_count + 1 else 1 end,
+          expires_at = case when counter.expires_at > ${now} then counter.expires_at else excluded.expires_at end
+        returning call_count`.execute(db);
+      return rows[0].callCount;
+    },
+  };
+}
+
+async function retryOnConflict<Result>(
+  runAttempt: () => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      const isConflict =
+        error instanceof DatabaseError &&
+        CONFLICT_CODES.includes(error.code ?? "");
+      if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+      await setTimeout(
+        Math.random() * RETRY_DELAY_STEP_MS * attemptCount ** 1.5,
+      );
+    }
+  }
+}
+
+/** Connects, and migrates the schema. */
+export async function openPostgresStore(
+  options: PostgresStoreOptions,
+): Promise<AccountStore> {
+  const { clock, logger } = options;
+  const pool = createPool(options);
+  const db = new Kysely<Schema>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  try {
+    await migrateDatabase(db);
+  } catch (error) {
+    await db.destroy();
+    throw new ConfigurationError(
+      `Cannot migrate the database at DATABASE_URL: ${String(error)}`,
+      { cause: error },
+    );
+  }
+  const jobQueue = await startJobQueue(pool, logger);
+
+  return {
+    ...createDatabase(db, jobQueue, clock),
+    runTransaction: (work) =>
+      retryOnConflict(() =>
+        db
+          .transaction()
+          .setIsolationLevel("serializable")
+          .execute((transaction) =>
+            work(createDatabase(transaction, jobQueue, clock)),
+          ),
+      ),
+    readSnapshot: (work) =>
+      db
+        .transaction()
+        .setIsolationLevel("repeatable read")
+        .setAccessMode("read only")
+        .execute((transaction) =>
+          work(createDatabase(transaction, jobQueue, clock)),
+        ),
+    async replaceLocation({ tripId, envelopes, sentAt }) {
+      const recipientIds = envelopes.map((envelope) => envelope.recipientId);
+      const values = [
+        tripId,
+        JSON.stringify(envelopes),
+        sentAt,
+        new Date(clock.getNowMs()),
+        recipientIds,
+      ];
+      const { rowCount } = await pool.query({
+        ...REPLACE_LOCATION_STATEMENT,
+        values,
+      });
+      return rowCount === 1;
+    },
+    processJobs: jobQueue.processJobs,
+    async deleteExpiredRecords() {
+      for (const name of [...TABLE_NAMES, "rateCounters"] as const) {
+        await db
+          .deleteFrom(name)
+          .where("expiresAt", "<=", new Date(clock.getNowMs()))
+          .execute();
+      }
+    },
+    async checkHealth() {
+      await pool.query("select 1");
+    },
+    async close() {
+      await jobQueue.stop();
+      await db.destroy();
+    },
+  };
+}
