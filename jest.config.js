@@ -1,12 +1,5 @@
 /** Packages that ship ES modules only, which Jest must transform. */
-const ES_MODULE_PACKAGES = [
-  "@noble",
-  "apns2",
-  "cookie",
-  "crypto-es",
-  "jose",
-  "kdbush",
-];
+const ES_MODULE_PACKAGES = ["@noble", "cookie", "crypto-es", "jose", "kdbush"];
 
 const REACT_NATIVE_PACKAGES = [
   "(jest-)?react-native[^/]*",
@@ -54,6 +47,25 @@ module.exports = {
       displayName: "app",
       preset: "@react-native/jest-preset",
       testMatch: ["<rootDir>/test/**/*.test.tsx"],
+      resolver: "react-native-reanimated/jest/resolver",
+      moduleNameMapper: {
+        // The build that Metro loads. The CommonJS one imports all of React Native's modules.
+        "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      },
+      transform: {
+        "\\.mjs$": "babel-jest",
+        "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
+      },
+      setupFiles: [
+        "react-native-gesture-handler/jestSetup.js",
+        "@shopify/flash-list/jestSetup.js",
+      ],
+      setupFilesAfterEnv: ["<rootDir>/test/support/setUpAppTests.ts"],
+      // The servers run in the same process and need the event loop's own queues.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
+      },
       transformIgnorePatterns: buildIgnorePatterns([
         ...ES_MODULE_PACKAGES,
         ...REACT_NATIVE_PACKAGES,

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
+import { ContrastingStatusBar } from "./ContrastingStatusBar";
 import type { IconAction } from "./IconButton";
 import { type LeadingAction, ScreenHeader } from "./ScreenHeader";
 
@@ -73,6 +74,9 @@ export function Screen({
         },
       ]}
     >
+      {backgroundColor && (
+        <ContrastingStatusBar backgroundColor={backgroundColor} />
+      )}
       {title !== undefined && (
         <ScreenHeader
           title={title}

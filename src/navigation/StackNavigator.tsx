@@ -41,11 +41,13 @@ export function StackNavigator(): ReactElement {
     >
       {isOnboardingComplete ? (
         <>
-          <Stack.Screen
-            name="Tabs"
-            component={TabNavigator}
-            initialParams={isFirstLaunch ? { screen: "Places" } : undefined}
-          />
+          <Stack.Screen name="Tabs">
+            {() => (
+              <TabNavigator
+                initialTab={isFirstLaunch ? "Places" : "Appointments"}
+              />
+            )}
+          </Stack.Screen>
           {editorRoutes}
           {familyRoutes}
           {morningRoutes}

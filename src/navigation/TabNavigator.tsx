@@ -23,9 +23,14 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   );
 }
 
-export function TabNavigator(): ReactElement {
+interface TabNavigatorProps {
+  initialTab: keyof TabParams;
+}
+
+export function TabNavigator({ initialTab }: TabNavigatorProps): ReactElement {
   return (
     <Tabs.Navigator
+      initialRouteName={initialTab}
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
