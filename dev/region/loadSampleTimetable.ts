@@ -1,4 +1,4 @@
-import { writeFile } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { Timetable } from "../../server/src/public/timetable/Timetable";
@@ -10,13 +10,16 @@ import { buildSampleFeed, type SampleFeedVariant } from "./sampleFeed";
 
 const timetables = new Map<string, Promise<Timetable>>();
 
-function importFiles(files: Record<string, string>): Promise<Timetable> {
-  return withTemporaryDirectory(async (feedDirectory) => {
-    for (const [fileName, content] of Object.entries(files)) {
-      await writeFile(path.join(feedDirectory, fileName), content);
-    }
-    return importIntoMemory(feedDirectory);
-  });
+export async function writeSampleFeed(
+  feedDirectory: string,
+  startDate: string,
+  variant: SampleFeedVariant,
+): Promise<void> {
+  await mkdir(feedDirectory, { recursive: true });
+  const files = buildSampleFeed(startDate, variant);
+  for (const [fileName, content] of Object.entries(files)) {
+    await writeFile(path.join(feedDirectory, fileName), content);
+  }
 }
 
 /** Imports the sample feed with the real importer, once per date and variant. */
@@ -26,7 +29,11 @@ export function loadSampleTimetable(
 ): Promise<Timetable> {
   const key = `${startDate} ${variant}`;
   const timetable =
-    timetables.get(key) ?? importFiles(buildSampleFeed(startDate, variant));
+    timetables.get(key) ??
+    withTemporaryDirectory(async (feedDirectory) => {
+      await writeSampleFeed(feedDirectory, startDate, variant);
+      return importIntoMemory(feedDirectory);
+    });
   timetables.set(key, timetable);
   return timetable;
 }

@@ -1,7 +1,4 @@
-import { writeFile } from "node:fs/promises";
-import path from "node:path";
-
-import { buildSampleFeed } from "../../dev/region/sampleFeed";
+import { writeSampleFeed } from "../../dev/region/loadSampleTimetable";
 import { SAMPLE_STOPS } from "../../dev/region/samplePlaces";
 import { withTemporaryDirectory } from "../../dev/servers/importIntoMemory";
 import { startDevServers } from "../../dev/servers/startDevServers";
@@ -46,11 +43,7 @@ test("the controls reach the public API", async () => {
 
 test("an expired feed sets the clock into its validity and the centre on its busiest station", async () => {
   servers = await withTemporaryDirectory(async (gtfsPath) => {
-    for (const [name, content] of Object.entries(
-      buildSampleFeed("2019-12-22", "regular"),
-    )) {
-      await writeFile(path.join(gtfsPath, name), content);
-    }
+    await writeSampleFeed(gtfsPath, "2019-12-22", "regular");
     return startDevServers({ gtfsPath });
   });
   const { nowMs, center, isSampleRegion } = await getJson("dev", "/info");

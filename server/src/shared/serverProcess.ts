@@ -4,6 +4,7 @@ import { ConfigurationError } from "./configuration";
 import type { ApiServer } from "./createBaseServer";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Listens, and on SIGTERM or SIGINT finishes the open requests and runs the `onClose` hooks. */
 export async function listenUntilShutdown(
@@ -16,6 +17,11 @@ export async function listenUntilShutdown(
     } else {
       server.log.info({ signal }, "shutting down");
     }
+    // `close` ends only the keep-alive connections that are idle when it is called.
+    setInterval(
+      () => server.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    );
     await server.close();
   });
   await server.listen(address);

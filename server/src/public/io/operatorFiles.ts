@@ -5,6 +5,8 @@ import type { z } from "zod";
 
 import { ConfigurationError } from "../../shared/configuration";
 
+const MIN_COLUMN_COUNT = 3;
+
 /** Reads and parses a file that the operator supplies. Any failure names the file. */
 export async function readOperatorFile<Content>(
   filePath: string,
@@ -19,6 +21,15 @@ export async function readOperatorFile<Content>(
   }
 }
 
+function parseHeader(names: string[]): string[] {
+  if (names.filter(Boolean).length < MIN_COLUMN_COUNT) {
+    throw new Error(
+      `the first line must be the header, found "${names.join(" ").trim()}"`,
+    );
+  }
+  return names.map((name) => name.trim().toLowerCase());
+}
+
 /**
  * Parses CSV with a header into rows of `rowSchema`, whose keys are the column names in lower
  * case. The delimiter is the first comma, semicolon or tab of the header.
@@ -28,7 +39,7 @@ export function parseCsvRows<Schema extends z.ZodType>(
   rowSchema: Schema,
 ): z.output<Schema>[] {
   const rows = parse<{ record: Record<string, string>; info: Info }>(text, {
-    columns: (names) => names.map((name) => name.trim().toLowerCase()),
+    columns: parseHeader,
     delimiter: /[,;\t]/.exec(text)?.[0],
     record_delimiter: ["\r\n", "\n", "\r"],
     info: true,

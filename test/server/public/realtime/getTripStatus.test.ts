@@ -178,6 +178,19 @@ describe("service dates", () => {
     ]);
   });
 
+  test("an update whose times lie a day after its start date applies to neither day", () => {
+    const time = Date.parse("2027-01-12T07:12:00+01:00") / 1000;
+    const updates = [
+      buildTripUpdate([{ stopId: "a", departure: { time } }], {
+        startDate: "20270111",
+      }),
+    ];
+    expect(getStatus(updates, { trip: buildTrip("2027-01-11") })).toMatchObject(
+      UNKNOWN,
+    );
+    expect(getStatus(updates)).toMatchObject(UNKNOWN);
+  });
+
   test("an update without a start date applies to the nearest one", () => {
     expect(getStatuses({ startDate: null })).toEqual([
       "unknown",

@@ -66,6 +66,11 @@ test.each([
     "2027-03-01",
     "line 2, column enddate: must not be before startdate",
   ],
+  [
+    /^/g,
+    "Ferien 2027\n",
+    'the first line must be the header, found "Ferien 2027"',
+  ],
   ["EndDate", "Until", "line 2, column enddate: is missing"],
   [/\n.*/gs, "", "has no data rows"],
 ])("replacing %s by %j is refused", (pattern, replacement, message) => {
