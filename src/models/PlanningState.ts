@@ -66,7 +66,7 @@ export const planningStateSchema = z.object({
   /** By appointment ID. */
   timetableStatuses: z.record(z.string(), timetableStatusSchema),
   excludedLegs: z.array(excludedLegSchema),
-  /** At most one per occurrence, sorted by date. */
+  /** At most one per occurrence, sorted by leave time. */
   notices: z.array(planNoticeSchema),
   schoolHolidays: z.partialRecord(
     federalStateSchema,

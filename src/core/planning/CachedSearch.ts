@@ -21,7 +21,8 @@ export interface CachedSearch {
   toStopId: string;
   search: ConnectionSearch;
   fetchedAtMs: number;
-  /** Null if the server refused the request, as it does for a date outside the feed. */
+  /** Null if the server refused the request, as it does for an unknown stop. */
   feedVersion: string | null;
+  isDateOutOfRange: boolean;
   connections: CompactConnection[];
 }

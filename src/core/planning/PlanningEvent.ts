@@ -5,6 +5,7 @@ import type { Place } from "../../models/Place";
 import type {
   ExcludedLeg,
   ForecastHour,
+  PlanNotice,
   TimetableStatus,
 } from "../../models/PlanningState";
 import type { Route } from "../../models/Route";
@@ -39,7 +40,7 @@ export type PlanningEvent =
   /** Loads the appointment's connections again, and replans. */
   | { type: "timetableRefreshRequested"; appointmentId: string }
   | { type: "planNoticesDismissed"; appointmentId: string }
-  | { type: "planNoticesNotified"; notifiedOccurrenceIds: string[] }
+  | { type: "planNoticesNotified"; notices: PlanNotice[] }
   /** `places` are the two that the route was computed for. */
   | {
       type: "routeChosen";

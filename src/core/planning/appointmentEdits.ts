@@ -1,0 +1,85 @@
+import isEqual from "fast-deep-equal";
+
+import type { Appointment, DateChange, Pause } from "../../models/Appointment";
+import { resolveDateRules } from "./scheduledDays";
+
+export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
+  arriveAt: null,
+  originPlaceId: null,
+  ringMode: "default",
+  departAt: null,
+};
+
+/** A new arrival time or origin also discards the connection that was chosen for the date. */
+export function changeDate(
+  appointment: Appointment,
+  date: string,
+  changes: Partial<Omit<DateChange, "date">>,
+): Appointment {
+  const isNewTrip =
+    changes.arriveAt !== undefined || changes.originPlaceId !== undefined;
+  const dateChange = {
+    ...NO_DATE_CHANGE,
+    ...appointment.dateChanges.find((change) => change.date === date),
+    ...(isNewTrip && { departAt: null }),
+    ...changes,
+    date,
+  };
+  const otherChanges = appointment.dateChanges.filter(
+    (change) => change.date !== date,
+  );
+  const isEmpty = isEqual(dateChange, { ...NO_DATE_CHANGE, date });
+  return {
+    ...appointment,
+    dateChanges: isEmpty ? otherChanges : [...otherChanges, dateChange],
+  };
+}
+
+/** Sets the departure for every date with the origin and arrival time of `date`. */
+export function preferDeparture(
+  appointment: Appointment,
+  date: string,
+  departAt: string | null,
+): Appointment {
+  const { arriveAt, originPlaceId } = resolveDateRules(appointment, date);
+  const others = appointment.preferredDepartures.filter(
+    (preference) =>
+      preference.arriveAt !== arriveAt ||
+      preference.originPlaceId !== originPlaceId,
+  );
+  return {
+    ...changeDate(appointment, date, { departAt: null }),
+    preferredDepartures:
+      departAt === null
+        ? others
+        : [...others, { arriveAt, originPlaceId, departAt }],
+  };
+}
+
+export function removePause(
+  appointment: Appointment,
+  pause: Pause,
+): Appointment {
+  return {
+    ...appointment,
+    pauses: appointment.pauses.filter((other) => !isEqual(other, pause)),
+  };
+}
+
+export function addPause(appointment: Appointment, pause: Pause): Appointment {
+  return {
+    ...appointment,
+    pauses: [...removePause(appointment, pause).pauses, pause],
+  };
+}
+
+export function removeExpiredRules(
+  appointment: Appointment,
+  today: string,
+): Appointment {
+  return {
+    ...appointment,
+    dateChanges: appointment.dateChanges.filter(({ date }) => date >= today),
+    pauses: appointment.pauses.filter(({ endDate }) => endDate >= today),
+  };
+}

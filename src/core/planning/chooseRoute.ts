@@ -1,0 +1,171 @@
+import { getDistanceMeters } from "@startklar/api-schema/public";
+
+import type { Place } from "../../models/Place";
+import type { Route, RouteStop } from "../../models/Route";
+import type { PublicApi } from "../api/PublicApi";
+import { getBerlinDate } from "../time/berlinTime";
+import { MINUTE_MS } from "../time/units";
+import { fetchSearch } from "./createSearchLoader";
+import { getStopArriveByMs } from "./planDay";
+import { resolveOrNull } from "./resolveOrNull";
+import {
+  buildDirectRoute,
+  getWalkTimes,
+  listStopPairs,
+  type StopPair,
+} from "./routes";
+import { getProxyDay, type ScheduledDay } from "./scheduledDays";
+import {
+  buildCandidates,
+  type Candidate,
+  selectCandidate,
+} from "./selectConnection";
+import { estimateTravelMin } from "./travelEstimates";
+
+const SAME_LOCATION_METERS = 50;
+/** No ride beats a walk this short, so it needs no request. */
+const SHORT_WALK_MIN = 5;
+/** A walk up to this long is proposed where no ride is on time. */
+const MAX_FALLBACK_WALK_MIN = 30;
+const MAX_STOP_WALK_MIN = 45;
+const COMPARED_STOP_COUNT = 4;
+
+interface RouteRequest {
+  origin: Place;
+  destination: Place;
+  arriveByMs: number;
+  localOnly: boolean;
+}
+
+export type RouteFailure =
+  | { outcome: "noStopNearby"; placeId: string }
+  | { outcome: "sameLocation" | "noConnection" | "unreachable" };
+
+type RouteChoice = { outcome: "chosen"; route: Route } | RouteFailure;
+
+export function isSameLocation(origin: Place, destination: Place): boolean {
+  return getDistanceMeters(origin, destination) < SAME_LOCATION_METERS;
+}
+
+/** The stops within walking distance, nearest first. Rejects as `requestJson` does. */
+export async function findRouteStops(
+  publicApi: PublicApi,
+  place: Place,
+): Promise<RouteStop[]> {
+  return (await publicApi.findNearbyStops(place))
+    .map((stop) => ({
+      id: stop.id,
+      name: stop.name,
+      walkMin: estimateTravelMin("walk", place, stop),
+    }))
+    .filter(({ walkMin }) => walkMin <= MAX_STOP_WALK_MIN)
+    .sort((first, second) => first.walkMin - second.walkMin);
+}
+
+async function findBestRide(
+  publicApi: PublicApi,
+  pairs: StopPair[],
+  { arriveByMs, localOnly }: RouteRequest,
+): Promise<(Candidate & StopPair) | undefined> {
+  const groups = await Promise.all(
+    pairs.map(async (pair) => {
+      const search = {
+        arriveByMs: getStopArriveByMs(arriveByMs, pair),
+        localOnly,
+      };
+      const { connections } = await fetchSearch(
+        publicApi,
+        { date: getBerlinDate(arriveByMs), ...pair, search },
+        0,
+      );
+      return buildCandidates(connections, getWalkTimes(pair)).map(
+        (candidate) => ({ ...candidate, ...pair }),
+      );
+    }),
+  );
+  return selectCandidate(groups.flat(), arriveByMs);
+}
+
+function moveToFront(
+  stop: RouteStop,
+  stops: RouteStop[],
+): [RouteStop, ...RouteStop[]] {
+  return [stop, ...stops.filter(({ id }) => id !== stop.id)];
+}
+
+async function compareStopPairs(
+  publicApi: PublicApi,
+  request: RouteRequest,
+): Promise<RouteChoice> {
+  const { origin, destination, arriveByMs } = request;
+  const findNearestStops = async (place: Place) =>
+    (await findRouteStops(publicApi, place)).slice(0, COMPARED_STOP_COUNT);
+  const [originStops, destinationStops] = await Promise.all([
+    findNearestStops(origin),
+    findNearestStops(destination),
+  ]);
+  const ride = await findBestRide(
+    publicApi,
+    listStopPairs({ originStops, destinationStops }),
+    request,
+  );
+  const walk = buildDirectRoute("walk", origin, destination);
+  const maxWalkMin =
+    ride && ride.arriveEstimateMs <= arriveByMs
+      ? (ride.arriveEstimateMs - ride.leaveAtMs) / MINUTE_MS
+      : MAX_FALLBACK_WALK_MIN;
+  if (walk.durationMin <= maxWalkMin) {
+    return { outcome: "chosen", route: walk };
+  }
+  if (originStops.length === 0 || destinationStops.length === 0) {
+    return {
+      outcome: "noStopNearby",
+      placeId: originStops.length === 0 ? origin.id : destination.id,
+    };
+  }
+  if (!ride) {
+    return { outcome: "noConnection" };
+  }
+  return {
+    outcome: "chosen",
+    route: {
+      mode: "transit",
+      originPlaceId: origin.id,
+      destinationPlaceId: destination.id,
+      originStops: moveToFront(ride.from, originStops),
+      destinationStops: moveToFront(ride.to, destinationStops),
+    },
+  };
+}
+
+/** The stop pair with the latest leave time, or a walk where that is faster. */
+export async function chooseRoute(
+  publicApi: PublicApi,
+  request: RouteRequest,
+): Promise<RouteChoice> {
+  if (isSameLocation(request.origin, request.destination)) {
+    return { outcome: "sameLocation" };
+  }
+  const walk = buildDirectRoute("walk", request.origin, request.destination);
+  if (walk.durationMin <= SHORT_WALK_MIN) {
+    return { outcome: "chosen", route: walk };
+  }
+  return (
+    (await resolveOrNull(compareStopPairs(publicApi, request))) ?? {
+      outcome: "unreachable",
+    }
+  );
+}
+
+/** Chooses on `day`, and on its proxy if the timetable has no ride then. */
+export async function chooseDayRoute(
+  publicApi: PublicApi,
+  day: ScheduledDay,
+  { localOnly, nowMs }: { localOnly: boolean; nowMs: number },
+): Promise<RouteChoice> {
+  const choice = await chooseRoute(publicApi, { ...day, localOnly });
+  const proxyDay = getProxyDay(day, nowMs);
+  return choice.outcome === "noConnection" && proxyDay.date !== day.date
+    ? chooseRoute(publicApi, { ...proxyDay, localOnly })
+    : choice;
+}

@@ -1,0 +1,83 @@
+import type { AppState } from "../../models/AppState";
+import type { Appointment } from "../../models/Appointment";
+import type { TimetableStatus } from "../../models/PlanningState";
+import type { AppContext } from "../state/Reconciler";
+import type { CachedSearch } from "./CachedSearch";
+import { getLastUnlockedDate } from "./freeTier";
+import { readSearches, serializeSearches } from "./searchCache";
+
+export interface TimetableUpdate {
+  searches: CachedSearch[];
+  isTimetableUpdate: boolean;
+  statusChanges: Partial<TimetableStatus>;
+}
+
+/** The reducer does the planning, so an edit or a deletion during a request is never overwritten. */
+export interface Replanner {
+  replanFromCache(appointmentId: string): Promise<void>;
+  /** Stores the searches and the occurrences in one write. */
+  replanFromUpdate(
+    appointmentId: string,
+    update: TimetableUpdate,
+  ): Promise<void>;
+}
+
+/** Everything besides the cache that an appointment's occurrences depend on. */
+export function listPlanInputs(
+  state: AppState,
+  appointment: Appointment,
+  today: string,
+): unknown[] {
+  const { schoolHolidays, excludedLegs } = state.planning;
+  return [
+    appointment,
+    state.places,
+    schoolHolidays,
+    excludedLegs,
+    today,
+    getLastUnlockedDate(state, appointment.id, today),
+  ];
+}
+
+export function createReplanner({
+  dependencies,
+  dispatcher,
+}: AppContext): Replanner {
+  let queue: Promise<unknown> = Promise.resolve();
+
+  /** Keeps a replan that has read the old cache from following one that has written the new. */
+  function enqueue(replan: () => Promise<void>): Promise<void> {
+    const result = queue.then(replan);
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  return {
+    replanFromCache: (appointmentId) =>
+      enqueue(async () => {
+        const searches = await readSearches(
+          dependencies.storage,
+          appointmentId,
+        );
+        await dispatcher.dispatch({
+          type: "appointmentReplanned",
+          appointmentId,
+          searches,
+          isTimetableUpdate: false,
+        });
+      }),
+    replanFromUpdate: (appointmentId, update) =>
+      enqueue(async () => {
+        if (
+          dispatcher
+            .getState()
+            .appointments.some(({ id }) => id === appointmentId)
+        ) {
+          await dispatcher.dispatch(
+            { type: "appointmentReplanned", appointmentId, ...update },
+            serializeSearches(appointmentId, update.searches),
+          );
+        }
+      }),
+  };
+}

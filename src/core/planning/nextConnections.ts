@@ -1,0 +1,104 @@
+import type { Connection, StopReference } from "../../models/Connection";
+import type { PlannedOccurrence } from "../../models/Plan";
+import type { AppContext } from "../state/Reconciler";
+import type { CompactConnection } from "./CachedSearch";
+import {
+  expandConnection,
+  getAlightingStop,
+  isSelfPaced,
+  moveConnection,
+} from "./connections";
+import { fetchSearch } from "./createSearchLoader";
+import { buildManualConnections } from "./localConnections";
+import { resolveOrNull } from "./resolveOrNull";
+import { findRoute } from "./routes";
+import { readSearches } from "./searchCache";
+import { findExcludedLeg } from "./selectConnection";
+
+interface NextConnections {
+  /** Sorted by departure. */
+  connections: Connection[];
+  /** False if the cache has none and the server could not be asked. */
+  isComplete: boolean;
+}
+
+function removeDuplicates(
+  connections: CompactConnection[],
+): CompactConnection[] {
+  const entries = connections.map(
+    (item) => [`${item.departureAtMs}/${item.arrivalAtMs}`, item] as const,
+  );
+  return [...new Map(entries).values()];
+}
+
+/** The connections from a stop to the plan's last stop: from the cache, else from the server. */
+export async function findNextConnections(
+  { dependencies, dispatcher }: AppContext,
+  occurrence: PlannedOccurrence,
+  { from, departAtMs }: { from: StopReference; departAtMs: number },
+): Promise<NextConnections> {
+  const { appointments, planning } = dispatcher.getState();
+  const appointment = appointments.find(
+    ({ id }) => id === occurrence.appointmentId,
+  );
+  const planned = occurrence.plan?.connection;
+  if (!planned) {
+    return { connections: [], isComplete: true };
+  }
+  if (isSelfPaced(planned.legs[0])) {
+    return {
+      connections: [moveConnection(planned, departAtMs)],
+      isComplete: true,
+    };
+  }
+  if (planned.toStopId === "") {
+    const route = appointment && findRoute(appointment, occurrence.origin.id);
+    const rides =
+      route?.mode === "manual" ? buildManualConnections(occurrence, route) : [];
+    return {
+      connections: rides.filter(
+        ({ departureAtMs }) => departureAtMs >= departAtMs,
+      ),
+      isComplete: true,
+    };
+  }
+
+  const selectUsable = (connections: CompactConnection[]) =>
+    removeDuplicates(connections)
+      .filter(({ departureAtMs }) => departureAtMs >= departAtMs)
+      .map(expandConnection)
+      .filter(
+        (connection) => !findExcludedLeg(planning.excludedLegs, connection),
+      )
+      .sort(
+        (first, second) =>
+          first.departureAtMs - second.departureAtMs ||
+          first.arrivalAtMs - second.arrivalAtMs,
+      );
+  const cached = selectUsable(
+    (await readSearches(dependencies.storage, occurrence.appointmentId))
+      .filter(({ date }) => date === occurrence.date)
+      .flatMap(({ connections }) => connections)
+      .filter(
+        ({ template }) =>
+          template.fromStopId === from.id &&
+          template.toStopId === planned.toStopId,
+      ),
+  );
+  if (cached.length > 0) {
+    return { connections: cached, isComplete: true };
+  }
+  const request = {
+    date: occurrence.date,
+    from,
+    to: { id: planned.toStopId, name: getAlightingStop(planned).stopName },
+    search: { departAtMs, localOnly: appointment?.localOnly ?? false },
+  };
+  const fetched = await resolveOrNull(
+    fetchSearch(dependencies.publicApi, request, dependencies.clock.getNowMs()),
+  );
+  return {
+    connections: selectUsable(fetched?.connections ?? []),
+    isComplete: fetched !== null,
+  };
+}

@@ -1,0 +1,73 @@
+import type { Appointment } from "../../models/Appointment";
+import type { Place } from "../../models/Place";
+import type { Route } from "../../models/Route";
+import { buildDirectRoute, listOriginPlaceIds } from "./routes";
+
+/** What deleting the place does: `changed` use it as an origin on some days only. */
+export function findAppointmentsUsingPlace(
+  appointments: Appointment[],
+  placeId: string,
+): { deleted: Appointment[]; changed: Appointment[] } {
+  const deleted = appointments.filter(
+    ({ originPlaceId, destinationPlaceId }) =>
+      originPlaceId === placeId || destinationPlaceId === placeId,
+  );
+  const changed = appointments.filter(
+    (appointment) =>
+      !deleted.includes(appointment) &&
+      listOriginPlaceIds(appointment).includes(placeId),
+  );
+  return { deleted, changed };
+}
+
+/** The days that started at the place start at the main origin. */
+export function removeOrigin(
+  appointment: Appointment,
+  placeId: string,
+): Appointment {
+  const clearOrigin = <Rule extends { originPlaceId: string | null }>(
+    rule: Rule,
+  ): Rule =>
+    rule.originPlaceId === placeId ? { ...rule, originPlaceId: null } : rule;
+  const isOtherOrigin = ({ originPlaceId }: { originPlaceId: string }) =>
+    originPlaceId !== placeId;
+  return {
+    ...appointment,
+    alternatingOrigin:
+      appointment.alternatingOrigin?.placeId === placeId
+        ? null
+        : appointment.alternatingOrigin,
+    weekdayOverrides: appointment.weekdayOverrides.map(clearOrigin),
+    dateChanges: appointment.dateChanges.map(clearOrigin),
+    preferredDepartures: appointment.preferredDepartures.filter(isOtherOrigin),
+    routes: appointment.routes.filter(isOtherOrigin),
+  };
+}
+
+/** After a place has moved, its routes are chosen again, and a bike ride is estimated again. */
+export function resetRoutesOfPlace(
+  appointment: Appointment,
+  placeId: string,
+  places: Place[],
+): Appointment {
+  const isAffected = (route: Route) =>
+    route.mode !== "manual" &&
+    (route.originPlaceId === placeId || route.destinationPlaceId === placeId);
+  if (!appointment.routes.some(isAffected)) {
+    return appointment;
+  }
+  const routes = appointment.routes.flatMap((route): Route[] => {
+    if (!isAffected(route)) {
+      return [route];
+    }
+    const origin = places.find(({ id }) => id === route.originPlaceId);
+    const destination = places.find(
+      ({ id }) => id === route.destinationPlaceId,
+    );
+    // A walk may have been chosen only because it was faster, so it is decided again too.
+    return route.mode === "bike" && origin && destination
+      ? [buildDirectRoute("bike", origin, destination)]
+      : [];
+  });
+  return { ...appointment, routes };
+}

@@ -1,0 +1,92 @@
+import type { Appointment } from "../../models/Appointment";
+import type { Plan } from "../../models/Plan";
+import type { Route } from "../../models/Route";
+import type { AppContext } from "../state/Reconciler";
+import {
+  chooseDayRoute,
+  isSameLocation,
+  type RouteFailure,
+} from "./chooseRoute";
+import { createSearchLoader, loadDaySearches } from "./createSearchLoader";
+import { refreshAppointmentHolidays } from "./loadTimetable";
+import { planUnconfirmedDay } from "./planAppointment";
+import { planDay } from "./planDay";
+import { resolveOrNull } from "./resolveOrNull";
+import { findRoute, setRoute } from "./routes";
+import { listScheduledDays, type ScheduledDay } from "./scheduledDays";
+
+/** Today can be out of reach, and the day after it without service. */
+const MAX_PREVIEW_DAY_COUNT = 3;
+
+export type AppointmentPreview =
+  | {
+      outcome: "onTime" | "late";
+      route: Route;
+      date: string;
+      arriveByMs: number;
+      plan: Plan;
+    }
+  | { outcome: "noDate" }
+  | RouteFailure;
+
+async function previewDay(
+  { dependencies }: AppContext,
+  draft: Appointment,
+  day: ScheduledDay,
+): Promise<AppointmentPreview> {
+  if (isSameLocation(day.origin, day.destination)) {
+    return { outcome: "sameLocation" };
+  }
+  const nowMs = dependencies.clock.getNowMs();
+  const options = { localOnly: draft.localOnly, nowMs };
+  let route = findRoute(draft, day.origin.id);
+  if (!route) {
+    const choice = await chooseDayRoute(dependencies.publicApi, day, options);
+    if (choice.outcome !== "chosen") {
+      return choice;
+    }
+    route = choice.route;
+  }
+  const loader = createSearchLoader(dependencies.publicApi, nowMs);
+  if (
+    route.mode === "transit" &&
+    (await resolveOrNull(loadDaySearches(loader, day, route, options))) === null
+  ) {
+    return { outcome: "unreachable" };
+  }
+  const input = {
+    appointment: setRoute(draft, route),
+    searches: loader.getLoadedSearches(),
+    excludedLegs: [],
+  };
+  const plan = planDay(input, day) ?? planUnconfirmedDay(input, day, [], nowMs);
+  if (!plan) {
+    return { outcome: "noConnection" };
+  }
+  const outcome = plan.arriveEstimateMs <= day.arriveByMs ? "onTime" : "late";
+  return { outcome, route, date: day.date, arriveByMs: day.arriveByMs, plan };
+}
+
+/** Plans the next reachable date of an appointment that need not be saved. */
+export async function previewAppointment(
+  context: AppContext,
+  draft: Appointment,
+): Promise<AppointmentPreview> {
+  await refreshAppointmentHolidays(context, draft);
+  const nowMs = context.dependencies.clock.getNowMs();
+  // As the only appointment, the draft is never locked by the free tier.
+  const state = { ...context.dispatcher.getState(), appointments: [draft] };
+  const days = listScheduledDays(state, draft, nowMs).filter(
+    ({ silence }) => !silence,
+  );
+  let result: AppointmentPreview = { outcome: "noDate" };
+  for (const day of days.slice(0, MAX_PREVIEW_DAY_COUNT)) {
+    const preview = await previewDay(context, draft, day);
+    if (preview.outcome === "noConnection") {
+      result = preview;
+    } else if (!("plan" in preview) || preview.plan.leaveAtMs > nowMs) {
+      return preview;
+    }
+  }
+  return result;
+}

@@ -1,0 +1,203 @@
+import type { Appointment } from "../../models/Appointment";
+import type { AppState } from "../../models/AppState";
+import type { Place } from "../../models/Place";
+import type { Silence } from "../../models/Plan";
+import { findHolidayRegion } from "../holidays/holidayRegion";
+import { findPublicHoliday } from "../holidays/publicHolidays";
+import { findSchoolHoliday } from "../holidays/schoolHolidays";
+import { getBerlinDate, toBerlinInstant } from "../time/berlinTime";
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekday,
+  getWeekStart,
+} from "../time/calendar";
+import { getLastUnlockedDate } from "./freeTier";
+
+export const PLANNING_WINDOW_DAY_COUNT = 14;
+const MIN_RINGING_DAY_COUNT = 10;
+/** Ends the search for ringing days behind a pause of years. */
+const MAX_SEARCH_DAY_COUNT = 3 * 366;
+
+/** What an appointment's rules say about one date, before any connection is known. */
+export interface ScheduledDay {
+  date: string;
+  arriveAt: string;
+  arriveByMs: number;
+  origin: Place;
+  destination: Place;
+  /** The departure of the connection that the user chose. */
+  departAt: string | null;
+  silence: Silence | null;
+}
+
+function findAlternatingOriginId(
+  { alternatingOrigin }: Appointment,
+  date: string,
+): string | null {
+  if (!alternatingOrigin) {
+    return null;
+  }
+  const dayCount = countDaysBetween(
+    getWeekStart(alternatingOrigin.referenceDate),
+    getWeekStart(date),
+  );
+  return dayCount % 14 === 0 ? alternatingOrigin.placeId : null;
+}
+
+export function resolveDateRules(
+  appointment: Appointment,
+  date: string,
+): { arriveAt: string; originPlaceId: string; departAt: string | null } {
+  const weekday = getWeekday(date);
+  const change = appointment.dateChanges.find((item) => item.date === date);
+  const override = appointment.weekdayOverrides.find(
+    (item) => item.weekday === weekday,
+  );
+  const arriveAt =
+    change?.arriveAt ?? override?.arriveAt ?? appointment.arriveAt;
+  const originPlaceId =
+    change?.originPlaceId ??
+    override?.originPlaceId ??
+    findAlternatingOriginId(appointment, date) ??
+    appointment.originPlaceId;
+  const preference = appointment.preferredDepartures.find(
+    (item) =>
+      item.arriveAt === arriveAt && item.originPlaceId === originPlaceId,
+  );
+  return {
+    arriveAt,
+    originPlaceId,
+    departAt: change?.departAt ?? preference?.departAt ?? null,
+  };
+}
+
+function findSilence(
+  state: AppState,
+  appointment: Appointment,
+  date: string,
+  origin: Place,
+): Silence | null {
+  const ringMode = appointment.dateChanges.find(
+    (change) => change.date === date,
+  )?.ringMode;
+  if (ringMode === "ring") {
+    return null;
+  }
+  if (ringMode === "skip") {
+    return { reason: "skipped", holidayName: null };
+  }
+  if (
+    appointment.pauses.some(
+      ({ startDate, endDate }) => startDate <= date && date <= endDate,
+    )
+  ) {
+    return { reason: "paused", holidayName: null };
+  }
+  // Whoever picks a single date means that date, holiday or not.
+  if (appointment.oneOffDate !== null) {
+    return null;
+  }
+  const region = findHolidayRegion(origin, state.places);
+  const publicHoliday = findPublicHoliday(date, region);
+  if (publicHoliday) {
+    return { reason: "publicHoliday", holidayName: publicHoliday };
+  }
+  const schoolHoliday =
+    appointment.skipSchoolHolidays &&
+    findSchoolHoliday(date, region, state.planning.schoolHolidays);
+  return schoolHoliday
+    ? { reason: "schoolHoliday", holidayName: schoolHoliday }
+    : null;
+}
+
+/** Null if one of the date's two places does not exist. */
+function buildScheduledDay(
+  state: AppState,
+  appointment: Appointment,
+  date: string,
+): ScheduledDay | null {
+  const { arriveAt, originPlaceId, departAt } = resolveDateRules(
+    appointment,
+    date,
+  );
+  const origin = state.places.find(({ id }) => id === originPlaceId);
+  const destination = state.places.find(
+    ({ id }) => id === appointment.destinationPlaceId,
+  );
+  if (!origin || !destination) {
+    return null;
+  }
+  const silence = findSilence(state, appointment, date, origin);
+  return {
+    date,
+    arriveAt,
+    arriveByMs: toBerlinInstant(date, arriveAt),
+    origin,
+    destination,
+    departAt,
+    silence,
+  };
+}
+
+function* iterateDates(
+  { oneOffDate, weekdays }: Appointment,
+  today: string,
+): Generator<string> {
+  if (oneOffDate !== null) {
+    yield oneOffDate;
+    return;
+  }
+  for (let dayIndex = 0; dayIndex < MAX_SEARCH_DAY_COUNT; dayIndex += 1) {
+    const date = addCalendarDays(today, dayIndex);
+    if (weekdays.includes(getWeekday(date))) {
+      yield date;
+    }
+  }
+}
+
+/**
+ * The appointment's days whose arrival time lies ahead: all within the planning window, and beyond
+ * it those that ring, until ten after today do.
+ */
+export function listScheduledDays(
+  state: AppState,
+  appointment: Appointment,
+  nowMs: number,
+): ScheduledDay[] {
+  const today = getBerlinDate(nowMs);
+  const windowEndDate = addCalendarDays(today, PLANNING_WINDOW_DAY_COUNT);
+  const lastUnlockedDate = getLastUnlockedDate(state, appointment.id, today);
+  const days: ScheduledDay[] = [];
+  let ringingDayCount = 0;
+  for (const date of iterateDates(appointment, today)) {
+    const isInWindow = date <= windowEndDate || date === appointment.oneOffDate;
+    const isLocked = lastUnlockedDate !== null && date > lastUnlockedDate;
+    if (!isInWindow && (isLocked || ringingDayCount >= MIN_RINGING_DAY_COUNT)) {
+      break;
+    }
+    const day = buildScheduledDay(state, appointment, date);
+    if (!day || day.arriveByMs <= nowMs) {
+      continue;
+    }
+    const silence: Silence | null = isLocked
+      ? { reason: "plusRequired", holidayName: null }
+      : day.silence;
+    if (isInWindow || !silence) {
+      days.push({ ...day, silence });
+    }
+    if (!silence && date > today) {
+      ringingDayCount += 1;
+    }
+  }
+  return days;
+}
+
+/** The same weekday within the coming week, which stands in for a day beyond the timetable's end. */
+export function getProxyDay(day: ScheduledDay, nowMs: number): ScheduledDay {
+  const weekCount = Math.floor(
+    (countDaysBetween(getBerlinDate(nowMs), day.date) - 1) / 7,
+  );
+  const date = addCalendarDays(day.date, -7 * Math.max(0, weekCount));
+  return { ...day, date, arriveByMs: toBerlinInstant(date, day.arriveAt) };
+}

@@ -1,0 +1,48 @@
+import type { ForecastHour, PlanningState } from "../../models/PlanningState";
+import type { PlannedOccurrence } from "../../models/Plan";
+import { HOUR_MS } from "../time/units";
+
+const LIKELY_RAIN_PERCENT = 50;
+const COLD_CELSIUS = 3;
+const HOT_CELSIUS = 28;
+
+export type WeatherAdvice = "ice" | "snow" | "umbrella" | "cold" | "heat";
+
+/** The forecast for the origin in the hour nearest to leaving. */
+export function findLeaveForecast(
+  forecasts: PlanningState["forecasts"],
+  { origin, plan }: Pick<PlannedOccurrence, "origin" | "plan">,
+): ForecastHour | null {
+  if (!plan) {
+    return null;
+  }
+  return (
+    forecasts[origin.id]?.hours.find(
+      ({ atMs }) => Math.abs(atMs - plan.leaveAtMs) <= HOUR_MS / 2,
+    ) ?? null
+  );
+}
+
+export function getWeatherAdvice({
+  condition,
+  precipitationProbabilityPercent,
+  temperatureCelsius,
+}: ForecastHour): WeatherAdvice | null {
+  if (condition === "freezingRain") {
+    return "ice";
+  }
+  if (condition === "snow") {
+    return "snow";
+  }
+  if (
+    condition === "rain" ||
+    condition === "thunderstorm" ||
+    (precipitationProbabilityPercent ?? 0) >= LIKELY_RAIN_PERCENT
+  ) {
+    return "umbrella";
+  }
+  if (temperatureCelsius <= COLD_CELSIUS) {
+    return "cold";
+  }
+  return temperatureCelsius >= HOT_CELSIUS ? "heat" : null;
+}
