@@ -1,6 +1,3 @@
-import swagger from "@fastify/swagger";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
-
 import { type ApiServer, createBaseServer } from "../shared/createBaseServer";
 import type { AccountDependencies } from "./AccountDependencies";
 import { registerApiRoutes } from "./http/apiRoutes";
@@ -8,7 +5,7 @@ import { registerDeletionRoutes } from "./http/deletionRoutes";
 import { logServiceError } from "./http/logServiceError";
 import { registerStoreNotificationRoutes } from "./http/storeNotificationRoutes";
 
-/** Builds the server without listening or running jobs. `server.swagger()` describes its routes. */
+/** Builds the server without listening or running jobs. */
 export async function buildAccountServer(
   dependencies: AccountDependencies,
 ): Promise<ApiServer> {
@@ -16,16 +13,6 @@ export async function buildAccountServer(
     logger: dependencies.logger,
     trustedProxies: dependencies.trustedProxies,
     checkHealth: () => dependencies.store.checkHealth(),
-  });
-  await server.register(swagger, {
-    openapi: {
-      openapi: "3.1.0",
-      info: { title: "Startklar account API", version: "1" },
-      components: {
-        securitySchemes: { session: { type: "http", scheme: "bearer" } },
-      },
-    },
-    transform: jsonSchemaTransform,
   });
   server.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");

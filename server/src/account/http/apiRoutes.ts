@@ -1,3 +1,4 @@
+import type {} from "@fastify/swagger";
 import {
   type AccountRouteName,
   accountRoutes,

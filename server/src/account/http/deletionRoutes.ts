@@ -74,7 +74,7 @@ export async function registerDeletionRoutes(
 
   server.post(
     "/account-deletion",
-    { schema: { hide: true, body: formSchema } },
+    { schema: { body: formSchema } },
     async (request, reply) => {
       try {
         return sendPage(

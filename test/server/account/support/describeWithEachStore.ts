@@ -27,7 +27,15 @@ export function setUpScenario(storeKind, options = {}) {
       logger,
       store,
     });
-    Object.assign(scenario, createScenario(backend), { database });
+    // pg-boss schedules retries by the database's clock.
+    const skipRetryDelay = async () =>
+      database
+        ? database.runQuery("update pgboss.job set start_after = now()")
+        : scenario.advanceMinutes(1);
+    Object.assign(scenario, createScenario(backend), {
+      database,
+      skipRetryDelay,
+    });
   });
   beforeEach(() => {
     clock.setNowMs?.(START_MS);
