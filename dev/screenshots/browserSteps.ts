@@ -1,0 +1,85 @@
+import axe from "axe-core";
+
+import { getMaxFontScale } from "../../src/app/typography";
+import type { CatalogueEntry } from "./CatalogueEntry";
+
+// The part of taking a screenshot that runs in the page.
+
+const DEFAULT_NOW_MS = Date.parse("2027-01-11T20:00:00+01:00");
+
+export async function setUpEntry(
+  filePath: string,
+  name: string,
+  languageCode: string,
+): Promise<void> {
+  const { phone } = window;
+  const { entries }: { entries: CatalogueEntry[] } = await import(
+    /* @vite-ignore */ `/@fs${filePath}`
+  );
+  const {
+    nowMs = DEFAULT_NOW_MS,
+    permissionStatus = "granted",
+    settings,
+    storageEntries,
+    setUp,
+  } = entries.find((entry) => entry.name === name)!;
+  await Promise.all([
+    phone.sendControl("/clock", { nowMs }),
+    phone.sendControl("/realtime", {}),
+    phone.sendControl("/timetable", { variant: "regular" }),
+    phone.sendControl("/weather", {
+      weather: { condition: "rain", temperatureCelsius: 4 },
+    }),
+  ]);
+  await phone.reset({
+    nowMs,
+    permissionStatus,
+    storageEntries,
+    languageCode,
+    settings: { isOnboardingComplete: true, ...settings },
+  });
+  await setUp?.(phone);
+  await phone.settle();
+}
+
+/** Imitates the system's font size, which react-native-web ignores. `useWindowDimensions` still reports 1. */
+export function scaleFonts(fontScale: number): void {
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
+  ]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontFamily,
+        fontSize: parseFloat(fontSize),
+        lineHeight: parseFloat(lineHeight),
+      };
+    })
+    .filter(
+      ({ element, fontFamily }) =>
+        fontFamily.startsWith("Figtree") && !element.closest("[role=tablist]"),
+    );
+  for (const { element, fontSize, lineHeight } of texts) {
+    const scale = Math.min(fontScale, getMaxFontScale(fontSize));
+    element.style.fontSize = `${fontSize * scale}px`;
+    element.style.lineHeight = `${lineHeight * scale}px`;
+  }
+}
+
+/** The serious and critical findings of axe-core, one line each. */
+export async function findAccessibilityViolations(): Promise<string[]> {
+  const { violations } = await axe.run(document.body, {
+    resultTypes: ["violations"],
+    // A phone scrolls by touch and by screen reader, not by keyboard focus.
+    rules: { "scrollable-region-focusable": { enabled: false } },
+  });
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ any, all, none, html }) =>
+          `${id}: ${[...any, ...all, ...none][0]?.message} ${html.replace(/ (class|style|dir)="[^"]*"/g, "").slice(0, 140)}`,
+      ),
+    );
+}
