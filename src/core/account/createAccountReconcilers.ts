@@ -1,7 +1,20 @@
 import type { AppContext, Reconciler } from "../state/Reconciler";
+import { applyAcceptedProposals } from "./applyAcceptedProposals";
+import { applyCantGoAnswers } from "./cantGo/applyCantGoAnswers";
+import { createPushReconciler } from "./createPushReconciler";
+import { createSyncReconciler } from "./createSyncReconciler";
+import { createLocationReconciler } from "./sharing/createLocationReconciler";
+import { showFamilyNotifications } from "./showFamilyNotifications";
 
 export function createAccountReconcilers(
-  _context: AppContext,
+  context: AppContext,
 ): Record<string, Reconciler> {
-  return {};
+  return {
+    accountSync: createSyncReconciler(context),
+    pushToken: createPushReconciler(context),
+    sharedLocation: createLocationReconciler(context),
+    cantGoAnswers: () => applyCantGoAnswers(context),
+    acceptedProposals: () => applyAcceptedProposals(context),
+    familyNotifications: () => showFamilyNotifications(context),
+  };
 }

@@ -6,6 +6,7 @@ export interface Receipt {
   token: string;
 }
 
+/** `priceText` is the monthly price as the store formats it. */
 export type BillingStatus =
   | { isAvailable: false }
   | { isAvailable: true; priceText: string; isTrialAvailable: boolean };
@@ -15,6 +16,8 @@ export type PurchaseResult =
   | { outcome: "cancelled" | "refused" | "unavailable" };
 
 export interface Billing {
+  /** Whether this build can sell at all. Reading it contacts no store, so it is safe before sign-in. */
+  readonly isSupported: boolean;
   getStatus(): Promise<BillingStatus>;
   /** The store attaches `accountToken` to the purchase, which binds it to the account. */
   purchasePlus(accountToken: string): Promise<PurchaseResult>;

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { AppText } from "../../../components/AppText";
+import { Icon, type IconName } from "../../../components/Icon";
+
+interface FootnoteProps {
+  icon: IconName;
+  children: string;
+}
+
+export function Footnote({ icon, children }: FootnoteProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.footnote}>
+      <Icon name={icon} size={18} color={colors.onSurfaceVariant} />
+      <AppText variant="caption" isMuted style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: {
+    flexDirection: "row",
+    gap: spacing.sm,
+    marginHorizontal: spacing.xs,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  type Profile,
+  profileSchema,
+} from "@startklar/api-schema/account";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { todayAtom } from "../../../atoms/timeAtoms";
+import { Button } from "../../../components/Button";
+import { FormTextField } from "../../../components/FormTextField";
+import { Screen } from "../../../components/Screen";
+import { useAccountAction } from "../hooks/useAccountAction";
+import { FormHeading } from "./FormHeading";
+
+function createResolver(currentYear: number) {
+  const birthYear = z
+    .string()
+    .transform(Number)
+    .pipe(profileSchema.shape.birthYear.max(currentYear));
+  return zodResolver(profileSchema.extend({ birthYear }), {
+    error: ({ path }) =>
+      path?.[0] === "displayName"
+        ? "profile.nameInvalid"
+        : "profile.birthYearInvalid",
+  });
+}
+
+interface ProfileFormProps {
+  title: string;
+  message?: string;
+  submitLabel: string;
+  profile?: Profile | null;
+  isBirthYearLocked?: boolean;
+  /** A rejection is shown with its reason. */
+  onSubmit: (profile: Profile) => Promise<void>;
+}
+
+export function ProfileForm({
+  title,
+  message,
+  submitLabel,
+  profile,
+  isBirthYearLocked,
+  onSubmit,
+}: ProfileFormProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const { runAction, isRunning } = useAccountAction();
+  const { control, handleSubmit } = useForm({
+    resolver: createResolver(Number(today.slice(0, 4))),
+    defaultValues: {
+      displayName: profile?.displayName ?? "",
+      birthYear: String(profile?.birthYear ?? ""),
+    },
+  });
+
+  const submitForm = handleSubmit((values) =>
+    runAction(() => onSubmit(values)),
+  );
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={isRunning}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormHeading
+        icon="account-outline"
+        title={t("profile.headline")}
+        message={message ?? t("profile.message")}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t("profile.name")}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="birthYear"
+        label={t("profile.birthYear")}
+        hint={t(
+          isBirthYearLocked
+            ? "profile.birthYearLocked"
+            : "profile.birthYearHint",
+        )}
+        readOnly={isBirthYearLocked}
+        inputMode="numeric"
+        maxLength={4}
+      />
+    </Screen>
+  );
+}
