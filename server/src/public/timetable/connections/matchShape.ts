@@ -5,10 +5,19 @@ import { SHAPE_UNITS_PER_DEGREE } from "../storage/TimetableData";
 /** About 500 m. A shape that passes a stop at a greater distance belongs to another trip. */
 const MAX_STOP_DISTANCE_UNITS = 450;
 
-/** For each segment of the shape, the share of it that lies before `stop`, and the distance. */
-function projectStop(points: Int32Array, stop: Coordinate) {
+/** A stop's nearest position on each segment of a shape. */
+interface Projection {
+  /** How far along the segment it lies, as a share and as a length. */
+  shares: Float32Array;
+  lengths: Float32Array;
+  /** Its distance from the stop. */
+  distances: Float32Array;
+}
+
+function projectStop(points: Int32Array, stop: Coordinate): Projection {
   const segmentCount = points.length / 2 - 1;
   const shares = new Float32Array(segmentCount);
+  const lengths = new Float32Array(segmentCount);
   const distances = new Float32Array(segmentCount);
   const lonScale = Math.cos((stop.lat * Math.PI) / 180);
   for (let segment = 0; segment < segmentCount; segment++) {
@@ -18,22 +27,43 @@ function projectStop(points: Int32Array, stop: Coordinate) {
     const stopX = (stop.lon * SHAPE_UNITS_PER_DEGREE - lon) * lonScale;
     const endY = points[segment * 2 + 2] - lat;
     const endX = (points[segment * 2 + 3] - lon) * lonScale;
-    const ratio = (stopX * endX + stopY * endY) / (endX ** 2 + endY ** 2 || 1);
+    const squaredLength = endX ** 2 + endY ** 2;
+    const ratio = (stopX * endX + stopY * endY) / (squaredLength || 1);
     const share = Math.min(Math.max(ratio, 0), 1);
     shares[segment] = share;
+    lengths[segment] = share * Math.sqrt(squaredLength);
     distances[segment] = Math.sqrt(
       (stopX - share * endX) ** 2 + (stopY - share * endY) ** 2,
     );
   }
-  return { shares, distances };
+  return { shares, lengths, distances };
 }
 
-function findMinIndex(values: Float32Array, lastIndex: number): number {
-  let minIndex = 0;
-  for (let index = 1; index <= lastIndex; index++) {
-    minIndex = values[index] < values[minIndex] ? index : minIndex;
-  }
-  return minIndex;
+/**
+ * For each segment, the least total distance of all stops so far with the current one on it, and
+ * the segment of the previous stop that gives it. Going backwards within a segment counts too.
+ */
+function extendMatch(
+  previousCosts: Float32Array,
+  previous: Projection,
+  current: Projection,
+) {
+  const previousSegments = new Int32Array(previousCosts.length);
+  let bestEarlierSegment = 0;
+  let bestEarlierCost = Infinity;
+  const costs = previousCosts.map((previousCost, segment) => {
+    const backwardLength = previous.lengths[segment] - current.lengths[segment];
+    const sameSegmentCost = previousCost + Math.max(backwardLength, 0);
+    const cost = Math.min(sameSegmentCost, bestEarlierCost);
+    previousSegments[segment] =
+      sameSegmentCost < bestEarlierCost ? segment : bestEarlierSegment;
+    if (previousCost < bestEarlierCost) {
+      bestEarlierCost = previousCost;
+      bestEarlierSegment = segment;
+    }
+    return cost + current.distances[segment];
+  });
+  return { costs, previousSegments };
 }
 
 /**
@@ -46,22 +76,23 @@ export function matchShape(
   stops: Coordinate[],
 ): (number | null)[] {
   const projections = stops.map((stop) => projectStop(points, stop));
-  /** `costs[i][s]` is the least total distance of the stops up to `i`, with `i` on segment `s`. */
-  const costs = [projections[0].distances];
-  for (let index = 1; index < stops.length; index++) {
-    let minPreviousCost = Infinity;
-    costs[index] = projections[index].distances.map((distance, segment) => {
-      minPreviousCost = Math.min(minPreviousCost, costs[index - 1][segment]);
-      return minPreviousCost + distance;
-    });
+  const matches = [
+    extendMatch(projections[0].distances, projections[0], projections[1]),
+  ];
+  for (let index = 2; index < stops.length; index++) {
+    const { costs } = matches[index - 2];
+    matches.push(
+      extendMatch(costs, projections[index - 1], projections[index]),
+    );
   }
-  const locations: (number | null)[] = [];
-  let segment = costs[0].length - 1;
-  for (let index = stops.length - 1; index >= 0; index--) {
-    segment = findMinIndex(costs[index], segment);
-    const { distances, shares } = projections[index];
+  const { costs } = matches[matches.length - 1];
+  const segments = [costs.indexOf(costs.reduce((a, b) => Math.min(a, b)))];
+  for (const { previousSegments } of matches.reverse()) {
+    segments.unshift(previousSegments[segments[0]]);
+  }
+  return projections.map(({ distances, shares }, index) => {
+    const segment = segments[index];
     const isNear = distances[segment] <= MAX_STOP_DISTANCE_UNITS;
-    locations.unshift(isNear ? segment + shares[segment] : null);
-  }
-  return locations;
+    return isNear ? segment + shares[segment] : null;
+  });
 }
