@@ -1,5 +1,14 @@
 /** Packages that ship ES modules only, which Jest must transform. */
-const ES_MODULE_PACKAGES = ["@noble", "cookie", "crypto-es", "jose", "kdbush"];
+const ES_MODULE_PACKAGES = [
+  "@formatjs",
+  "@noble",
+  "color(-convert|-name|-string)?",
+  "cookie",
+  "crypto-es",
+  "jose",
+  "kdbush",
+  "uuid",
+];
 
 const REACT_NATIVE_PACKAGES = [
   "(jest-)?react-native[^/]*",

@@ -127,7 +127,7 @@ export function createFakeDevice({
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     sharing: createFakeSharing(),
-    billing: createFakeBilling(),
+    billing: createFakeBilling(clock),
     push: createFakePushReceiver(),
     publicApi: createPublicApi(
       network.connectClient("public", publicHttpClient),
