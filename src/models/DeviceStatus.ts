@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { instantSchema } from "./primitives";
+
 export const permissionKindSchema = z.enum([
   /** Precise location while the app is in use. Approximate location counts as denied. */
   "location",
@@ -46,7 +48,19 @@ export type DeviceCondition = z.infer<typeof deviceConditionSchema>;
 export const deviceStatusSchema = z.object({
   /** As last read from the system; null before the first reading. */
   permissions: permissionStatusesSchema.nullable(),
+  condition: deviceConditionSchema
+    .extend({ readAtMs: instantSchema })
+    .nullable(),
+  /** Whether the evening notification also comes when there is nothing to fix. */
+  announcesReadiness: z.boolean(),
+  /** The user has seen the report of every lost alarm up to this instant. */
+  lostAlarmsSeenUntilMs: instantSchema,
 });
 export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
 
-export const INITIAL_DEVICE_STATUS: DeviceStatus = { permissions: null };
+export const INITIAL_DEVICE_STATUS: DeviceStatus = {
+  permissions: null,
+  condition: null,
+  announcesReadiness: true,
+  lostAlarmsSeenUntilMs: 0,
+};

@@ -1,4 +1,5 @@
 import { createAccountReconcilers } from "../account/createAccountReconcilers";
+import { createPushGateway } from "../account/PushGateway";
 import { createI18n, selectLanguage } from "../i18n/createI18n";
 import { createNotificationReconciler } from "../notifications/createNotificationReconciler";
 import { createMorningReconcilers } from "../occurrence/createMorningReconcilers";
@@ -8,6 +9,7 @@ import { createReadinessReconcilers } from "../readiness/createReadinessReconcil
 import { createProgressReconcilers } from "../statistics/createProgressReconcilers";
 import { loadState } from "../storage/stateStorage";
 import { SECOND_MS } from "../time/units";
+import { createWidgetReconciler } from "../widget/createWidgetReconciler";
 import { createDispatcher } from "./createDispatcher";
 import { createReconcileLoop, type ReconcileLoop } from "./createReconcileLoop";
 import type { AppContext, ReconcileCause } from "./Reconciler";
@@ -32,7 +34,7 @@ export async function createRuntime(
     deviceEvents,
     lifecycle,
     network,
-    push,
+
     storage,
     systemSettings,
   } = dependencies;
@@ -52,6 +54,7 @@ export async function createRuntime(
     ...createProgressReconcilers(context),
     ...createAccountReconcilers(context),
     notifications: createNotificationReconciler(context),
+    widgets: createWidgetReconciler(context),
   });
   let lastIntervalIndex: number | undefined;
 
@@ -78,7 +81,7 @@ export async function createRuntime(
     deviceEvents.onAppend(() => requestRun("update")),
     lifecycle.onForeground(() => requestRun("refresh")),
     network.onChange(() => requestRun("refresh")),
-    push.onMessage(() => requestRun("refresh")),
+    createPushGateway(context).onMessage(() => requestRun("refresh")),
   ];
   requestRun("refresh");
 

@@ -1,0 +1,42 @@
+import type { WidgetTaskHandler } from "react-native-android-widget";
+
+import type { Runtime } from "../../core/state/createRuntime";
+import {
+  buildWidgetSnapshot,
+  findCurrentEntry,
+} from "../../core/widget/buildWidgetSnapshot";
+import { DepartureWidget, type DepartureWidgetSize } from "./DepartureWidget";
+
+/** By the class name of the Android widget provider. */
+const SIZES: Record<string, DepartureWidgetSize> = {
+  DepartureSmall: "small",
+  DepartureMedium: "medium",
+  DepartureLarge: "large",
+};
+
+/** Draws an Android widget. Native code runs the task whenever the snapshot's current entry changes. */
+export function createWidgetTask(
+  loadRuntime: () => Promise<Runtime>,
+): WidgetTaskHandler {
+  return async ({ widgetInfo, renderWidget }) => {
+    const { dependencies, dispatcher, i18n } = await loadRuntime();
+    const nowMs = dependencies.clock.getNowMs();
+    const { entries, steps } = buildWidgetSnapshot(
+      dispatcher.getState(),
+      i18n,
+      nowMs,
+    );
+    const entry = findCurrentEntry(entries, nowMs);
+    if (entry) {
+      const props = {
+        entry,
+        steps,
+        size: SIZES[widgetInfo.widgetName] ?? "medium",
+      };
+      renderWidget({
+        light: <DepartureWidget {...props} isDark={false} />,
+        dark: <DepartureWidget {...props} isDark />,
+      });
+    }
+  };
+}
