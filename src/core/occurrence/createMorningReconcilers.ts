@@ -1,7 +1,14 @@
 import type { AppContext, Reconciler } from "../state/Reconciler";
+import { createAlarmReconciler } from "./alarms/alarmService";
+import { createOnwardConnectionReconciler } from "./trip/createOnwardConnectionReconciler";
+import { createRealtimeReconciler } from "./trip/createRealtimeReconciler";
 
 export function createMorningReconcilers(
-  _context: AppContext,
+  context: AppContext,
 ): Record<string, Reconciler> {
-  return {};
+  return {
+    alarms: createAlarmReconciler(context),
+    onwardConnections: createOnwardConnectionReconciler(context),
+    realtime: createRealtimeReconciler(context),
+  };
 }

@@ -1,10 +1,114 @@
+import isEqual from "fast-deep-equal";
+
 import type { AppState } from "../../models/AppState";
+import { INITIAL_MORNING_STATE } from "../../models/MorningState";
+import { hasPlus } from "../account/hasPlus";
+import { reducePlanning } from "../planning/reducePlanning";
 import type { AppEvent } from "../state/AppEvent";
+import { dismissTestAlarm, requestTestAlarm } from "./alarms/testAlarm";
+import { applyOccurrenceEvent } from "./applyOccurrenceEvent";
+import type { MorningEvent } from "./MorningEvent";
+import { isRunning } from "./occurrenceSelectors";
+import { reduceDeviceEvent } from "./reduceDeviceEvent";
+import { advanceOccurrence } from "./transitions/advanceOccurrence";
+import { updateMorning, updateOccurrences } from "./updateOccurrences";
+
+/** Lets deadlines pass, and deletes realtime data without Plus. */
+function advanceOccurrences(state: AppState, nowMs: number): AppState {
+  const isRealtimeAllowed = hasPlus(state.account, nowMs);
+  return updateOccurrences(state, (occurrence) =>
+    advanceOccurrence(
+      occurrence.realtime && !isRealtimeAllowed
+        ? { ...occurrence, realtime: null }
+        : occurrence,
+      nowMs,
+    ),
+  );
+}
+
+/** No position is kept outside a morning or a trip. */
+function deleteIdleSensors(state: AppState): AppState {
+  const { sensors } = INITIAL_MORNING_STATE;
+  return isEqual(state.morning.sensors, sensors) ||
+    state.occurrences.some(isRunning)
+    ? state
+    : updateMorning(state, { ...state.morning, sensors });
+}
+
+function applyCantGoAnswer(
+  state: AppState,
+  event: Extract<MorningEvent, { type: "cantGoAnswered" }>,
+  nowMs: number,
+): AppState {
+  const answered = applyOccurrenceEvent(
+    state,
+    event.occurrenceId,
+    event,
+    nowMs,
+  );
+  const occurrence = answered.occurrences.find(
+    ({ id }) => id === event.occurrenceId,
+  );
+  if (answered === state || !occurrence || event.answer !== "okLater") {
+    return answered;
+  }
+  const { appointmentId, date } = occurrence;
+  return reducePlanning(
+    answered,
+    {
+      type: "dateChanged",
+      appointmentId,
+      date,
+      changes: { arriveAt: event.laterTime },
+    },
+    nowMs,
+  );
+}
+
+function applyEvent(state: AppState, event: AppEvent, nowMs: number): AppState {
+  switch (event.type) {
+    case "deviceEventsRead":
+      return event.events.reduce(
+        (current, deviceEvent) =>
+          reduceDeviceEvent(current, deviceEvent, nowMs),
+        state,
+      );
+    case "testAlarmRequested":
+      return updateMorning(state, requestTestAlarm(state.morning, nowMs));
+    case "testAlarmDismissed":
+      return updateMorning(state, dismissTestAlarm(state.morning, nowMs));
+    case "cantGoAnswered":
+      return applyCantGoAnswer(state, event, nowMs);
+    case "snoozePressed":
+    case "wakeAlarmDismissed":
+    case "routineStarted":
+    case "stepCompleted":
+    case "stepReopened":
+    case "stepsSkipped":
+    case "cantGoReported":
+    case "departureConfirmed":
+    case "presenceAtOriginConfirmed":
+    case "missedConnectionReported":
+    case "missedConnectionRetracted":
+    case "onwardConnectionsLoaded":
+    case "carRideReported":
+    case "realtimeLoaded":
+    case "arrivalConfirmed":
+    case "outcomeAcknowledged":
+      return applyOccurrenceEvent(state, event.occurrenceId, event, nowMs);
+    default:
+      return state;
+  }
+}
 
 export function reduceMorning(
   state: AppState,
-  _event: AppEvent,
-  _nowMs: number,
+  event: AppEvent,
+  nowMs: number,
 ): AppState {
-  return state;
+  const advanced = advanceOccurrences(state, nowMs);
+  const updated = applyEvent(advanced, event, nowMs);
+  return deleteIdleSensors(
+    updated === advanced ? advanced : advanceOccurrences(updated, nowMs),
+  );
 }

@@ -1,0 +1,173 @@
+import type { i18n as I18n, TFunction } from "i18next";
+
+import type {
+  AlarmSchedule,
+  ScheduledAlarm,
+  TrackingWindow,
+} from "../../../models/AlarmSchedule";
+import type { AppState } from "../../../models/AppState";
+import type { TestAlarm } from "../../../models/MorningState";
+import type {
+  Occurrence,
+  OccurrenceWithPlan,
+} from "../../../models/Occurrence";
+import { hasPlus } from "../../account/hasPlus";
+import { getReplanInstants } from "../../planning/replanSchedule";
+import { MINUTE_MS } from "../../time/units";
+import { isLocationDenied } from "../detection/manualDeparture";
+import { GEOFENCE_RADIUS_METERS } from "../detection/sensorRules";
+import {
+  findActiveOccurrences,
+  getTimeoutAtMs,
+  getTripEndAtMs,
+} from "../occurrenceSelectors";
+import {
+  getAlarmId,
+  getAlarmVolume,
+  getAlarmWindows,
+  SNOOZE_DURATION_SEC,
+} from "./alarmSelectors";
+import { describeAlarm } from "./describeAlarm";
+import { getTestAlarmEndAtMs, getTestAlarmId } from "./testAlarm";
+
+/** Each background run builds the schedule anew, so the nearest occurrences suffice. */
+const BACKGROUND_RUN_OCCURRENCE_COUNT = 3;
+/** With Plus, a cancellation that is known by then still moves the wake alarm. */
+const REALTIME_CHECK_LEAD_MS = 20 * MINUTE_MS;
+
+interface OccurrenceSchedule {
+  language: string;
+  alarms: ScheduledAlarm[];
+  trackingWindow: TrackingWindow;
+}
+
+const schedulesByOccurrence = new WeakMap<Occurrence, OccurrenceSchedule>();
+
+function buildAlarms(
+  t: TFunction,
+  occurrence: OccurrenceWithPlan,
+): ScheduledAlarm[] {
+  return getAlarmWindows(occurrence).map(({ name, ...window }) => ({
+    ...window,
+    ...describeAlarm(t, occurrence, name),
+    id: getAlarmId(occurrence, name),
+    occurrenceId: occurrence.id,
+    kind: name === "leave" ? "leave" : "wake",
+    snoozeDurationSec: SNOOZE_DURATION_SEC,
+    snoozeCount: occurrence.alarms[name].snoozeCount,
+    snoozedUntilMs: occurrence.alarms[name].snoozedUntilMs,
+    isDismissible: name !== "leave",
+    volume: getAlarmVolume(occurrence, name),
+  }));
+}
+
+function getEndAtMs(occurrence: OccurrenceWithPlan): number {
+  return occurrence.status === "underway"
+    ? getTripEndAtMs(occurrence)
+    : getTimeoutAtMs(occurrence.plan);
+}
+
+function buildTrackingWindow(occurrence: OccurrenceWithPlan): TrackingWindow {
+  const { lat, lon } =
+    occurrence.status === "underway"
+      ? occurrence.destination
+      : occurrence.origin;
+  return {
+    occurrenceId: occurrence.id,
+    startAtMs: occurrence.plan.wakeAtMs,
+    endAtMs: getEndAtMs(occurrence),
+    geofence: { lat, lon, radiusMeters: GEOFENCE_RADIUS_METERS },
+  };
+}
+
+function getOccurrenceSchedule(
+  { t, language }: I18n,
+  occurrence: OccurrenceWithPlan,
+): OccurrenceSchedule {
+  let schedule = schedulesByOccurrence.get(occurrence);
+  if (schedule?.language !== language) {
+    schedule = {
+      language,
+      alarms: buildAlarms(t, occurrence),
+      trackingWindow: buildTrackingWindow(occurrence),
+    };
+    schedulesByOccurrence.set(occurrence, schedule);
+  }
+  return schedule;
+}
+
+function buildTestAlarm(t: TFunction, testAlarm: TestAlarm): ScheduledAlarm {
+  return {
+    id: getTestAlarmId(testAlarm),
+    occurrenceId: "",
+    kind: "test",
+    startAtMs: testAlarm.startAtMs,
+    endAtMs: getTestAlarmEndAtMs(testAlarm),
+    snoozeLimit: 0,
+    snoozeDurationSec: SNOOZE_DURATION_SEC,
+    snoozeCount: 0,
+    snoozedUntilMs: 0,
+    isDismissible: true,
+    volume: "full",
+    title: t("alarm.testTitle"),
+    body: t("alarm.testBody"),
+  };
+}
+
+/** The replans, and each change of status, which widgets and family members must learn of. */
+function getBackgroundRunInstants(state: AppState, nowMs: number): number[] {
+  const instantsMs = findActiveOccurrences(
+    state.occurrences,
+    BACKGROUND_RUN_OCCURRENCE_COUNT,
+  ).flatMap((occurrence) => {
+    const { wakeAtMs, leaveAtMs } = occurrence.plan;
+    const realtimeChecksMs = hasPlus(state.account, nowMs)
+      ? [wakeAtMs - REALTIME_CHECK_LEAD_MS]
+      : [];
+    return [...realtimeChecksMs, wakeAtMs, leaveAtMs, getEndAtMs(occurrence)];
+  });
+  return [...new Set([...getReplanInstants(state, nowMs), ...instantsMs])]
+    .filter((instantMs) => instantMs > nowMs)
+    .sort((first, second) => first - second);
+}
+
+function sortPending<Item extends { startAtMs: number; endAtMs: number }>(
+  items: Item[],
+  nowMs: number,
+): Item[] {
+  return items
+    .filter(({ endAtMs }) => endAtMs > nowMs)
+    .sort((first, second) => first.startAtMs - second.startAtMs);
+}
+
+/** Everything that native code must do from `nowMs` on, should JavaScript never run again. */
+export function buildAlarmSchedule(
+  state: AppState,
+  i18n: I18n,
+  nowMs: number,
+): AlarmSchedule {
+  const { t } = i18n;
+  const { testAlarm } = state.morning;
+  const alarms = testAlarm ? [buildTestAlarm(t, testAlarm)] : [];
+  const trackingWindows: TrackingWindow[] = [];
+  for (const occurrence of findActiveOccurrences(state.occurrences)) {
+    const schedule = getOccurrenceSchedule(i18n, occurrence);
+    alarms.push(...schedule.alarms);
+    trackingWindows.push(schedule.trackingWindow);
+  }
+  return {
+    version: 1,
+    sound: state.settings.alarmSound,
+    labels: {
+      snooze: t("alarm.snooze"),
+      dismiss: t("alarm.dismiss"),
+      open: t("alarm.open"),
+      tracking: t("alarm.tracking"),
+    },
+    alarms: sortPending(alarms, nowMs),
+    trackingWindows: isLocationDenied(state)
+      ? []
+      : sortPending(trackingWindows, nowMs),
+    backgroundRunsAtMs: getBackgroundRunInstants(state, nowMs),
+  };
+}

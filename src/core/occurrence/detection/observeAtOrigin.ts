@@ -1,0 +1,99 @@
+import { getDistanceMeters } from "@startklar/api-schema/public";
+
+import type { LocationFix } from "../../../models/DeviceEvent";
+import type {
+  Occurrence,
+  OccurrenceWithPlan,
+} from "../../../models/Occurrence";
+import { getBoardingStop } from "../../planning/connections";
+import { recordArrival, startTrip } from "../trip/tripTransitions";
+import {
+  GEOFENCE_RADIUS_METERS,
+  getMinDistanceMeters,
+  isAccurate,
+  isInVehicle,
+  isMoving,
+  isWithin,
+  type Observation,
+} from "./sensorRules";
+import { recordReachedStop } from "./stopDetection";
+
+export const DOORSTEP_RADIUS_METERS = 50;
+const FAR_DISTANCE_METERS = 1000;
+/** A phone at home can report a position this far off. */
+const MAX_DRIFT_METERS = 500;
+
+function isFar({ origin }: Occurrence, fix: LocationFix | null): boolean {
+  return (
+    fix !== null &&
+    isAccurate(fix) &&
+    getMinDistanceMeters(fix, origin) > FAR_DISTANCE_METERS
+  );
+}
+
+function getProximity(
+  occurrence: OccurrenceWithPlan,
+  observation: Observation,
+): Occurrence["originProximity"] {
+  const { origin, originProximity, plan } = occurrence;
+  const { latestFix, previousFix } = observation;
+  if (isFar(occurrence, latestFix)) {
+    return isFar(occurrence, previousFix) && originProximity !== "confirmedNear"
+      ? "far"
+      : originProximity;
+  }
+  const stop = getBoardingStop(plan.connection);
+  const isAtNearbyStop = isWithin(
+    latestFix,
+    stop,
+    Math.min(DOORSTEP_RADIUS_METERS, getDistanceMeters(latestFix, origin) / 2),
+  );
+  const isOutside =
+    isAtNearbyStop ||
+    getMinDistanceMeters(latestFix, origin) >= DOORSTEP_RADIUS_METERS;
+  if (isOutside && isMoving(observation)) {
+    return "movingOut";
+  }
+  const isBack =
+    originProximity === "far"
+      ? isAccurate(latestFix)
+      : !isOutside && isWithin(latestFix, origin, DOORSTEP_RADIUS_METERS);
+  return isBack && originProximity !== "confirmedNear"
+    ? "near"
+    : originProximity;
+}
+
+/** Judges a fix between the wake time and the departure. */
+export function observeAtOrigin(
+  occurrence: OccurrenceWithPlan,
+  observation: Observation,
+): OccurrenceWithPlan {
+  const { latestFix } = observation;
+  const minDistanceMeters = getMinDistanceMeters(latestFix, occurrence.origin);
+  if (
+    minDistanceMeters >= MAX_DRIFT_METERS &&
+    isWithin(latestFix, occurrence.destination, GEOFENCE_RADIUS_METERS)
+  ) {
+    return recordArrival(
+      startTrip(occurrence, latestFix.atMs, true),
+      latestFix.atMs,
+    );
+  }
+  if (minDistanceMeters >= GEOFENCE_RADIUS_METERS && isMoving(observation)) {
+    return startTrip(occurrence, latestFix.atMs, isInVehicle(observation));
+  }
+  const originProximity = getProximity(occurrence, observation);
+  if (originProximity === occurrence.originProximity) {
+    return originProximity === "movingOut"
+      ? recordReachedStop(occurrence, latestFix)
+      : occurrence;
+  }
+  const moved = {
+    ...occurrence,
+    originProximity,
+    trip: { ...occurrence.trip, reachedLegIndex: -1 },
+  };
+  return originProximity === "movingOut"
+    ? recordReachedStop(moved, latestFix)
+    : moved;
+}

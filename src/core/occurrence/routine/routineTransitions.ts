@@ -1,0 +1,55 @@
+import type {
+  OccurrenceWithPlan,
+  StepResult,
+} from "../../../models/Occurrence";
+import { dismissWakeAlarms } from "../alarms/alarmTransitions";
+import { isAtOrigin } from "../occurrenceSelectors";
+import { getOpenSteps } from "./routineSelectors";
+
+export function startRoutine(
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): OccurrenceWithPlan {
+  return isAtOrigin(occurrence) && occurrence.routineStartedAtMs === null
+    ? { ...dismissWakeAlarms(occurrence, atMs), routineStartedAtMs: atMs }
+    : occurrence;
+}
+
+/** Only an optional step can be skipped. */
+export function closeSteps(
+  occurrence: OccurrenceWithPlan,
+  stepIds: string[],
+  outcome: StepResult["outcome"],
+  atMs: number,
+): OccurrenceWithPlan {
+  const results = getOpenSteps(occurrence)
+    .filter(
+      ({ id, isOptional }) =>
+        stepIds.includes(id) && (outcome === "completed" || isOptional),
+    )
+    .map(({ id }) => ({ stepId: id, outcome, atMs }));
+  if (!isAtOrigin(occurrence) || results.length === 0) {
+    return occurrence;
+  }
+  const startAtMs =
+    outcome === "completed"
+      ? (occurrence.alarms.wake.dismissedAtMs ?? atMs)
+      : atMs;
+  return {
+    ...startRoutine(occurrence, startAtMs),
+    stepResults: [...occurrence.stepResults, ...results],
+  };
+}
+
+export function reopenStep(
+  occurrence: OccurrenceWithPlan,
+  stepId: string,
+): OccurrenceWithPlan {
+  const stepResults = occurrence.stepResults.filter(
+    (result) => result.stepId !== stepId,
+  );
+  return isAtOrigin(occurrence) &&
+    stepResults.length < occurrence.stepResults.length
+    ? { ...occurrence, stepResults }
+    : occurrence;
+}
