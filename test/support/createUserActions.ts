@@ -1,18 +1,11 @@
-import {
-  fireEvent,
-  type RenderResult,
-  within,
-} from "@testing-library/react-native";
+import { fireEvent, within } from "@testing-library/react-native";
 
 import type { TestWorld } from "./createTestWorld";
 
 type Name = string | RegExp;
 
 /** What a user does on the screens. Each action resolves once the app has settled. */
-export function createUserActions(
-  getView: () => RenderResult,
-  world: TestWorld,
-) {
+export function createUserActions(getView, world: TestWorld) {
   function pressElement(element) {
     fireEvent.press(element);
     return world.settle();
@@ -27,7 +20,7 @@ export function createUserActions(
     /** For a name that the screen behind the sheet or dialog has too. */
     pressInDialog(name: Name, role = "button") {
       const dialog = getView()
-        .UNSAFE_root.findAll(
+        .root.findAll(
           ({ type, props }) =>
             typeof type === "string" && /dialog$/.test(props.role ?? ""),
         )
@@ -51,7 +44,7 @@ export function createUserActions(
     },
     /** Enters `HH:mm` into the open time picker and confirms it. */
     pickTime(timeOfDay: string) {
-      const inputs = getView().UNSAFE_root.findAll(
+      const inputs = getView().root.findAll(
         ({ type, props }) => type === "TextInput" && props.maxLength === 2,
       );
       timeOfDay

@@ -1,5 +1,3 @@
-import { render } from "@testing-library/react-native";
-
 import { createFakeCamera } from "../../dev/fakes/createFakeCamera";
 import {
   createFakeDevice,
@@ -13,6 +11,7 @@ import type { Runtime } from "../../src/core/state/createRuntime";
 import type { Settings } from "../../src/models/Settings";
 import { createTestWorld, type TestWorld } from "./createTestWorld";
 import { createUserActions } from "./createUserActions";
+import { mountApp } from "./mountApp";
 
 interface RenderAppOptions extends Omit<FakeDeviceOptions, "clock"> {
   /** Pass another app's world to run beside it. */
@@ -57,7 +56,7 @@ export async function renderApp({
     const runtime = await loadRuntime();
     world.runtimes.add(runtime);
     await world.settle(() => prepareState?.(runtime));
-    const view = render(<Root />);
+    const view = mountApp(Root);
     await world.settle();
     return { view, runtime, navigationRef };
   }

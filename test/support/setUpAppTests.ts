@@ -10,3 +10,11 @@ jest.mock(
 
 // The bottom sheet passes dependency arrays, about which Reanimated warns outside a browser.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// A test renderer has no native views, which an open bottom sheet reports.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    printWarning(message, ...details);
+  }
+};

@@ -152,3 +152,15 @@ test("opens a link that arrived before onboarding was complete", async () => {
 
   expect(app.getRouteName()).toBe("Family");
 });
+
+test("asks again after a refusal that the system does not take as final", async () => {
+  const app = await startOnboarding();
+  jest
+    .spyOn(app.device.permissions, "requestPermission")
+    .mockResolvedValueOnce("requestable");
+  await app.press("Weiter");
+
+  await app.press("Doch erlauben");
+
+  expect(app.device.permissions.statuses.location).toBe("granted");
+});

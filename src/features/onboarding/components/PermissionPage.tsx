@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Banner } from "../../../components/Banner";
@@ -15,6 +16,9 @@ import {
   type PermissionStep,
 } from "../permissionSteps";
 import { OnboardingPage } from "./OnboardingPage";
+
+/** Google Play expects a way to decline a disclosure; Apple allows only one button before a prompt. */
+const OFFERS_DECLINING = Platform.OS !== "ios";
 
 interface PermissionPageProps {
   step: PermissionStep;
@@ -33,14 +37,14 @@ export function PermissionPage({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { runAction, isRunning } = useAsyncAction();
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasAnswered, setHasAnswered] = useState(false);
   const { icon, sideIcons, kinds, settingsPage } = PERMISSION_STEPS[step];
   const missingKinds = listMissingKinds(step, statuses);
   const isBlocked = missingKinds.every((kind) => statuses[kind] === "blocked");
-  const isRefused = !isRunning && (hasAsked || isBlocked);
+  const isRefused = !isRunning && (hasAnswered || isBlocked);
 
   async function requestMissingKinds(): Promise<void> {
-    setHasAsked(true);
+    setHasAnswered(true);
     for (const kind of kinds) {
       // Each answer can make a later prompt needless.
       const currentStatuses =
@@ -59,30 +63,42 @@ export function PermissionPage({
     );
   }
 
+  const requestButtons = (
+    <>
+      <Button
+        label={t("common.continue")}
+        isLoading={isRunning}
+        onPress={() => runAction(requestMissingKinds)}
+      />
+      {OFFERS_DECLINING && (
+        <Button
+          variant="text"
+          size="compact"
+          label={t("onboarding.notNow")}
+          onPress={() => setHasAnswered(true)}
+        />
+      )}
+    </>
+  );
+  const refusalButtons = (
+    <>
+      <Button label={t("onboarding.continueWithout")} onPress={onSkip} />
+      <Button
+        variant="text"
+        size="compact"
+        label={t(isBlocked ? "common.openSettings" : "onboarding.askAgain")}
+        onPress={() =>
+          runAction(isBlocked ? openSettings : requestMissingKinds)
+        }
+      />
+    </>
+  );
+
   return (
     <OnboardingPage
       pageNumber={PERMISSION_STEP_ORDER.indexOf(step) + 2}
       onBack={onBack}
-      footer={
-        isRefused ? (
-          <>
-            <Button label={t("onboarding.continueWithout")} onPress={onSkip} />
-            <Button
-              variant="text"
-              size="compact"
-              label={t("common.openSettings")}
-              onPress={() => runAction(openSettings)}
-            />
-          </>
-        ) : (
-          // Apple's guidelines allow one neutral button before a prompt: the user decides in the prompt.
-          <Button
-            label={t("common.continue")}
-            isLoading={isRunning}
-            onPress={() => runAction(requestMissingKinds)}
-          />
-        )
-      }
+      footer={isRefused ? refusalButtons : requestButtons}
     >
       {isRefused ? (
         <EmptyState
