@@ -30,7 +30,7 @@ export function createOptionalServices(
   function createIfConfigured<Name extends keyof AccountEnvironment, Service>(
     feature: string,
     names: Name[],
-    create: (variables: Required<Pick<AccountEnvironment, Name>>) => Service,
+    create: (variables: Pick<Required<AccountEnvironment>, Name>) => Service,
   ): Service | NotConfigured {
     const missingVariables = names.filter(
       (name) => environment[name] === undefined,
@@ -42,7 +42,7 @@ export function createOptionalServices(
       );
       return { missingVariables };
     }
-    return create(environment as Required<Pick<AccountEnvironment, Name>>);
+    return create(environment as Required<AccountEnvironment>);
   }
 
   const createApns = (name: keyof typeof APNS_ORIGINS) =>

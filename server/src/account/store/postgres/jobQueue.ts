@@ -10,6 +10,7 @@ import {
   JOB_RETRY_LIMIT,
 } from "../AccountStore";
 import type { Schema } from "./postgresTable";
+import { retryOnConflict } from "./retryOnConflict";
 
 const QUEUE_NAME = "account";
 const BATCH_SIZE = 50;
@@ -35,7 +36,8 @@ export async function startJobQueue(
   });
   boss.on("error", (error) => logger.error({ err: error }, "job queue error"));
   await boss.start();
-  await boss.createQueue(QUEUE_NAME);
+  // Replicas that start together can deadlock here.
+  await retryOnConflict(() => boss.createQueue(QUEUE_NAME));
 
   return {
     async enqueueJob(db, job) {

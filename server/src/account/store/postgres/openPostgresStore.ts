@@ -1,7 +1,5 @@
-import { setTimeout } from "node:timers/promises";
-
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
-import { DatabaseError, Pool } from "pg";
+import { Pool } from "pg";
 
 import type { Clock } from "../../../shared/Clock";
 import { ConfigurationError } from "../../../shared/configuration";
@@ -15,13 +13,10 @@ import { TABLE_NAMES } from "../records";
 import { type JobQueue, startJobQueue } from "./jobQueue";
 import { migrateDatabase } from "./migrateDatabase";
 import { createPostgresTable, type Schema } from "./postgresTable";
+import { retryOnConflict } from "./retryOnConflict";
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
-const MAX_ATTEMPT_COUNT = 12;
-const RETRY_DELAY_STEP_MS = 20;
-/** serialization_failure and deadlock_detected. */
-const CONFLICT_CODES = ["40001", "40P01"];
 
 /** A named statement, so that each connection plans it once. */
 const REPLACE_LOCATION_STATEMENT = {
@@ -47,6 +42,7 @@ function createPool({ databaseUrl, logger }: PostgresStoreOptions): Pool {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Frees the locks of a replica that vanished in the middle of a transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -78,26 +74,6 @@ function createDatabase(
       return rows[0].callCount;
     },
   };
-}
-
-async function retryOnConflict<Result>(
-  runAttempt: () => Promise<Result>,
-): Promise<Result> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await runAttempt();
-    } catch (error) {
-      const isConflict =
-        error instanceof DatabaseError &&
-        CONFLICT_CODES.includes(error.code ?? "");
-      if (!isConflict || attemptCount === MAX_ATTEMPT_COUNT) {
-        throw error;
-      }
-      await setTimeout(
-        Math.random() * RETRY_DELAY_STEP_MS * attemptCount ** 1.5,
-      );
-    }
-  }
 }
 
 /** Connects, and migrates the schema. */
