@@ -1,8 +1,13 @@
 import { groupIndexes } from "../collections/groupIndexes";
 import { type IntegerPool, NOT_FOUND } from "../collections/InternPool";
-import { decodeFlags, decodeStop } from "../gtfs/encodedCalls";
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  decodeFlags,
+  decodeStop,
+} from "../gtfs/encodedCalls";
 import type { Feed } from "../gtfs/readFeed";
-import { type ArraysOf, CAN_ALIGHT, CAN_BOARD } from "../storage/TimetableData";
+import type { ArraysOf } from "../storage/TimetableData";
 import type { Pattern } from "./buildPatterns";
 import type { CollectedTrip, CollectedTrips } from "./collectTrips";
 import type { CompiledStops } from "./compileStops";
@@ -74,7 +79,8 @@ export function compileCalls(
     patternCallOffsets,
     callPatterns,
     callStops,
-    callFlags,
+    callBoardingFlags: callFlags.map((flags) => (flags & CAN_BOARD ? 1 : 0)),
+    callAlightingFlags: callFlags.map((flags) => (flags & CAN_ALIGHT ? 1 : 0)),
     callMinElapsedSec,
     stopCallOffsets: callsByStop.offsets,
     stopCalls: callsByStop.members,

@@ -16,7 +16,7 @@ import {
   type Ride,
 } from "../routing/Journey";
 import type { ServiceCalendar } from "../routing/ServiceCalendar";
-import { getArrivalSec, getDepartureSec } from "../routing/tripTimes";
+import { TripTimes } from "../routing/TripTimes";
 import { getStationCoordinate, getTextPool } from "../storage/accessors";
 import type { TimetableData } from "../storage/TimetableData";
 import { getWalkDurationSec } from "../walking";
@@ -48,11 +48,13 @@ export class ConnectionBuilder {
   private readonly stations = new BoundedCache<number, Omit<StopTime, "time">>(
     MAX_CACHED_COUNT,
   );
+  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly data: TimetableData,
     private readonly calendar: ServiceCalendar,
   ) {
+    this.tripTimes = new TripTimes(data.arrays);
     this.texts = getTextPool(data.arrays, "text");
     this.polylines = new PolylineBuilder(data.arrays);
   }
@@ -125,8 +127,10 @@ export class ConnectionBuilder {
     for (let call = boardingCall; call <= alightingCall; call++) {
       const timeSec =
         call === alightingCall
-          ? ceilToMinute(getArrivalSec(arrays, trip, call - firstCall))
-          : floorToMinute(getDepartureSec(arrays, trip, call - firstCall));
+          ? ceilToMinute(this.tripTimes.getArrivalSec(trip, call - firstCall))
+          : floorToMinute(
+              this.tripTimes.getDepartureSec(trip, call - firstCall),
+            );
       const { stopId, stopName, lat, lon } = this.getStationOfCall(call);
       const time = this.getInstant(day.startEpochSec + timeSec);
       stopTimes.push({ stopId, stopName, time, lat, lon });

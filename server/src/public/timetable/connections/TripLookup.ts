@@ -3,7 +3,7 @@ import { formatStopId } from "@startklar/api-schema/public";
 import { NOT_FOUND, type TextPool } from "../collections/InternPool";
 import { formatIsoDate } from "../epochDays";
 import type { ServiceCalendar, ServiceDay } from "../routing/ServiceCalendar";
-import { getArrivalSec, getDepartureSec } from "../routing/tripTimes";
+import { TripTimes } from "../routing/TripTimes";
 import {
   getStationCoordinate,
   getTextPool,
@@ -18,11 +18,13 @@ export class TripLookup {
   private readonly texts: TextPool;
   private readonly feedStopIds: TextPool;
   private readonly feedTripIds: TextPool;
+  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly data: TimetableData,
     private readonly calendar: ServiceCalendar,
   ) {
+    this.tripTimes = new TripTimes(data.arrays);
     this.texts = getTextPool(data.arrays, "text");
     this.feedStopIds = getTextPool(data.arrays, "feedStopId");
     this.feedTripIds = getTextPool(data.arrays, "feedTripId");
@@ -107,8 +109,10 @@ export class TripLookup {
         stopSequence:
           arrays.callDetails[arrays.tripDetailIndexes[trip] + position * 2],
         stopId: formatStopId(getStationCoordinate(arrays, station)),
-        arrivalAtMs: toEpochMs(getArrivalSec(arrays, trip, position)),
-        departureAtMs: toEpochMs(getDepartureSec(arrays, trip, position)),
+        arrivalAtMs: toEpochMs(this.tripTimes.getArrivalSec(trip, position)),
+        departureAtMs: toEpochMs(
+          this.tripTimes.getDepartureSec(trip, position),
+        ),
         platform: this.getPlatformOf(arrays.stopFeedIds[stop]),
       };
     });

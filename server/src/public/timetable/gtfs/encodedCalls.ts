@@ -1,3 +1,5 @@
+export const CAN_BOARD = 1;
+export const CAN_ALIGHT = 2;
 const FLAG_BIT_COUNT = 2;
 
 /** Packs a stop index with its `CAN_BOARD` and `CAN_ALIGHT` flags into one integer. */

@@ -1,8 +1,7 @@
 import { GroupedRows } from "../collections/GroupedRows";
 import { NOT_FOUND, type TextPool } from "../collections/InternPool";
-import { CAN_ALIGHT, CAN_BOARD } from "../storage/TimetableData";
 import type { CsvRow } from "./CsvRow";
-import { encodeCall } from "./encodedCalls";
+import { CAN_ALIGHT, CAN_BOARD, encodeCall } from "./encodedCalls";
 import type { FeedReader } from "./FeedReader";
 
 /** The columns of the returned rows. */

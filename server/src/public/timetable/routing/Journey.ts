@@ -1,8 +1,5 @@
 import type { ServiceDay } from "./ServiceCalendar";
 
-/** At most 3 transfers. */
-export const MAX_RIDE_COUNT = 4;
-
 /** A service day within a search, whose times count seconds from the start of its window. */
 export interface SearchDay extends ServiceDay {
   /** The search time at which the day starts. */

@@ -1,9 +1,5 @@
 import { SparseMap } from "../collections/SparseMap";
-import {
-  CAN_ALIGHT,
-  CAN_BOARD,
-  type TimetableArrays,
-} from "../storage/TimetableData";
+import type { TimetableArrays } from "../storage/TimetableData";
 import { RoundLabels, UNREACHABLE_SEC } from "./RoundLabels";
 import type { SearchScope } from "./SearchScope";
 
@@ -61,7 +57,7 @@ export class LowerBounds {
       this.alightingStops.set(stop, true);
     }
     for (const round of [0, 1]) {
-      this.selectPatterns(this.alightingStops, CAN_ALIGHT);
+      this.selectPatterns(this.alightingStops, this.arrays.callAlightingFlags);
       this.scanPatterns(round);
       this.relaxTransfers(round + 1);
     }
@@ -72,15 +68,16 @@ export class LowerBounds {
     this.scanPatterns(3);
   }
 
-  private selectPatterns(stops: SparseMap<true>, requiredFlag: number): void {
-    const { callFlags, callPatterns, stopCallOffsets, stopCalls } = this.arrays;
+  /** Selects the patterns that run in the window and have a flagged call at one of `stops`. */
+  private selectPatterns(stops: SparseMap<true>, callFlags: Uint8Array): void {
+    const { callPatterns, stopCallOffsets, stopCalls } = this.arrays;
     this.patterns.clear();
     for (let index = 0; index < stops.size; index++) {
       const stop = stops.keys[index];
       for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
         const call = stopCalls[i];
         if (
-          callFlags[call] & requiredFlag &&
+          callFlags[call] &&
           this.scope.getDayMask(callPatterns[call]) !== 0
         ) {
           this.patterns.set(callPatterns[call], true);
@@ -94,7 +91,7 @@ export class LowerBounds {
     this.scope.originStops.forEach((stop) =>
       this.boardingStops.set(stop, true),
     );
-    this.selectPatterns(this.boardingStops, CAN_BOARD);
+    this.selectPatterns(this.boardingStops, this.arrays.callBoardingFlags);
   }
 
   private selectSecondRidePatterns(): void {
@@ -121,7 +118,7 @@ export class LowerBounds {
         boardingStops.set(transferTargets[i], true);
       }
     }
-    this.selectPatterns(boardingStops, CAN_BOARD);
+    this.selectPatterns(boardingStops, this.arrays.callBoardingFlags);
   }
 
   private scanPatterns(round: number): void {
@@ -136,8 +133,8 @@ export class LowerBounds {
   }
 
   private scanPattern(pattern: number, round: number): void {
-    const { callFlags, callMinElapsedSec, callStops, patternCallOffsets } =
-      this.arrays;
+    const { callAlightingFlags, callBoardingFlags } = this.arrays;
+    const { callMinElapsedSec, callStops, patternCallOffsets } = this.arrays;
     const firstCall = patternCallOffsets[pattern];
     /** The bound from the pattern's first call, by way of a call after the current one. */
     let totalSec = UNREACHABLE_SEC;
@@ -147,10 +144,9 @@ export class LowerBounds {
       call--
     ) {
       const stop = callStops[call];
-      const boundSec =
-        callFlags[call] & CAN_BOARD
-          ? totalSec - callMinElapsedSec[call]
-          : UNREACHABLE_SEC;
+      const boundSec = callBoardingFlags[call]
+        ? totalSec - callMinElapsedSec[call]
+        : UNREACHABLE_SEC;
       this.afterCallSec[call] = boundSec;
       if (
         boundSec <= this.scope.durationSec &&
@@ -158,7 +154,7 @@ export class LowerBounds {
       ) {
         this.boardingStops.set(stop, true);
       }
-      if (callFlags[call] & CAN_ALIGHT) {
+      if (callAlightingFlags[call]) {
         const remainingSec = this.afterAlighting.get(stop, round);
         totalSec = Math.min(totalSec, callMinElapsedSec[call] + remainingSec);
       }

@@ -1,21 +1,15 @@
 import { SparseMap } from "../collections/SparseMap";
-import { CAN_ALIGHT, type TimetableArrays } from "../storage/TimetableData";
+import type { TimetableArrays } from "../storage/TimetableData";
 import {
   ceilToMinute,
   type Journey,
-  MAX_RIDE_COUNT,
   type Ride,
   type SearchDay,
 } from "./Journey";
 import type { LowerBounds } from "./LowerBounds";
-import { RoundLabels } from "./RoundLabels";
+import { MAX_RIDE_COUNT, RoundLabels } from "./RoundLabels";
 import type { SearchScope } from "./SearchScope";
-import {
-  findEarliestTrip,
-  getArrivalSec,
-  getDepartureSec,
-  NO_TRIP,
-} from "./tripTimes";
+import { TripTimes } from "./TripTimes";
 
 const LAST_ROUND = MAX_RIDE_COUNT - 1;
 
@@ -36,12 +30,14 @@ export class RangeRaptor {
   /** The patterns to scan, with the first call to look at. */
   private readonly queue: SparseMap<number>;
   private destinationRide: Ride | null = null;
+  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly arrays: TimetableArrays,
     private readonly scope: SearchScope,
     private readonly bounds: LowerBounds,
   ) {
+    this.tripTimes = new TripTimes(arrays);
     const stopCount = arrays.stopStations.length;
     this.readyTimes = new RoundLabels(stopCount);
     this.arrivalTimes = new RoundLabels(stopCount);
@@ -140,16 +136,16 @@ export class RangeRaptor {
     const endCall = arrays.patternCallOffsets[pattern + 1];
     const firstTrip = arrays.patternTripOffsets[pattern];
     let endTrip = arrays.patternTripOffsets[pattern + 1];
-    let trip = NO_TRIP;
+    let trip: number | null = null;
     let boardingCall = startCall;
     let slackSec = 0;
 
     for (let call = startCall; call < endCall; call++) {
       const stop = arrays.callStops[call];
       const position = call - firstCall;
-      if (trip !== NO_TRIP && arrays.callFlags[call] & CAN_ALIGHT) {
+      if (trip !== null && arrays.callAlightingFlags[call]) {
         const arrivalSec =
-          day.offsetSec + getArrivalSec(arrays, trip, position);
+          day.offsetSec + this.tripTimes.getArrivalSec(trip, position);
         if (this.improveArrival(stop, round, arrivalSec)) {
           const previous = boardingStops.get(arrays.callStops[boardingCall]);
           const ride = {
@@ -169,8 +165,7 @@ export class RangeRaptor {
       const latestSec = this.limitSec - bounds.afterCallSec[call];
       const foundTrip =
         readySec <= latestSec
-          ? findEarliestTrip(
-              arrays,
+          ? this.tripTimes.findEarliestTrip(
               day,
               firstTrip,
               endTrip,
@@ -178,13 +173,15 @@ export class RangeRaptor {
               readySec,
               latestSec,
             )
-          : NO_TRIP;
-      if (foundTrip === NO_TRIP) {
+          : null;
+      if (foundTrip === null) {
         continue;
       }
       // Of several stops at which the same trip can be caught, the safest transfer wins.
       const foundSlackSec =
-        day.offsetSec + getDepartureSec(arrays, foundTrip, position) - readySec;
+        day.offsetSec +
+        this.tripTimes.getDepartureSec(foundTrip, position) -
+        readySec;
       if (foundTrip !== trip || foundSlackSec > slackSec) {
         trip = foundTrip;
         endTrip = trip + 1;

@@ -1,4 +1,5 @@
-import { MAX_RIDE_COUNT } from "./Journey";
+/** At most 3 transfers. */
+export const MAX_RIDE_COUNT = 4;
 
 /** Larger than any time or duration, and small enough to add to one without overflow. */
 export const UNREACHABLE_SEC = 1 << 29;

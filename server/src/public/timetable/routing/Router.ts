@@ -1,10 +1,11 @@
 import type { TimetableArrays } from "../storage/TimetableData";
-import { floorToMinute, type Journey, MAX_RIDE_COUNT } from "./Journey";
+import { floorToMinute, type Journey } from "./Journey";
 import { LowerBounds } from "./LowerBounds";
 import { RangeRaptor } from "./RangeRaptor";
+import { MAX_RIDE_COUNT } from "./RoundLabels";
 import { type SearchRequest, SearchScope } from "./SearchScope";
 import type { ServiceCalendar } from "./ServiceCalendar";
-import { findEarliestTrip, getDepartureSec, NO_TRIP } from "./tripTimes";
+import { TripTimes } from "./TripTimes";
 
 /** Holds the working memory of one search at a time. Searches are synchronous, so one is enough. */
 export class Router {
@@ -12,11 +13,13 @@ export class Router {
   private readonly bounds: LowerBounds;
   private readonly raptor: RangeRaptor;
   private originCalls: number[] = [];
+  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly arrays: TimetableArrays,
     calendar: ServiceCalendar,
   ) {
+    this.tripTimes = new TripTimes(arrays);
     this.scope = new SearchScope(arrays, calendar);
     this.bounds = new LowerBounds(arrays, this.scope);
     this.raptor = new RangeRaptor(arrays, this.scope, this.bounds);
@@ -73,8 +76,7 @@ export class Router {
       const endTrip = arrays.patternTripOffsets[pattern + 1];
       for (const day of this.scope.days) {
         const findTripFrom = (firstTrip: number) =>
-          findEarliestTrip(
-            arrays,
+          this.tripTimes.findEarliestTrip(
             day,
             firstTrip,
             endTrip,
@@ -83,9 +85,9 @@ export class Router {
             endSec - 1,
           );
         let trip = findTripFrom(arrays.patternTripOffsets[pattern]);
-        for (; trip !== NO_TRIP; trip = findTripFrom(trip + 1)) {
+        for (; trip !== null; trip = findTripFrom(trip + 1)) {
           const departureSec = floorToMinute(
-            day.offsetSec + getDepartureSec(arrays, trip, position),
+            day.offsetSec + this.tripTimes.getDepartureSec(trip, position),
           );
           const calls = callsByDepartureSec.get(departureSec) ?? [];
           calls.push(call);

@@ -3,7 +3,7 @@ import type { TimetableArrays } from "../storage/TimetableData";
 import type { SearchDay } from "./Journey";
 import { UNREACHABLE_SEC } from "./RoundLabels";
 import type { ServiceCalendar } from "./ServiceCalendar";
-import { findEarliestTrip, NO_TRIP } from "./tripTimes";
+import { TripTimes } from "./TripTimes";
 
 export interface SearchRequest {
   originStation: number;
@@ -22,11 +22,13 @@ export class SearchScope {
   days: SearchDay[] = [];
   private localOnly = false;
   private readonly dayMasks: SparseMap<number>;
+  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly arrays: TimetableArrays,
     private readonly calendar: ServiceCalendar,
   ) {
+    this.tripTimes = new TripTimes(arrays);
     this.dayMasks = new SparseMap(arrays.patternLongDistanceFlags.length);
   }
 
@@ -70,8 +72,7 @@ export class SearchScope {
     for (let index = 0; index < days.length; index++) {
       const day = days[index];
       // The first trip that has not ended before the window must start before the window ends.
-      const trip = findEarliestTrip(
-        arrays,
+      const trip = this.tripTimes.findEarliestTrip(
         day,
         firstTrip,
         endTrip,
@@ -80,7 +81,7 @@ export class SearchScope {
         UNREACHABLE_SEC,
       );
       if (
-        trip !== NO_TRIP &&
+        trip !== null &&
         day.offsetSec + arrays.tripStartsSec[trip] <= this.durationSec
       ) {
         dayMask |= 1 << index;

@@ -52,8 +52,9 @@ export const ARRAY_TYPES = {
 
   callPatterns: Int32Array,
   callStops: Int32Array,
-  /** `CAN_BOARD` and `CAN_ALIGHT` */
-  callFlags: Uint8Array,
+  /** 1 where riders may board or alight. */
+  callBoardingFlags: Uint8Array,
+  callAlightingFlags: Uint8Array,
   /** Sum of the shortest driving times from the pattern's first call to this one. */
   callMinElapsedSec: Int32Array,
 
@@ -94,7 +95,7 @@ export const ARRAY_TYPES = {
 };
 
 /** Increment with every change of the arrays or the metadata. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export type ArrayName = keyof typeof ARRAY_TYPES;
 
@@ -125,6 +126,3 @@ export interface TimetableData {
 }
 
 export const SHAPE_UNITS_PER_DEGREE = 100_000;
-
-export const CAN_BOARD = 1;
-export const CAN_ALIGHT = 2;
