@@ -1,7 +1,13 @@
-import type { Member, Nudge } from "@startklar/api-schema/account";
+import type {
+  Member,
+  Nudge,
+  Proposal,
+  SharedTrip,
+} from "@startklar/api-schema/account";
 
 import type { AccountState } from "../../models/AccountState";
 import type { Appointment } from "../../models/Appointment";
+import { MINUTE_MS } from "../time/units";
 import { hasPlus } from "./hasPlus";
 
 const NO_MEMBERS: Member[] = [];
@@ -96,4 +102,47 @@ export function getTripKey(trip: {
   occurrenceId: string;
 }): string {
   return `${trip.memberId}:${trip.occurrenceId}`;
+}
+
+/** The server hides a trip this long after its estimated arrival, and so does a phone that is offline. */
+const TRIP_VISIBILITY_MS = 30 * MINUTE_MS;
+
+export function getVisibleTrips(
+  { snapshot }: AccountState,
+  nowMs: number,
+): SharedTrip[] {
+  return (snapshot?.sharedTrips ?? []).filter(
+    ({ estimatedArrivalAt }) =>
+      nowMs < Date.parse(estimatedArrivalAt) + TRIP_VISIBILITY_MS,
+  );
+}
+
+export function isLiveTrip({ status, shareMode }: SharedTrip): boolean {
+  return status === "underway" && shareMode === "liveMap";
+}
+
+/** Whether anyone can see one of the user's own trips. */
+export function isSharingNow({ shares }: AccountState): boolean {
+  return Object.values(shares).some(({ reportKey }) => reportKey !== null);
+}
+
+export function isProposalOpen({ status }: Proposal): boolean {
+  return status === "open" || status === "countered";
+}
+
+export function getOtherPartyId(
+  { fromMemberId, toMemberId }: Proposal,
+  ownId: string | undefined,
+): string {
+  return toMemberId === ownId ? fromMemberId : toMemberId;
+}
+
+/** An occurrence ID is `<appointmentId>:<date>`. */
+export function getOccurrenceDate(occurrenceId: string): string {
+  return occurrenceId.slice(occurrenceId.lastIndexOf(":") + 1);
+}
+
+/** This year's birthday counts as not yet reached. */
+export function mayBeUnder16(birthYear: number, today: string): boolean {
+  return Number(today.slice(0, 4)) - birthYear <= 16;
 }

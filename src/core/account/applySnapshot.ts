@@ -4,7 +4,7 @@ import type {
   ShareRecord,
   VerifiedContent,
 } from "../../models/AccountState";
-import { getTripKey } from "./accountSelectors";
+import { getTripKey, isLiveTrip } from "./accountSelectors";
 import { hasQueuedCalls } from "./outbox";
 import { filterRecord } from "./records";
 
@@ -21,11 +21,7 @@ export function mergePositions(
     const key = getTripKey(trip);
     const isNewer = (received[key]?.atMs ?? 0) > (known[key]?.atMs ?? 0);
     const position = isNewer ? received[key] : known[key];
-    if (
-      position &&
-      trip.status === "underway" &&
-      trip.shareMode === "liveMap"
-    ) {
+    if (position && isLiveTrip(trip)) {
       merged[key] = position;
     }
   }

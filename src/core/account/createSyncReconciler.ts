@@ -1,6 +1,7 @@
 import type { AppState } from "../../models/AppState";
 import type { AppContext, Reconciler } from "../state/Reconciler";
 import { MINUTE_MS, SECOND_MS } from "../time/units";
+import { isSharingNow } from "./accountSelectors";
 import { refreshAccount, sendQueuedCalls } from "./syncService";
 
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;
@@ -18,10 +19,8 @@ function getPollIntervalMs({ account, occurrences }: AppState): number {
   if (isAwaitingAnswer) {
     return 10 * SECOND_MS;
   }
-  const isSharing = Object.values(account.shares).some(
-    ({ reportKey }) => reportKey !== null,
-  );
-  return isSharing ? MINUTE_MS : 15 * MINUTE_MS;
+
+  return isSharingNow(account) ? MINUTE_MS : 15 * MINUTE_MS;
 }
 
 function isSnapshotDue(state: AppState, nowMs: number): boolean {

@@ -5,7 +5,7 @@ import type { AccountState } from "../../models/AccountState";
 import { formatDate } from "../i18n/format";
 import { getBerlinDate, getBerlinTime } from "../time/berlinTime";
 import { addCalendarDays } from "../time/calendar";
-import { findMember } from "./accountSelectors";
+import { findMember, getOccurrenceDate } from "./accountSelectors";
 
 // Texts that both a notification and the family tab show.
 
@@ -55,7 +55,7 @@ export function describeCantGoRequest(
   today: string,
 ): string {
   const name = getMemberName(t, account, childId);
-  const date = occurrenceId.slice(-"yyyy-MM-dd".length);
+  const date = getOccurrenceDate(occurrenceId);
   if (date === today) {
     return t("cantGoRequest.today", { name });
   }

@@ -20,7 +20,6 @@ import { refreshAccount } from "./syncService";
 export interface CreatedInvite {
   id: string;
   link: string;
-  expiresAtMs: number;
 }
 
 export async function createInvite(
@@ -64,7 +63,7 @@ export async function createInvite(
     inviterPublicKey: publicKey,
     secret,
   });
-  return { id, link, expiresAtMs };
+  return { id, link };
 }
 
 /** Also rejects the invite's pending join. */

@@ -5,7 +5,7 @@ import type { LocalNotification } from "../platform/alarmInterfaces";
 import type { AppContext } from "../state/Reconciler";
 import { getBerlinDate } from "../time/berlinTime";
 import { HOUR_MS } from "../time/units";
-import { getReceivedNudges } from "./accountSelectors";
+import { getOtherPartyId, getReceivedNudges } from "./accountSelectors";
 import { describeCantGoReason } from "./cantGo/cantGoReason";
 import {
   describeCantGoRequest,
@@ -73,7 +73,7 @@ function listCantGoNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
 
 function listProposalNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
   return snapshot.proposals.flatMap((proposal) => {
-    const { id, status, revision, fromMemberId, toMemberId } = proposal;
+    const { id, status, revision } = proposal;
     const ownId = snapshot.account.id;
     const draft = account.verified.drafts[id];
     // An acceptance is news for the author, a draft for the other party.
@@ -86,7 +86,7 @@ function listProposalNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
     ) {
       return [];
     }
-    const otherId = toMemberId === ownId ? fromMemberId : toMemberId;
+    const otherId = getOtherPartyId(proposal, ownId);
     return {
       id: `${id}:${revision}:${status}`,
       title: t(`proposal.received.${status}`, {

@@ -22,7 +22,7 @@ import {
   getProposalSubjectId,
   getRouteSubjectId,
 } from "../crypto/subjectIds";
-import { getTripKey } from "./accountSelectors";
+import { getOtherPartyId, getTripKey } from "./accountSelectors";
 import { filterRecord } from "./records";
 
 function toRecord<Value>(
@@ -113,10 +113,9 @@ function decryptDrafts(
 ): VerifiedContent["drafts"] {
   return toRecord(
     proposals.map((proposal) => {
-      const { fromMemberId, toMemberId } = proposal;
       const message = {
         senderId: proposal.authorId,
-        peerId: toMemberId === account.id ? fromMemberId : toMemberId,
+        peerId: getOtherPartyId(proposal, account.id),
         subjectId: getProposalSubjectId(proposal),
         envelope: proposal.appointmentDraft,
       };

@@ -1,0 +1,65 @@
+import { getDistanceMeters } from "@startklar/api-schema/public";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { placesAtom } from "../../../atoms/stateAtoms";
+import { Banner } from "../../../components/Banner";
+import { PLACE_KIND_ICONS } from "../../../components/icons";
+import { RadioList } from "../../../components/RadioList";
+import { SectionLabel } from "../../../components/SectionLabel";
+import type { AppointmentDraft } from "../../../models/EncryptedContent";
+
+type Destination = AppointmentDraft["destination"];
+
+function isSameLocation(
+  first: Destination,
+  second: Destination | null | undefined,
+): boolean {
+  return Boolean(second && getDistanceMeters(first, second) === 0);
+}
+
+interface DestinationFieldProps {
+  /** The destination of the proposal that is being answered. */
+  proposed?: Destination;
+  value: Destination | null;
+  onChange: (destination: Destination | undefined) => void;
+}
+
+export function DestinationField({
+  proposed,
+  value,
+  onChange,
+}: DestinationFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const savedPlaces = useAtomValue(placesAtom).filter(
+    (place) => !isSameLocation(place, proposed),
+  );
+  const destinations = proposed ? [proposed, ...savedPlaces] : savedPlaces;
+
+  return (
+    <>
+      <SectionLabel>{t("proposal.destination")}</SectionLabel>
+      {destinations.length === 0 ? (
+        <Banner
+          icon="map-marker-plus-outline"
+          message={t("proposal.noPlaces")}
+        />
+      ) : (
+        <RadioList
+          label={t("proposal.destination")}
+          options={destinations.map(({ name, address, kind }, index) => ({
+            value: index,
+            label: name,
+            description: address,
+            icon: PLACE_KIND_ICONS[kind],
+          }))}
+          value={destinations.findIndex((destination) =>
+            isSameLocation(destination, value),
+          )}
+          onChange={(index) => onChange(destinations[index])}
+        />
+      )}
+    </>
+  );
+}
