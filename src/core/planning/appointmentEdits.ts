@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
 
 import type { Appointment, DateChange, Pause } from "../../models/Appointment";
+import { countDaysBetween } from "../time/calendar";
 import { resolveDateRules } from "./scheduledDays";
 
 export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
@@ -82,4 +83,29 @@ export function removeExpiredRules(
     dateChanges: appointment.dateChanges.filter(({ date }) => date >= today),
     pauses: appointment.pauses.filter(({ endDate }) => endDate >= today),
   };
+}
+
+export interface PauseGroup {
+  pause: Pause;
+  appointments: Appointment[];
+}
+
+/** The pauses that have not ended, by start date, each with the appointments that have it. */
+export function groupPauses(
+  appointments: Appointment[],
+  today: string,
+): PauseGroup[] {
+  const groups = new Map<string, PauseGroup>();
+  for (const appointment of appointments) {
+    for (const pause of removeExpiredRules(appointment, today).pauses) {
+      const key = `${pause.startDate}/${pause.endDate}`;
+      groups.set(key, {
+        pause,
+        appointments: [...(groups.get(key)?.appointments ?? []), appointment],
+      });
+    }
+  }
+  return [...groups.values()].sort((first, second) =>
+    countDaysBetween(second.pause.startDate, first.pause.startDate),
+  );
 }

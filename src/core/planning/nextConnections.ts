@@ -1,19 +1,25 @@
 import type { Connection, StopReference } from "../../models/Connection";
-import type { PlannedOccurrence } from "../../models/Plan";
+import type { Plan, PlannedOccurrence } from "../../models/Plan";
 import type { AppContext } from "../state/Reconciler";
+import { HOUR_MS, MINUTE_MS } from "../time/units";
 import type { CompactConnection } from "./CachedSearch";
 import {
   expandConnection,
   getAlightingStop,
+  getBoardingStop,
   isSelfPaced,
   moveConnection,
 } from "./connections";
 import { fetchSearch } from "./createSearchLoader";
 import { buildManualConnections } from "./localConnections";
+import { getArriveEstimateMs } from "./planFormulas";
 import { resolveOrNull } from "./resolveOrNull";
 import { findRoute } from "./routes";
 import { readSearches } from "./searchCache";
 import { findExcludedLeg } from "./selectConnection";
+
+const OPTION_RANGE_MS = 3 * HOUR_MS;
+const LATE_OPTION_COUNT = 2;
 
 interface NextConnections {
   /** Sorted by departure. */
@@ -101,4 +107,34 @@ export async function findNextConnections(
     connections: selectUsable(fetched?.connections ?? []),
     isComplete: fetched !== null,
   };
+}
+
+/** The connections that the user can choose from: those on time, and the first two that are late. */
+export async function listConnectionOptions(
+  context: AppContext,
+  occurrence: PlannedOccurrence & { plan: Plan },
+): Promise<Connection[]> {
+  const { arriveByMs, plan } = occurrence;
+  const departAtMs = Math.max(
+    context.dependencies.clock.getNowMs() + plan.walkToStopMin * MINUTE_MS,
+    plan.connection.departureAtMs - OPTION_RANGE_MS,
+  );
+  const from = {
+    id: plan.connection.fromStopId,
+    name: getBoardingStop(plan.connection).stopName,
+  };
+  const { connections } = await findNextConnections(context, occurrence, {
+    from,
+    departAtMs,
+  });
+  const options = connections.filter(
+    (item, index) =>
+      item.departureAtMs !== connections[index - 1]?.departureAtMs,
+  );
+  const isOnTime = ({ arrivalAtMs }: Connection) =>
+    getArriveEstimateMs(arrivalAtMs, plan.walkFromStopMin) <= arriveByMs;
+  return [
+    ...options.filter(isOnTime),
+    ...options.filter((item) => !isOnTime(item)).slice(0, LATE_OPTION_COUNT),
+  ];
 }

@@ -1,9 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
+import { appointmentsAtom } from "../../../atoms/stateAtoms";
+import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
+import type { IconAction } from "../../../components/IconButton";
+import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
+import { AppointmentList } from "../components/AppointmentList";
+import { NextPlanCard } from "../components/NextPlanCard";
+import { PlanBanners } from "../components/PlanBanners";
+import { PlanSources } from "../components/PlanSources";
+import { useAddAppointment } from "../hooks/useAddAppointment";
 
 export function AppointmentsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t("tabs.appointments")}>{null}</Screen>;
+  const navigation = useNavigation();
+  const addAppointment = useAddAppointment();
+  const hasAppointments = useAtomValue(appointmentsAtom).length > 0;
+  const nextOccurrence = useAtomValue(nextPlannedOccurrenceAtom);
+  const settingsAction: IconAction = {
+    icon: "cog-outline",
+    label: t("common.settings"),
+    onPress: () => navigation.navigate("Settings"),
+  };
+
+  if (!hasAppointments) {
+    return (
+      <Screen title={t("tabs.appointments")} actions={[settingsAction]}>
+        <EmptyState
+          icon="bus"
+          sideIcons={["home", "school"]}
+          title={t("appointments.emptyTitle")}
+          message={t("appointments.emptyMessage")}
+          action={{
+            label: t("appointments.emptyAction"),
+            onPress: addAppointment,
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t("tabs.appointments")}
+      actions={[
+        {
+          icon: "calendar-month-outline",
+          label: t("overview.title"),
+          onPress: () => navigation.navigate("PlanOverview"),
+        },
+        settingsAction,
+      ]}
+      floatingAction={{
+        icon: "plus",
+        label: t("appointments.add"),
+        onPress: addAppointment,
+      }}
+    >
+      <PlanBanners />
+      <PlusEndingBanner />
+      {nextOccurrence && (
+        <NextPlanCard
+          occurrence={nextOccurrence}
+          onPress={() =>
+            navigation.navigate("PlanDetail", {
+              occurrenceId: nextOccurrence.id,
+            })
+          }
+        />
+      )}
+      <AppointmentList />
+      {nextOccurrence && <PlanSources occurrence={nextOccurrence} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,110 @@
+import type { Coordinate } from "@startklar/api-schema/public";
+import type { ReactElement } from "react";
+import Svg, { Circle, G, Polyline, Rect, Text } from "react-native-svg";
+
+import { useAppTheme } from "../app/theme";
+import { fontFamilies } from "../app/typography";
+import type {
+  MapLine,
+  MapMarker,
+} from "../core/platform/interactionInterfaces";
+
+const WIDTH = 358;
+const HEIGHT = 132;
+const PADDING_X = 40;
+const PADDING_TOP = 44;
+const PADDING_BOTTOM = 16;
+
+interface RouteSketchProps {
+  lines: MapLine[];
+  markers: MapMarker[];
+  accessibilityLabel: string;
+}
+
+/** Stretches each axis on its own: the sketch shows the course, not the scale. */
+function createProjection(
+  coordinates: Coordinate[],
+): (coordinate: Coordinate) => [x: number, y: number] {
+  const createScale = (values: number[], start: number, end: number) => {
+    const minimum = Math.min(...values);
+    const span = Math.max(...values) - minimum;
+    return (value: number) =>
+      start + (end - start) * (span === 0 ? 0.5 : (value - minimum) / span);
+  };
+  const scaleX = createScale(
+    coordinates.map(({ lon }) => lon),
+    PADDING_X,
+    WIDTH - PADDING_X,
+  );
+  const scaleY = createScale(
+    coordinates.map(({ lat }) => lat),
+    HEIGHT - PADDING_BOTTOM,
+    PADDING_TOP,
+  );
+  return ({ lat, lon }) => [scaleX(lon), scaleY(lat)];
+}
+
+/** The route drawn on the phone, without a map service. */
+export function RouteSketch({
+  lines,
+  markers,
+  accessibilityLabel,
+}: RouteSketchProps): ReactElement {
+  const { colors } = useAppTheme();
+  const project = createProjection([
+    ...lines.flatMap((line) => line.coordinates),
+    ...markers,
+  ]);
+  return (
+    <Svg
+      role="img"
+      aria-label={accessibilityLabel}
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+    >
+      {lines.map(({ coordinates, color, isDotted }, index) => (
+        <Polyline
+          key={index}
+          points={coordinates.map(project).join(" ")}
+          fill="none"
+          stroke={color}
+          strokeWidth={isDotted ? 3 : 5}
+          strokeDasharray={isDotted ? "0.1 6" : undefined}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+      {markers.map((marker) => (
+        <G
+          key={marker.id}
+          transform={`translate(${project(marker).join(" ")})`}
+        >
+          <Circle
+            r={6}
+            fill={marker.kind === "stop" ? colors.surface : marker.color}
+            stroke={marker.color}
+            strokeWidth={3}
+          />
+          <Rect
+            x={-24}
+            y={-33}
+            width={48}
+            height={21}
+            rx={8}
+            fill={colors.surface}
+          />
+          <Text
+            y={-18}
+            textAnchor="middle"
+            fontFamily={fontFamilies.bold}
+            fontSize={12}
+            fill={colors.onSurface}
+          >
+            {marker.label}
+          </Text>
+        </G>
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,115 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { todayAtom } from "../../../atoms/timeAtoms";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { LEG_MODE_ICONS } from "../../../components/icons";
+import { TimeText } from "../../../components/TimeText";
+import { useLeaveWeather } from "../../../components/useLeaveWeather";
+import { formatLine, formatRelativeDate } from "../../../core/i18n/format";
+import { getBerlinTime } from "../../../core/time/berlinTime";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { OccurrenceChip } from "../../plan/components/OccurrenceChip";
+import { PlanBufferChip } from "../../plan/components/PlanBufferChip";
+import { TimeTile } from "./TimeTile";
+
+interface NextPlanCardProps {
+  occurrence: OccurrenceWithPlan;
+  onPress: () => void;
+}
+
+export function NextPlanCard({
+  occurrence,
+  onPress,
+}: NextPlanCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { hero, onHero } = useAppTheme().colors;
+  const today = useAtomValue(todayAtom);
+  const weather = useLeaveWeather(occurrence);
+  const { arriveByMs, date, plan, title, wakeMode } = occurrence;
+  const [firstLeg] = plan.connection.legs;
+
+  return (
+    <Card isMain backgroundColor={hero} onPress={onPress} style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" color={onHero}>
+          {t("appointments.nextTitle", {
+            date: formatRelativeDate(t, date, today),
+            title,
+            time: getBerlinTime(arriveByMs),
+          })}
+        </AppText>
+        {weather && (
+          <View
+            accessible
+            role="img"
+            aria-label={weather.summary}
+            style={styles.weather}
+          >
+            <Icon name={weather.icon} size={20} color={onHero} />
+            <AppText color={onHero} isTabular>
+              {weather.temperatureCelsius}°
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View>
+        <AppText color={onHero}>{t("appointments.leaveAt")}</AppText>
+        <View style={styles.leaveLine}>
+          <TimeText timeMs={plan.leaveAtMs} variant="hero" color={onHero} />
+          {plan.isConfirmed ? (
+            <PlanBufferChip
+              plan={plan}
+              arriveByMs={arriveByMs}
+              shows="minutes"
+            />
+          ) : (
+            <OccurrenceChip occurrence={occurrence} />
+          )}
+        </View>
+      </View>
+      <View style={styles.tiles}>
+        <TimeTile
+          icon={wakeMode === "alarm" ? "alarm" : "bell-outline"}
+          timeMs={plan.wakeAtMs}
+          label={t(`appointments.wake.${wakeMode}`)}
+        />
+        <TimeTile
+          icon={LEG_MODE_ICONS[firstLeg.mode]}
+          timeMs={firstLeg.departureAtMs}
+          label={formatLine(t, firstLeg)}
+        />
+        <TimeTile
+          icon="flag-checkered"
+          timeMs={plan.arriveEstimateMs}
+          label={t("appointments.arrival")}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: spacing.md,
+  },
+  weather: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  leaveLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { AppText } from "../../../components/AppText";
+import { Icon, type IconName } from "../../../components/Icon";
+import { TimeText } from "../../../components/TimeText";
+
+interface TimeTileProps {
+  icon: IconName;
+  timeMs: number;
+  label: string;
+}
+
+/** One of the small times on the main card. */
+export function TimeTile({ icon, timeMs, label }: TimeTileProps): ReactElement {
+  const { onHero } = useAppTheme().colors;
+  return (
+    <View style={styles.tile}>
+      <View style={styles.time}>
+        <Icon name={icon} size={16} color={onHero} />
+        <TimeText timeMs={timeMs} color={onHero} />
+      </View>
+      <AppText variant="caption" color={onHero}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: "rgba(255, 255, 255, 0.12)",
+  },
+  time: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});

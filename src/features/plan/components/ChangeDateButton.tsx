@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { Button } from "../../../components/Button";
+import { Sheet } from "../../../components/Sheet";
+import { TimePickerDialog } from "../../../components/TimePickerDialog";
+import { getBerlinTime, toBerlinInstant } from "../../../core/time/berlinTime";
+import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
+import { useShowMessage } from "../../../hooks/useShowMessage";
+import type { Appointment, DateChange } from "../../../models/Appointment";
+import type { Occurrence } from "../../../models/Occurrence";
+import { DateChangeOptions } from "./DateChangeOptions";
+
+interface ChangeDateButtonProps {
+  appointment: Appointment;
+  occurrence: Occurrence;
+}
+
+export function ChangeDateButton({
+  appointment,
+  occurrence,
+}: ChangeDateButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useRuntime().dependencies;
+  const dispatchEvent = useDispatchEvent();
+  const showMessage = useShowMessage();
+  const [openDialog, setOpenDialog] = useState<"options" | "time" | null>(null);
+  const { appointmentId, arriveByMs, date } = occurrence;
+
+  async function saveChanges(changes: Partial<DateChange>): Promise<void> {
+    setOpenDialog(null);
+    if (
+      changes.arriveAt &&
+      toBerlinInstant(date, changes.arriveAt) <= clock.getNowMs()
+    ) {
+      showMessage({
+        text: t("dateChange.timePassed", { time: changes.arriveAt }),
+      });
+      return;
+    }
+    await dispatchEvent({ type: "dateChanged", appointmentId, date, changes });
+  }
+
+  return (
+    <>
+      <Button
+        icon="calendar-edit"
+        label={t("dateChange.title")}
+        onPress={() => setOpenDialog("options")}
+      />
+      <Sheet
+        isVisible={openDialog === "options"}
+        title={t("dateChange.title")}
+        onClose={() => setOpenDialog(null)}
+      >
+        <DateChangeOptions
+          appointment={appointment}
+          occurrence={occurrence}
+          onChange={saveChanges}
+          onPickTime={() => setOpenDialog("time")}
+        />
+      </Sheet>
+      <TimePickerDialog
+        isVisible={openDialog === "time"}
+        title={t("dateChange.timeTitle")}
+        value={getBerlinTime(arriveByMs)}
+        onConfirm={(arriveAt) => saveChanges({ arriveAt })}
+        onCancel={() => setOpenDialog(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useAtomValue } from "jotai";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { planNoticesAtom } from "../../../atoms/planningAtoms";
+import { Banner } from "../../../components/Banner";
+import { NoLiveDataBanner } from "../../../components/NoLiveDataBanner";
+import { RouteMap } from "../../../components/RouteMap";
+import { Row } from "../../../components/Row";
+import { RowGroup } from "../../../components/RowGroup";
+import { Sheet } from "../../../components/Sheet";
+import { WeatherHint } from "../../../components/WeatherHint";
+import { isBeforeDeparture } from "../../../core/occurrence/occurrenceSelectors";
+import { isSelfPaced } from "../../../core/planning/connections";
+import { resolveDateRules } from "../../../core/planning/scheduledDays";
+import type { Appointment } from "../../../models/Appointment";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { ConnectionChoice } from "./ConnectionChoice";
+import { FallbackRow } from "./FallbackRow";
+import { PlanAge } from "./PlanAge";
+import { PlanNoticeBanner } from "./PlanNoticeBanner";
+import { PlanTimeline } from "./PlanTimeline";
+import { PlanWarnings } from "./PlanWarnings";
+import { QuickStopForm } from "./QuickStopForm";
+
+interface PlanContentProps {
+  appointment: Appointment;
+  occurrence: OccurrenceWithPlan;
+}
+
+export function PlanContent({
+  appointment,
+  occurrence,
+}: PlanContentProps): ReactElement {
+  const { t } = useTranslation();
+  const notice = useAtomValue(planNoticesAtom).find(
+    ({ occurrenceId }) => occurrenceId === occurrence.id,
+  );
+  const [openSheet, setOpenSheet] = useState<
+    "connections" | "quickStop" | null
+  >(null);
+  const { date, destination, origin, plan } = occurrence;
+  const { arriveAt, departAt } = resolveDateRules(appointment, date);
+  const isTripChanged = appointment.dateChanges.some(
+    (change) =>
+      change.date === date &&
+      (change.arriveAt ?? change.originPlaceId) !== null,
+  );
+  const hasRide = !isSelfPaced(plan.connection.legs[0]);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <NoLiveDataBanner />
+      {notice && <PlanNoticeBanner notices={[notice]} />}
+      {isTripChanged && (
+        <Banner
+          tone="info"
+          icon="calendar-edit"
+          title={t("plan.changedTitle")}
+          message={t("plan.changedMessage", {
+            origin: origin.name,
+            time: arriveAt,
+          })}
+        />
+      )}
+      <PlanWarnings occurrence={occurrence} />
+      <RouteMap
+        connection={plan.connection}
+        origin={origin}
+        destination={destination}
+      />
+      <PlanTimeline occurrence={occurrence} previousTimes={notice?.previous} />
+      {isBeforeDeparture(occurrence) && (
+        <RowGroup>
+          {hasRide && <FallbackRow occurrence={occurrence} />}
+          {hasRide && (
+            <Row
+              icon="swap-vertical"
+              label={t("plan.otherConnection")}
+              description={
+                departAt === null ? undefined : t("plan.chosenByUser")
+              }
+              onPress={() => setOpenSheet("connections")}
+            />
+          )}
+          <Row
+            icon="baguette"
+            label={t("quickStop.title")}
+            onPress={() => setOpenSheet("quickStop")}
+          />
+        </RowGroup>
+      )}
+      <WeatherHint occurrence={occurrence} />
+      <PlanAge occurrence={occurrence} />
+      <Sheet
+        isVisible={openSheet === "connections"}
+        title={t("plan.otherConnection")}
+        onClose={closeSheet}
+      >
+        <ConnectionChoice
+          appointment={appointment}
+          occurrence={occurrence}
+          onDone={closeSheet}
+        />
+      </Sheet>
+      <Sheet
+        isVisible={openSheet === "quickStop"}
+        title={t("quickStop.title")}
+        onClose={closeSheet}
+      >
+        <QuickStopForm occurrence={occurrence} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { TimelineRow } from "../../../components/TimelineRow";
+import { formatDuration } from "../../../core/i18n/format";
+import { isSelfPaced } from "../../../core/planning/connections";
+import { BOARDING_MARGIN_MIN } from "../../../core/planning/planFormulas";
+import { MINUTE_MS } from "../../../core/time/units";
+import type { Leg } from "../../../models/Connection";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import type { PlanNotice } from "../../../models/PlanningState";
+import { PlanBufferChip } from "./PlanBufferChip";
+import { RideRows } from "./RideRows";
+
+interface PlanTimelineProps {
+  occurrence: OccurrenceWithPlan;
+  /** Shown struck through. */
+  previousTimes?: PlanNotice["previous"];
+}
+
+export function PlanTimeline({
+  occurrence,
+  previousTimes,
+}: PlanTimelineProps): ReactElement {
+  const { t } = useTranslation();
+  const { arriveByMs, destination, plan, steps, wakeMode } = occurrence;
+  const { legs } = plan.connection;
+  const rides = legs.filter((leg) => !isSelfPaced(leg));
+  const formatSpan = (startMs: number, endMs: number) =>
+    formatDuration(t, Math.round((endMs - startMs) / MINUTE_MS));
+  const firstWalk =
+    rides.length === 0
+      ? formatSpan(legs[0].departureAtMs, legs[0].arrivalAtMs)
+      : formatDuration(t, plan.walkToStopMin);
+
+  function describeAlighting(ride: Leg, nextRide: Leg | undefined): string {
+    if (!nextRide) {
+      return t("plan.walk", {
+        duration: formatDuration(t, plan.walkFromStopMin),
+      });
+    }
+    const hasWalk = legs[legs.indexOf(ride) + 1] !== nextRide;
+    const duration = formatSpan(ride.arrivalAtMs, nextRide.departureAtMs);
+    return t(hasWalk ? "plan.transferWithWalk" : "plan.transfer", { duration });
+  }
+
+  return (
+    <Card>
+      <View>
+        <TimelineRow
+          timeMs={plan.wakeAtMs}
+          previousTimeMs={previousTimes?.wakeAtMs}
+          title={t(`plan.wake.${wakeMode}`)}
+          description={t("plan.steps", {
+            count: steps.length,
+            duration: formatSpan(plan.wakeAtMs, plan.leaveAtMs),
+          })}
+          icon={wakeMode === "alarm" ? "alarm" : "bell-outline"}
+          rail="wait"
+        />
+        <TimelineRow
+          timeMs={plan.leaveAtMs}
+          previousTimeMs={previousTimes?.leaveAtMs}
+          title={t("plan.leave")}
+          description={t(
+            legs[0].mode === "bike"
+              ? "plan.bikeWithMargin"
+              : "plan.walkWithMargin",
+            {
+              walk: firstWalk,
+              margin: formatDuration(t, BOARDING_MARGIN_MIN),
+            },
+          )}
+          icon={legs[0].mode === "bike" ? "bike" : "door-open"}
+          rail="walk"
+        />
+        {rides.map((ride, index) => (
+          <RideRows
+            key={index}
+            leg={ride}
+            previousDepartureAtMs={
+              index === 0 ? previousTimes?.departureAtMs : undefined
+            }
+            alightDescription={describeAlighting(ride, rides[index + 1])}
+          />
+        ))}
+        <TimelineRow
+          timeMs={plan.arriveEstimateMs}
+          title={destination.name}
+          icon="flag-checkered"
+          trailing={
+            <PlanBufferChip
+              plan={plan}
+              arriveByMs={arriveByMs}
+              shows="minutes"
+            />
+          }
+        />
+      </View>
+    </Card>
+  );
+}

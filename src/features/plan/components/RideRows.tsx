@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { LEG_MODE_ICONS } from "../../../components/icons";
+import { LineBadge } from "../../../components/LineBadge";
+import { StopList } from "../../../components/StopList";
+import { TimelineRow } from "../../../components/TimelineRow";
+import { Touchable } from "../../../components/Touchable";
+import { formatDuration } from "../../../core/i18n/format";
+import { getLastStop } from "../../../core/planning/connections";
+import { MINUTE_MS } from "../../../core/time/units";
+import type { Leg } from "../../../models/Connection";
+
+interface RideRowsProps {
+  leg: Leg;
+  previousDepartureAtMs?: number;
+  /** What follows after getting off. */
+  alightDescription: string;
+}
+
+/** The two timeline rows of one vehicle: boarding, with its stops on request, and getting off. */
+export function RideRows({
+  leg,
+  previousDepartureAtMs,
+  alightDescription,
+}: RideRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const intermediateStops = leg.stopTimes.slice(1, -1);
+  const duration = formatDuration(
+    t,
+    Math.round((leg.arrivalAtMs - leg.departureAtMs) / MINUTE_MS),
+  );
+
+  return (
+    <>
+      <TimelineRow
+        timeMs={leg.departureAtMs}
+        previousTimeMs={previousDepartureAtMs}
+        title={leg.stopTimes[0].stopName}
+        icon={LEG_MODE_ICONS[leg.mode]}
+        node="line"
+        rail="ride"
+        lineColor={leg.color}
+      >
+        <View style={styles.line}>
+          <LineBadge line={leg} />
+          <AppText variant="caption" isMuted>
+            {leg.headsign
+              ? t("plan.direction", { headsign: leg.headsign })
+              : duration}
+          </AppText>
+        </View>
+        {intermediateStops.length > 0 && (
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.toggle}
+          >
+            <AppText variant="caption" isMuted>
+              {t("plan.stops", { count: leg.stopTimes.length - 1, duration })}
+            </AppText>
+            <Icon
+              name={isExpanded ? "chevron-up" : "chevron-down"}
+              size={18}
+              color={colors.onSurfaceVariant}
+            />
+          </Touchable>
+        )}
+        {isExpanded && (
+          <View style={styles.stops}>
+            <StopList stopTimes={intermediateStops} />
+          </View>
+        )}
+      </TimelineRow>
+      <TimelineRow
+        timeMs={leg.arrivalAtMs}
+        title={getLastStop(leg).stopName}
+        description={alightDescription}
+        icon="exit-run"
+        node="line"
+        rail="walk"
+        lineColor={leg.color}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  toggle: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  stops: { marginTop: spacing.sm },
+});

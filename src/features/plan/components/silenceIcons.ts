@@ -1,0 +1,10 @@
+import type { IconName } from "../../../components/Icon";
+import type { Silence } from "../../../models/Plan";
+
+export const SILENCE_ICONS: Record<Silence["reason"], IconName> = {
+  publicHoliday: "party-popper",
+  schoolHoliday: "beach",
+  skipped: "alarm-off",
+  paused: "pause-circle-outline",
+  plusRequired: "lock-outline",
+};
