@@ -1,0 +1,15 @@
+/** Names each item that only one of the two lists holds. */
+export function findDifferences(
+  subject: string,
+  expectedItems: string[],
+  actualItems: string[],
+): string[] {
+  return [
+    ...expectedItems
+      .filter((item) => !actualItems.includes(item))
+      .map((item) => `${subject} lacks ${item}`),
+    ...actualItems
+      .filter((item) => !expectedItems.includes(item))
+      .map((item) => `${subject} has the unexpected ${item}`),
+  ];
+}
