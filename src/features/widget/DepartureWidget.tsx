@@ -20,6 +20,11 @@ import type { WidgetEntry, WidgetSnapshot } from "../../models/WidgetSnapshot";
 export type DepartureWidgetSize = "small" | "medium" | "large";
 
 const MAX_STEP_COUNT = 3;
+const TIME_FONT_SIZES: Record<DepartureWidgetSize, number> = {
+  small: 32,
+  medium: 44,
+  large: 44,
+};
 const RUNNING_PHASES: WidgetEntry["phase"][] = [
   "getReady",
   "leave",
@@ -99,7 +104,7 @@ export function DepartureWidget({
               style={{
                 ...textStyle,
                 fontFamily: fontFamilies.extraBold,
-                fontSize: size === "small" ? 32 : 44,
+                fontSize: TIME_FONT_SIZES[size],
               }}
             />
           </FlexWidget>
