@@ -1,8 +1,20 @@
+import { MorningScreen } from "../../features/morning/screens/MorningScreen";
 import type { LinkPaths } from "../routeTypes";
-import { Stack } from "../Stack";
+import { MODAL_OPTIONS, Stack } from "../Stack";
 
-export type MorningParams = {};
+export type MorningParams = {
+  /** `occurrenceId` chooses among several running occurrences. An alarm overrides it. */
+  Morning: { occurrenceId: string } | undefined;
+};
 
-export const morningLinkPaths: LinkPaths = {};
+export const morningLinkPaths: LinkPaths = { Morning: "morning" };
 
-export const morningRoutes = <Stack.Group>{null}</Stack.Group>;
+export const morningRoutes = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Morning"
+      component={MorningScreen}
+      options={MODAL_OPTIONS}
+    />
+  </Stack.Group>
+);

@@ -13,6 +13,8 @@ import type {
 } from "../../../models/Occurrence";
 import { hasPlus } from "../../account/hasPlus";
 import { getReplanInstants } from "../../planning/replanSchedule";
+import { getReadinessCheckInstants } from "../../readiness/buildReadinessNotifications";
+import { memoizeByLanguage } from "../../state/memoizeByLanguage";
 import { MINUTE_MS } from "../../time/units";
 import { isLocationDenied } from "../detection/manualDeparture";
 import { GEOFENCE_RADIUS_METERS } from "../detection/sensorRules";
@@ -34,14 +36,6 @@ import { getTestAlarmEndAtMs, getTestAlarmId } from "./testAlarm";
 const BACKGROUND_RUN_OCCURRENCE_COUNT = 3;
 /** With Plus, a cancellation that is known by then still moves the wake alarm. */
 const REALTIME_CHECK_LEAD_MS = 20 * MINUTE_MS;
-
-interface OccurrenceSchedule {
-  language: string;
-  alarms: ScheduledAlarm[];
-  trackingWindow: TrackingWindow;
-}
-
-const schedulesByOccurrence = new WeakMap<Occurrence, OccurrenceSchedule>();
 
 function buildAlarms(
   t: TFunction,
@@ -80,21 +74,12 @@ function buildTrackingWindow(occurrence: OccurrenceWithPlan): TrackingWindow {
   };
 }
 
-function getOccurrenceSchedule(
-  { t, language }: I18n,
-  occurrence: OccurrenceWithPlan,
-): OccurrenceSchedule {
-  let schedule = schedulesByOccurrence.get(occurrence);
-  if (schedule?.language !== language) {
-    schedule = {
-      language,
-      alarms: buildAlarms(t, occurrence),
-      trackingWindow: buildTrackingWindow(occurrence),
-    };
-    schedulesByOccurrence.set(occurrence, schedule);
-  }
-  return schedule;
-}
+const getOccurrenceSchedule = memoizeByLanguage(
+  ({ t }, occurrence: OccurrenceWithPlan) => ({
+    alarms: buildAlarms(t, occurrence),
+    trackingWindow: buildTrackingWindow(occurrence),
+  }),
+);
 
 function buildTestAlarm(t: TFunction, testAlarm: TestAlarm): ScheduledAlarm {
   return {
@@ -114,7 +99,7 @@ function buildTestAlarm(t: TFunction, testAlarm: TestAlarm): ScheduledAlarm {
   };
 }
 
-/** The replans, and each change of status, which widgets and family members must learn of. */
+/** The replans, the readiness check, and each change of status, which widgets and family members must learn of. */
 function getBackgroundRunInstants(state: AppState, nowMs: number): number[] {
   const instantsMs = findActiveOccurrences(
     state.occurrences,
@@ -126,7 +111,13 @@ function getBackgroundRunInstants(state: AppState, nowMs: number): number[] {
       : [];
     return [...realtimeChecksMs, wakeAtMs, leaveAtMs, getEndAtMs(occurrence)];
   });
-  return [...new Set([...getReplanInstants(state, nowMs), ...instantsMs])]
+  return [
+    ...new Set([
+      ...getReplanInstants(state, nowMs),
+      ...getReadinessCheckInstants(state, nowMs),
+      ...instantsMs,
+    ]),
+  ]
     .filter((instantMs) => instantMs > nowMs)
     .sort((first, second) => first - second);
 }

@@ -4,21 +4,25 @@ import { findNextConnections } from "../../planning/nextConnections";
 import type { AppContext, Reconciler } from "../../state/Reconciler";
 import { SECOND_MS } from "../../time/units";
 import { getRunningOccurrences } from "../occurrenceSelectors";
+import { getMissedLeg } from "./tripSelectors";
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 async function loadOnwardConnections(
   context: AppContext,
   occurrence: OccurrenceWithPlan,
-  { connection, legIndex, readyAtMs }: MissedConnection,
+  missedConnection: MissedConnection,
 ): Promise<void> {
-  const [stop] = (connection.legs[legIndex] ?? connection.legs[0]).stopTimes;
+  const [stop] = getMissedLeg(missedConnection).stopTimes;
   const { connections, isComplete } = await findNextConnections(
     context,
     occurrence,
     {
       from: { id: stop.stopId, name: stop.stopName },
-      departAtMs: Math.max(readyAtMs, context.dependencies.clock.getNowMs()),
+      departAtMs: Math.max(
+        missedConnection.readyAtMs,
+        context.dependencies.clock.getNowMs(),
+      ),
     },
   );
   await context.dispatcher.dispatch({

@@ -1,6 +1,9 @@
 import type { Connection, Leg } from "../../../models/Connection";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import type { LegRealtime } from "../../../models/TripProgress";
+import type {
+  LegRealtime,
+  MissedConnection,
+} from "../../../models/TripProgress";
 import { isSelfPaced, moveConnection } from "../../planning/connections";
 import { getArriveEstimateMs } from "../../planning/planFormulas";
 import { MINUTE_MS, SECOND_MS } from "../../time/units";
@@ -62,6 +65,10 @@ export function getExpectedRides(
   occurrence: OccurrenceWithPlan,
 ): ExpectedLeg[] {
   return getExpectedLegs(occurrence).filter(({ leg }) => !isSelfPaced(leg));
+}
+
+export function getMissedLeg({ connection, legIndex }: MissedConnection): Leg {
+  return connection.legs[legIndex] ?? connection.legs[0];
 }
 
 /** False from a missed connection until another one is found, and while someone drives the user. */

@@ -1,0 +1,46 @@
+import isEqual from "fast-deep-equal";
+import { atom } from "jotai";
+import { selectAtom } from "jotai/utils";
+
+import { mustAskAdminToCancel } from "../core/account/accountSelectors";
+import { getDetectionStatus } from "../core/occurrence/detection/manualDeparture";
+import { getUsableFix } from "../core/occurrence/detection/sensorRules";
+import { selectMorningViews } from "../core/occurrence/selectMorningViews";
+import { getBerlinOffsetMs } from "../core/time/berlinTime";
+import { MINUTE_MS, SECOND_MS } from "../core/time/units";
+import { appStateAtom } from "./stateAtoms";
+import { currentMinuteMsAtom, nowMsAtom } from "./timeAtoms";
+
+const COARSE_INTERVAL_MS = 10 * SECOND_MS;
+
+/** For countdowns in minutes whose end does not lie on a full minute. */
+export const coarseNowMsAtom = atom(
+  (get) => Math.floor(get(nowMsAtom) / COARSE_INTERVAL_MS) * COARSE_INTERVAL_MS,
+);
+
+export const morningViewsAtom = selectAtom(
+  atom((get) => selectMorningViews(get(appStateAtom), get(nowMsAtom))),
+  (views) => views,
+  isEqual,
+);
+
+export const detectionStatusAtom = atom((get) =>
+  getDetectionStatus(get(appStateAtom), get(nowMsAtom)),
+);
+
+export const usableFixAtom = atom((get) =>
+  getUsableFix(get(appStateAtom).morning.sensors, get(nowMsAtom)),
+);
+
+export const mustAskAdminAtom = atom((get) =>
+  mustAskAdminToCancel(get(appStateAtom).account, get(currentMinuteMsAtom)),
+);
+
+/** Whether the phone's clock shows another time than the timetable's. */
+export const isInForeignTimeZoneAtom = atom((get) => {
+  const nowMs = get(currentMinuteMsAtom);
+  return (
+    -new Date(nowMs).getTimezoneOffset() * MINUTE_MS !==
+    getBerlinOffsetMs(nowMs)
+  );
+});

@@ -1,0 +1,7 @@
+import type { OccurrenceWithPlan } from "../../models/Occurrence";
+
+export interface OccurrenceScreenProps {
+  occurrence: OccurrenceWithPlan;
+  /** Opens the sheet that asks for the reason. */
+  onCantGo: () => void;
+}

@@ -1,0 +1,67 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../../app/spacing";
+import { todayAtom } from "../../../atoms/timeAtoms";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { formatRelativeDate } from "../../../core/i18n/format";
+import { getBerlinTime } from "../../../core/time/berlinTime";
+import type { Occurrence } from "../../../models/Occurrence";
+import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
+
+interface ArrivalQuestionProps {
+  occurrence: Occurrence;
+}
+
+/** The body of "Were you on time?", for a card or a sheet that has this title. */
+export function ArrivalQuestion({
+  occurrence: { id, arriveByMs, date, title },
+}: ArrivalQuestionProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const dispatch = useOccurrenceDispatch(id);
+
+  return (
+    <>
+      <AppText isMuted>
+        {t("outcome.question.message", {
+          date: formatRelativeDate(t, date, today),
+          title,
+          time: getBerlinTime(arriveByMs),
+        })}
+      </AppText>
+      <View style={styles.buttons}>
+        <Button
+          size="compact"
+          label={t("outcome.question.onTime")}
+          onPress={() =>
+            dispatch({ type: "arrivalConfirmed", wasOnTime: true })
+          }
+          style={styles.button}
+        />
+        <Button
+          size="compact"
+          variant="tonal"
+          label={t("outcome.question.late")}
+          onPress={() =>
+            dispatch({ type: "arrivalConfirmed", wasOnTime: false })
+          }
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  button: { flexGrow: 1 },
+});

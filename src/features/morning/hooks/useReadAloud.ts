@@ -1,0 +1,30 @@
+import { useAtomValue } from "jotai";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { settingsAtom } from "../../../atoms/stateAtoms";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+
+/** Returns a function that speaks `text`. With the setting on, each new `topic` does so by itself. */
+export function useReadAloud(topic: string, text: string): () => void {
+  const { i18n } = useTranslation();
+  const { speech } = useRuntime().dependencies;
+  const { readsStepsAloud } = useAtomValue(settingsAtom);
+  const { runAction } = useAsyncAction();
+  const readAloud = () =>
+    void runAction(() => speech.speakText(text, i18n.language));
+  const announceTopic = useEffectEvent(readAloud);
+  const stopSpeaking = useEffectEvent(
+    () => void runAction(() => speech.stopSpeaking()),
+  );
+
+  useEffect(() => {
+    if (readsStepsAloud) {
+      announceTopic();
+    }
+    return () => stopSpeaking();
+  }, [readsStepsAloud, topic]);
+
+  return readAloud;
+}

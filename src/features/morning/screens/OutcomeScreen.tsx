@@ -1,0 +1,72 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
+import { todayAtom } from "../../../atoms/timeAtoms";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { Screen } from "../../../components/Screen";
+import {
+  formatBufferMinutes,
+  formatRelativeDate,
+} from "../../../core/i18n/format";
+import { getBufferMin } from "../../../core/planning/planFormulas";
+import { getBerlinTime } from "../../../core/time/berlinTime";
+import { useBackPress } from "../../../hooks/useBackPress";
+import { OccurrenceBanners } from "../components/OccurrenceBanners";
+import { describeOutcome } from "../describeOutcome";
+import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
+import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
+import { Chip } from "../../../components/Chip";
+
+/** How an occurrence ended: arrived, missed, or cancelled with an adult's OK. */
+export function OutcomeScreen({
+  occurrence,
+}: OccurrenceScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const next = useAtomValue(nextPlannedOccurrenceAtom);
+  const dispatch = useOccurrenceDispatch(occurrence.id);
+  const acknowledge = () => dispatch({ type: "outcomeAcknowledged" });
+  useBackPress(true, acknowledge);
+  const { arriveByMs, arrivedAtMs } = occurrence;
+
+  const footer = (
+    <>
+      {next?.plan && (
+        <AppText variant="caption" isMuted isCentered>
+          {t("outcome.nextAlarm", {
+            date: formatRelativeDate(t, next.date, today),
+            time: getBerlinTime(next.plan.leaveAtMs),
+          })}
+        </AppText>
+      )}
+      <Button label={t("outcome.acknowledge")} onPress={acknowledge} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState {...describeOutcome(t, occurrence)}>
+        {arrivedAtMs !== null && (
+          <Chip
+            icon="timer-outline"
+            label={formatBufferMinutes(
+              t,
+              getBufferMin(arriveByMs, arrivedAtMs),
+            )}
+            style={styles.chip}
+          />
+        )}
+        <OccurrenceBanners occurrence={occurrence} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: "center" },
+});
