@@ -59,7 +59,7 @@ export function createViteConfig(): InlineConfig {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
-      entries: ["*.html", "../screenshots/catalogue/*.ts"],
+      entries: ["*.html", "../screenshots/{browserSteps,catalogue/*}.ts"],
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { ".js": "jsx", ".ttf": "dataurl" },

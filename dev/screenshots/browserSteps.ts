@@ -1,4 +1,5 @@
 import axe from "axe-core";
+import { Dimensions } from "react-native";
 
 import { getMaxFontScale } from "../../src/app/typography";
 import type { CatalogueEntry } from "./CatalogueEntry";
@@ -6,6 +7,13 @@ import type { CatalogueEntry } from "./CatalogueEntry";
 // The part of taking a screenshot that runs in the page.
 
 const DEFAULT_NOW_MS = Date.parse("2027-01-11T20:00:00+01:00");
+
+const getDimensions = Dimensions.get.bind(Dimensions);
+
+/** Applies to components that mount from now on. */
+export function reportFontScale(fontScale: number): void {
+  Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });
+}
 
 export async function setUpEntry(
   filePath: string,
@@ -42,7 +50,7 @@ export async function setUpEntry(
   await phone.settle();
 }
 
-/** Imitates the system's font size, which react-native-web ignores. `useWindowDimensions` still reports 1. */
+/** Imitates the system's font size, which react-native-web ignores. */
 export function scaleFonts(fontScale: number): void {
   const texts = [
     ...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),

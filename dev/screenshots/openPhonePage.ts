@@ -18,6 +18,7 @@ export async function openPhonePage(
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     reducedMotion: "reduce",
+    timezoneId: "Europe/Berlin",
     ...options,
   });
   const errors: string[] = [];

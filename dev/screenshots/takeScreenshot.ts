@@ -32,6 +32,7 @@ async function showEntry(
 ): Promise<void> {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  await runBrowserStep(page, "reportFontScale", fontScale);
   await runBrowserStep(
     page,
     "setUpEntry",

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { useAppTheme } from "../app/theme";
@@ -8,6 +8,10 @@ import { IconTile } from "./IconTile";
 
 const WIDTH = 276;
 const HEIGHT = 196;
+
+/** On a short screen, or with large text, the picture gives way to the words. */
+const COMPACT_BELOW_HEIGHT = 720;
+const COMPACT_SCALE = 0.55;
 
 interface IllustrationProps {
   icon: IconName;
@@ -20,13 +24,18 @@ export function Illustration({
   sideIcons,
 }: IllustrationProps): ReactElement {
   const { colors, dark } = useAppTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_BELOW_HEIGHT;
   const sideTileProps = {
     size: 64,
     color: colors.primary,
     backgroundColor: dark ? colors.surfaceVariant : colors.surface,
   };
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View
+      aria-hidden
+      style={[styles.illustration, isCompact && styles.compact]}
+    >
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Circle cx={138} cy={98} r={96} fill={colors.primaryContainer} />
         <Circle cx={210} cy={40} r={22} fill={colors.accent} />
@@ -70,6 +79,10 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
+  },
+  compact: {
+    transform: [{ scale: COMPACT_SCALE }],
+    marginVertical: (HEIGHT * (COMPACT_SCALE - 1)) / 2,
   },
   startTile: { position: "absolute", left: 0, top: 116 },
   endTile: { position: "absolute", right: 0, top: 98 },

@@ -9,9 +9,10 @@ const BROWSER_TEST_TIMEOUT_MS = 240_000;
 
 /**
  * Starts Chromium and the dev environment for the tests of one file, on Monday 2027-01-11 at 20:00.
+ * With `getDatabaseUrl` the account API uses PostgreSQL.
  * The environment has its own process, because Jest cannot load Vite.
  */
-export function setUpBrowserTests() {
+export function setUpBrowserTests({ getDatabaseUrl = async () => "" } = {}) {
   let browser;
   let environmentProcess;
   let previewUrl;
@@ -20,10 +21,14 @@ export function setUpBrowserTests() {
 
   beforeAll(async () => {
     browser = await launchChromium();
-    environmentProcess = fork(path.join(__dirname, "environmentMain.ts"), {
-      execArgv: ["--import", "tsx"],
-      env: { ...process.env, NODE_ENV: "development" },
-    });
+    environmentProcess = fork(
+      path.join(__dirname, "environmentMain.ts"),
+      [await getDatabaseUrl()],
+      {
+        execArgv: ["--import", "tsx"],
+        env: { ...process.env, NODE_ENV: "development" },
+      },
+    );
     previewUrl = await new Promise((resolve, reject) => {
       environmentProcess.once("message", resolve);
       environmentProcess.once("exit", (exitCode) =>
