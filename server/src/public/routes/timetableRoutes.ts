@@ -21,6 +21,8 @@ export function registerTimetableRoutes(
         querystring: connectionsQuerySchema,
         response: { 200: connectionsResponseSchema },
       },
+      // The router's result is already typed, and checking its stop times again is a quarter of the request's CPU time.
+      serializerCompiler: () => (body) => JSON.stringify(body),
     },
     async (request, reply) => {
       const timetable = getTimetable();
