@@ -2,6 +2,10 @@ import { useAtomValue } from "jotai";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "../../../app/spacing";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { nowMsAtom } from "../../../atoms/timeAtoms";
 import { Button } from "../../../components/Button";
@@ -20,11 +24,13 @@ interface SnoozeButtonProps extends Pick<
   "color" | "backgroundColor"
 > {
   occurrence: OccurrenceWithPlan;
+  countdownColor: string;
 }
 
-/** Counts the silence down, and stays disabled after the last snooze. */
+/** Gives way to a countdown during the silence, and is disabled after the last snooze. */
 export function SnoozeButton({
   occurrence,
+  countdownColor,
   ...colorProps
 }: SnoozeButtonProps): ReactElement | null {
   const { t } = useTranslation();
@@ -38,19 +44,35 @@ export function SnoozeButton({
   const seconds = Math.ceil(
     (occurrence.alarms[alarm.name].snoozedUntilMs - nowMs) / SECOND_MS,
   );
+  if (seconds > 0) {
+    return (
+      <View accessible role="timer" style={styles.countdown}>
+        <Icon name="timer-sand" color={countdownColor} />
+        <AppText variant="subtitle" color={countdownColor} isTabular>
+          {t("alarm.snoozing", { seconds })}
+        </AppText>
+      </View>
+    );
+  }
   const left = countSnoozesLeft(occurrence, alarm);
 
   return (
     <Button
       {...colorProps}
-      icon={seconds > 0 ? "timer-sand" : "volume-off"}
-      label={
-        seconds > 0
-          ? t("alarm.snoozing", { seconds })
-          : t("alarm.snoozeWithCount", { left, limit: SNOOZE_LIMIT })
-      }
-      isDisabled={seconds > 0 || left === 0}
+      icon="volume-off"
+      label={t("alarm.snoozeWithCount", { left, limit: SNOOZE_LIMIT })}
+      isDisabled={left === 0}
       onPress={() => runAction(() => snoozeAlarm(runtime, occurrence.id))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    minHeight: sizes.button,
+  },
+});

@@ -64,6 +64,7 @@ export function LeaveAlarmScreen({
         <SnoozeButton
           {...(isDepartureOffered ? softColors : strongColors)}
           occurrence={occurrence}
+          countdownColor={onSolid}
         />
       )}
       <CantGoButton

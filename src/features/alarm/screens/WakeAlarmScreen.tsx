@@ -38,6 +38,7 @@ export function WakeAlarmScreen({
   const footer = (
     <>
       <SnoozeButton
+        countdownColor={onHero}
         occurrence={occurrence}
         backgroundColor={TRANSLUCENT_WHITE}
         color={onHero}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isInForeignTimeZoneAtom } from "../../../atoms/morningAtoms";
 import { Banner } from "../../../components/Banner";
 import type { Occurrence } from "../../../models/Occurrence";
+import { SharingIndicator } from "../../family/components/SharingIndicator";
 
 interface OccurrenceBannersProps {
   occurrence: Occurrence;
@@ -54,6 +55,7 @@ export function OccurrenceBanners({
   const isInForeignTimeZone = useAtomValue(isInForeignTimeZoneAtom);
   return (
     <>
+      <SharingIndicator occurrence={occurrence} />
       <CantGoBanner occurrence={occurrence} />
       {isInForeignTimeZone && (
         <Banner icon="earth" message={t("morning.germanTime")} />

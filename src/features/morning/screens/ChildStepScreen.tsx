@@ -13,6 +13,7 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Screen } from "../../../components/Screen";
+import { findRecoveryPlan } from "../../../core/occurrence/routine/findRecoveryPlan";
 import { getCurrentStep } from "../../../core/occurrence/routine/routineSelectors";
 import { CantGoButton } from "../components/CantGoButton";
 import { EarlyDepartureBanner } from "../components/EarlyDepartureBanner";
@@ -28,6 +29,7 @@ import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
 
 const MAX_RING_SIZE = 260;
 const RING_HEIGHT_RATIO = 0.3;
+const COMPACT_RING_RATIO = 0.65;
 
 export function ChildStepScreen({
   occurrence,
@@ -37,18 +39,22 @@ export function ChildStepScreen({
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  const nowMs = useAtomValue(coarseNowMsAtom);
   const buffer = useLiveBuffer(occurrence);
   const dispatch = useOccurrenceDispatch(occurrence.id);
   const { icon, title, timeText, remainingRatio } = describeChildStep(
     t,
     occurrence,
-    useAtomValue(coarseNowMsAtom),
+    nowMs,
   );
   const step = getCurrentStep(occurrence);
   const readAloud = useReadAloud(step?.id ?? "", `${title} – ${timeText}`);
   const lastResult = occurrence.stepResults.at(-1);
   const isStarted = occurrence.routineStartedAtMs !== null;
-  const ringSize = Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO);
+  const hasRecoveryPlan = findRecoveryPlan(occurrence, nowMs).length > 0;
+  const ringSize =
+    Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO) *
+    (hasRecoveryPlan ? COMPACT_RING_RATIO : 1);
   const color = colors.onPrimaryContainer;
 
   const footer = (
@@ -114,7 +120,7 @@ export function ChildStepScreen({
       <View style={styles.step}>
         <ProgressRing
           size={ringSize}
-          strokeWidth={20}
+          strokeWidth={ringSize / 13}
           progress={remainingRatio}
           trackColor={colors.surface}
         >

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAppTheme } from "../../../app/theme";
 import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
@@ -27,6 +28,7 @@ export function OutcomeScreen({
   occurrence,
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { relaxed } = useAppTheme().buffer;
   const today = useAtomValue(todayAtom);
   const next = useAtomValue(nextPlannedOccurrenceAtom);
   const dispatch = useOccurrenceDispatch(occurrence.id);
@@ -54,6 +56,10 @@ export function OutcomeScreen({
         {arrivedAtMs !== null && (
           <Chip
             icon="timer-outline"
+            {...(arrivedAtMs <= arriveByMs && {
+              color: relaxed.color,
+              backgroundColor: relaxed.container,
+            })}
             label={formatBufferMinutes(
               t,
               getBufferMin(arriveByMs, arrivedAtMs),

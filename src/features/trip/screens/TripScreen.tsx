@@ -5,6 +5,7 @@ import { RouteMap } from "../../../components/RouteMap";
 import { Screen } from "../../../components/Screen";
 import {
   getActiveConnection,
+  getTripPhase,
   isFollowingConnection,
 } from "../../../core/occurrence/trip/tripSelectors";
 import { CantGoButton } from "../../morning/components/CantGoButton";
@@ -12,23 +13,57 @@ import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
 import type { OccurrenceScreenProps } from "../../morning/OccurrenceScreenProps";
 import { LiveDataBanner } from "../components/LiveDataBanner";
 import { MissedConnectionBanner } from "../components/MissedConnectionBanner";
-import { TripActions } from "../components/TripActions";
+import { ArrivalButton } from "../components/ArrivalButton";
+import { useAtomValue } from "jotai";
+import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
+import { Button } from "../../../components/Button";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 import { TripCard } from "../components/TripCard";
 import { TripInterruption } from "../components/TripInterruption";
 import { TripTimeline } from "../components/TripTimeline";
+
+const MAIN_BUTTONS = {
+  missedConnectionReported: { variant: "tonal", icon: "bus-alert" },
+  carRideReported: { variant: "primary", icon: "car" },
+} as const;
+
+function getMainAction(
+  occurrence: OccurrenceWithPlan,
+  nowMs: number,
+): keyof typeof MAIN_BUTTONS | "arrival" {
+  if (!isFollowingConnection(occurrence)) {
+    return occurrence.trip.isDriven ? "arrival" : "carRideReported";
+  }
+  return getTripPhase(occurrence, nowMs).kind === "toDestination"
+    ? "arrival"
+    : "missedConnectionReported";
+}
 
 export function TripScreen({
   occurrence,
   onCantGo,
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useOccurrenceDispatch(occurrence.id);
+  const mainAction = getMainAction(occurrence, useAtomValue(coarseNowMsAtom));
   const { origin, destination } = occurrence;
 
   return (
     <Screen
       title={t(`trip.title.${destination.kind}`)}
       leading="collapse"
-      footer={<TripActions occurrence={occurrence} />}
+      footer={
+        mainAction === "arrival" ? (
+          <ArrivalButton occurrence={occurrence} isMain />
+        ) : (
+          <Button
+            {...MAIN_BUTTONS[mainAction]}
+            label={t(`trip.action.${mainAction}`)}
+            onPress={() => dispatch({ type: mainAction })}
+          />
+        )
+      }
     >
       <OccurrenceBanners occurrence={occurrence} />
       <MissedConnectionBanner occurrence={occurrence} />
@@ -46,6 +81,7 @@ export function TripScreen({
       ) : (
         <TripInterruption occurrence={occurrence} />
       )}
+      {mainAction !== "arrival" && <ArrivalButton occurrence={occurrence} />}
       <CantGoButton occurrence={occurrence} onCantGo={onCantGo} />
     </Screen>
   );
