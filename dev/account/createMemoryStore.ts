@@ -194,6 +194,7 @@ export function createMemoryStore(clock: Clock): AccountStore {
     ...createDatabase(accessExclusively, clock),
     runTransaction,
     readSnapshot: runTransaction,
+    findSession: (id) => runTransaction((db) => db.sessions.get(id)),
     replaceLocation: (update) =>
       runTransaction((db) => replaceLocation(db, update)),
     processJobs: (runJob) => processJobs(accessExclusively, clock, runJob),

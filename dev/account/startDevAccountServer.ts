@@ -1,5 +1,6 @@
-import type { KeyObject } from "node:crypto";
+import { type KeyObject, randomBytes } from "node:crypto";
 
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { createSmtpMailer } from "../../server/src/account/auth/smtpMailer";
@@ -26,6 +27,13 @@ export interface DevAccountServer {
   inbox: SmtpInbox;
   push: FakePushSender;
   close(): Promise<void>;
+}
+
+/** All preview phones come from one address, and would otherwise share its rate limits. */
+async function assignRandomClientAddress(
+  request: FastifyRequest,
+): Promise<void> {
+  request.raw.headers["x-forwarded-for"] = `10.${randomBytes(3).join(".")}`;
 }
 
 function registerPreviewRoutes(
@@ -75,7 +83,9 @@ export async function startDevAccountServer(
     store,
     mailer,
     plusTokenPrivateKey,
+    trustedProxies: ["127.0.0.1"],
   });
+  server.addHook("onRequest", assignRandomClientAddress);
   registerPreviewRoutes(server, inbox, push);
   startBackgroundJobs(server, dependencies);
   server.addHook("onClose", inbox.close);

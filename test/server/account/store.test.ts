@@ -57,6 +57,24 @@ describeWithEachStore("account store", (scenario) => {
     expect(await scenario.store.accounts.get(account.id)).toBeUndefined();
   });
 
+  it("answers concurrent session lookups each with its own session", async () => {
+    const users = [await scenario.createUser(), await scenario.createUser()];
+    const sessions = await scenario.store.sessions.find({
+      accountId: users.map(({ id }) => id),
+    });
+    const results = await Promise.all(
+      [sessions[1].id, "unknown", sessions[0].id].map((id) =>
+        scenario.store.findSession(id),
+      ),
+    );
+
+    expect(results.map((session) => session?.accountId)).toEqual([
+      users[1].id,
+      undefined,
+      users[0].id,
+    ]);
+  });
+
   it("rolls back records, counters and jobs together", async () => {
     const account = buildAccount();
     const transaction = scenario.store.runTransaction(async (db) => {

@@ -5,8 +5,7 @@ import { AccountError } from "../AccountError";
 import { deleteOwnJoin } from "../family/invites";
 import { computeSha256 } from "../hashing";
 import type { CallerContext, TransactionContext } from "../http/Handler";
-import type { Database } from "../store/AccountStore";
-import type { SessionRecord } from "../store/records";
+import type { Database, SessionSummary } from "../store/AccountStore";
 import { DAY_MS } from "../time";
 import type { Caller } from "./Caller";
 
@@ -41,8 +40,8 @@ export async function createSession(
 export async function authenticateToken(
   { store, clock }: AccountDependencies,
   token: string | undefined,
-): Promise<SessionRecord> {
-  const session = token && (await store.sessions.get(computeSha256(token)));
+): Promise<SessionSummary> {
+  const session = token && (await store.findSession(computeSha256(token)));
   if (!session) {
     throw buildUnauthorizedError();
   }

@@ -14,7 +14,8 @@ import type {
 } from "../http/Handler";
 import { enqueuePush } from "../push/pushMessages";
 import { enforceRateLimit } from "../rateLimits";
-import type { InviteRecord, JoinRecord, SessionRecord } from "../store/records";
+import type { SessionSummary } from "../store/AccountStore";
+import type { InviteRecord, JoinRecord } from "../store/records";
 import { deleteOwnJoin } from "./invites";
 import { findMembership, requireCapacity } from "./membership";
 
@@ -178,7 +179,7 @@ export async function joinFamily(
     now,
     clientAddress,
     session,
-  }: RequestContext<SessionRecord | null>,
+  }: RequestContext<SessionSummary | null>,
   { body }: RouteInput<"joinFamily">,
 ): Promise<{ token: string | null }> {
   await enforceRateLimit(store, "joinsPerClient", normalizeIP(clientAddress));

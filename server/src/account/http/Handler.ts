@@ -7,8 +7,7 @@ import type { z } from "zod";
 
 import type { AccountDependencies } from "../AccountDependencies";
 import type { Caller } from "../auth/Caller";
-import type { Database } from "../store/AccountStore";
-import type { SessionRecord } from "../store/records";
+import type { Database, SessionSummary } from "../store/AccountStore";
 
 /** The validated `params` and `body` of a route. */
 export type RouteInput<Name extends AccountRouteName> = {
@@ -17,7 +16,7 @@ export type RouteInput<Name extends AccountRouteName> = {
   >;
 };
 
-export interface RequestContext<Session = SessionRecord> {
+export interface RequestContext<Session = SessionSummary> {
   dependencies: AccountDependencies;
   routeName: AccountRouteName;
   now: Date;
@@ -29,8 +28,8 @@ export interface RequestContext<Session = SessionRecord> {
 export type Handler<Name extends AccountRouteName> = (
   request: RequestContext<
     AccountRoutes[Name]["authentication"] extends "session"
-      ? SessionRecord
-      : SessionRecord | null
+      ? SessionSummary
+      : SessionSummary | null
   >,
   input: RouteInput<Name>,
 ) => Promise<AccountRouteResponse<Name>>;

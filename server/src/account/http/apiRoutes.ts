@@ -13,7 +13,7 @@ import { z } from "zod";
 import type { ApiServer } from "../../shared/createBaseServer";
 import type { AccountDependencies } from "../AccountDependencies";
 import { authenticateToken } from "../auth/sessions";
-import type { SessionRecord } from "../store/records";
+import type { SessionSummary } from "../store/AccountStore";
 import type { RequestContext } from "./Handler";
 import { handlers } from "./handlers";
 
@@ -61,7 +61,7 @@ function registerApiRoute(
   const route: RouteDefinition = accountRoutes[routeName];
   // The table's type ties each handler to its route's input and authentication.
   const handle = handlers[routeName] as (
-    request: RequestContext<SessionRecord | null>,
+    request: RequestContext<SessionSummary | null>,
     input: unknown,
   ) => Promise<unknown>;
 
@@ -93,7 +93,7 @@ function registerApiRoute(
           clientAddress: request.ip,
           idempotencyKey: request.headers[IDEMPOTENCY_KEY_HEADER] as
             string | undefined,
-          session: request.getDecorator<SessionRecord | null>("session"),
+          session: request.getDecorator<SessionSummary | null>("session"),
         },
         { params: request.params, body: request.body },
       ),

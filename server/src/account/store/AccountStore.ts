@@ -6,6 +6,7 @@ import type {
 
 import {
   type RecordsByTable,
+  type SessionRecord,
   type StoredRecord,
   TABLE_NAMES,
   type TableName,
@@ -64,6 +65,11 @@ export interface LocationUpdate {
   sentAt: Date;
 }
 
+export type SessionSummary = Pick<
+  SessionRecord,
+  "id" | "accountId" | "expiresAt"
+>;
+
 /** Outside `runTransaction`, each call commits by itself. */
 export interface AccountStore extends Database {
   /** Serializable. After a conflict `work` runs again, so it must have no effect outside `db`. */
@@ -74,6 +80,8 @@ export interface AccountStore extends Database {
   readSnapshot<Result>(
     work: (db: Database) => Promise<Result>,
   ): Promise<Result>;
+  /** Like `sessions.get`, and faster, since every request calls it. */
+  findSession(id: string): Promise<SessionSummary | undefined>;
   /**
    * Atomically replaces a trip's position, if the trip accepts locations, every envelope is for
    * a recipient of its share, and `sentAt` is later than the stored position's.

@@ -13,22 +13,11 @@ import { TABLE_NAMES } from "../records";
 import { type JobQueue, startJobQueue } from "./jobQueue";
 import { migrateDatabase } from "./migrateDatabase";
 import { createPostgresTable, type Schema } from "./postgresTable";
+import { createPreparedQueries } from "./preparedQueries";
 import { retryOnConflict } from "./retryOnConflict";
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
-
-/** A named statement, so that each connection plans it once. */
-const REPLACE_LOCATION_STATEMENT = {
-  name: "replace_location",
-  text: `
-    update trips set location_envelopes = $2, location_sent_at = $3
-    from shares
-    where trips.id = $1 and shares.id = $1
-      and trips.accepts_locations and trips.expires_at > $4
-      and (trips.location_sent_at is null or trips.location_sent_at < $3)
-      and shares.recipient_ids ?& $5`,
-};
 
 interface PostgresStoreOptions {
   databaseUrl: string;
@@ -116,21 +105,7 @@ export async function openPostgresStore(
         .execute((transaction) =>
           work(createDatabase(transaction, jobQueue, clock)),
         ),
-    async replaceLocation({ tripId, envelopes, sentAt }) {
-      const recipientIds = envelopes.map((envelope) => envelope.recipientId);
-      const values = [
-        tripId,
-        JSON.stringify(envelopes),
-        sentAt,
-        new Date(clock.getNowMs()),
-        recipientIds,
-      ];
-      const { rowCount } = await pool.query({
-        ...REPLACE_LOCATION_STATEMENT,
-        values,
-      });
-      return rowCount === 1;
-    },
+    ...createPreparedQueries(pool, clock),
     processJobs: jobQueue.processJobs,
     async deleteExpiredRecords() {
       for (const name of [...TABLE_NAMES, "rateCounters"] as const) {
