@@ -64,6 +64,8 @@ export interface SystemSettings {
   openPage(page: SystemSettingsPage): Promise<void>;
   /** The user's preferred languages, such as `["de", "en"]`. */
   getLanguageCodes(): string[];
+  /** Of the device's time zone; positive east of Greenwich. */
+  getUtcOffsetMs(instantMs: number): number;
 }
 
 export interface LocationProvider {

@@ -5,7 +5,7 @@ import { getLocales } from "react-native-localize";
 import { locationFixSchema } from "../../../models/DeviceEvent";
 import { deviceConditionSchema } from "../../../models/DeviceStatus";
 import { createEmitter } from "../../state/createEmitter";
-import { SECOND_MS } from "../../time/units";
+import { MINUTE_MS, SECOND_MS } from "../../time/units";
 import NativeStartklarDevice from "../native/NativeStartklarDevice";
 import type {
   Clock,
@@ -67,6 +67,8 @@ export const deviceSystemSettings: SystemSettings = {
     ),
   openPage: (page) => NativeStartklarDevice.openSettingsPage(page),
   getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+  getUtcOffsetMs: (instantMs) =>
+    -new Date(instantMs).getTimezoneOffset() * MINUTE_MS,
 };
 
 export const deviceLocation: LocationProvider = {
