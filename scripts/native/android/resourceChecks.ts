@@ -11,13 +11,13 @@ import {
 /** The template's text field background refers to these. */
 const APP_COMPAT_RESOURCE = /^\w+\/abc_/;
 
-function listResourceFiles(moduleName: string, suffix = ""): string[] {
-  return listFiles(`android/${moduleName}/src/main/res`, suffix);
-}
-
 /** The resources that a file defines, each as `type/name`. */
 function readDefinitions(filePath: string): string[] {
-  const [type] = path.basename(path.dirname(filePath)).split("-");
+  const [type, qualifier] = path.basename(path.dirname(filePath)).split("-");
+  if (type === "values" && qualifier) {
+    // A value needs a default, which other languages and themes fall back to.
+    return [];
+  }
   if (type === "values") {
     return readElements(filePath)
       .filter(({ parentNode }) => parentNode?.nodeName === "resources")
@@ -46,7 +46,7 @@ function listCopiedResources(moduleName: string): string[] {
 
 function listResources(moduleName: string): string[] {
   return [
-    ...listResourceFiles(moduleName).flatMap(readDefinitions),
+    ...listFiles(`android/${moduleName}/src/main/res`).flatMap(readDefinitions),
     ...listCopiedResources(moduleName),
   ];
 }
