@@ -79,8 +79,12 @@ export function scaleFonts(fontScale: number): void {
 export async function findAccessibilityViolations(): Promise<string[]> {
   const { violations } = await axe.run(document.body, {
     resultTypes: ["violations"],
-    // A phone scrolls by touch and by screen reader, not by keyboard focus.
-    rules: { "scrollable-region-focusable": { enabled: false } },
+    rules: {
+      // A phone scrolls by touch and by screen reader, not by keyboard focus.
+      "scrollable-region-focusable": { enabled: false },
+      // React Native's `Modal` has no name, and only react-native-web gives it the dialog role.
+      "aria-dialog-name": { enabled: false },
+    },
   });
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

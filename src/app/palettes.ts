@@ -104,7 +104,7 @@ export const DARK_PALETTE: Palette = {
     level0: "transparent",
     level1: "#1F1F24",
     level2: "#1F1F24",
-    level3: "#2A292E",
+    level3: "#1F1F24",
     level4: "#2A292E",
     level5: "#34343E",
   },

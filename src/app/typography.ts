@@ -39,6 +39,7 @@ export const typeScale = {
     fontSize: 16,
     lineHeight: 22,
   },
+  bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { Modal } from "react-native-paper";
 
 import { radii, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { Overlay } from "./Overlay";
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -35,7 +36,7 @@ export function ConfirmDialog({
     return null;
   }
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onCancel}
@@ -70,7 +71,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

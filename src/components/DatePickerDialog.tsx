@@ -2,11 +2,22 @@ import "./pickerTranslations";
 
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DatePickerModal } from "react-native-paper-dates";
+import { StyleSheet, View } from "react-native";
+import { Calendar } from "react-native-paper-dates";
 
-// The app's dates are `yyyy-MM-dd`. The picker works with midnight in the device's zone.
+import { useAppTheme } from "../app/theme";
+import { formatDate } from "../core/i18n/format";
+import { useBackPress } from "../hooks/useBackPress";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Overlay } from "./Overlay";
+import { Screen } from "./Screen";
+
+// The app's dates are `yyyy-MM-dd`. The calendar works with days in the device's zone.
+
+const FUTURE_YEAR_COUNT = 2;
 
 interface DateRange {
   startDate: string;
@@ -23,75 +34,114 @@ interface PickerProps<Value> {
   onCancel: () => void;
 }
 
+interface Selection {
+  startDate: Date | undefined;
+  endDate?: Date;
+}
+
 function toIsoDate(localDate: Date): string {
   return lightFormat(localDate, "yyyy-MM-dd");
 }
 
-function useModalProps<Value>({
+function CalendarPage({
+  isRange,
   title,
+  value,
   minDate,
+  onConfirm,
   onCancel,
-}: PickerProps<Value>) {
+}: PickerProps<DateRange> & { isRange: boolean }): ReactElement {
   const { t, i18n } = useTranslation();
+  const { colors } = useAppTheme();
+  const [selection, setSelection] = useState<Selection>({
+    startDate: parseISO(value?.startDate ?? minDate),
+    endDate: isRange ? parseISO(value?.endDate ?? minDate) : undefined,
+  });
+  useBackPress(true, onCancel);
+
+  const startDate = selection.startDate
+    ? toIsoDate(selection.startDate)
+    : minDate;
+  const endDate = selection.endDate ? toIsoDate(selection.endDate) : startDate;
   const startYear = Number(minDate.slice(0, 4));
-  return {
-    visible: true,
+  const calendarProps = {
     locale: i18n.language,
-    label: title,
-    saveLabel: t("common.done"),
     startWeekOnMonday: true,
-    inputEnabled: false,
     startYear,
-    endYear: startYear + 2,
+    endYear: startYear + FUTURE_YEAR_COUNT,
     validRange: { startDate: parseISO(minDate) },
-    onDismiss: onCancel,
   };
+
+  return (
+    <Overlay>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+      >
+        <Screen
+          title={title}
+          leading="close"
+          onLeadingPress={onCancel}
+          isScrollable={false}
+          backgroundColor={colors.surface}
+          footer={
+            <>
+              <AppText aria-live="polite" variant="subtitle" isCentered>
+                {[...new Set([startDate, endDate])]
+                  .map((date) => formatDate(t, date))
+                  .join(" – ")}
+              </AppText>
+              <Button
+                label={t("common.done")}
+                onPress={() => onConfirm({ startDate, endDate })}
+              />
+            </>
+          }
+        >
+          {isRange ? (
+            <Calendar
+              {...calendarProps}
+              mode="range"
+              startDate={selection.startDate}
+              endDate={selection.endDate}
+              onChange={setSelection}
+            />
+          ) : (
+            <Calendar
+              {...calendarProps}
+              mode="single"
+              date={selection.startDate}
+              onChange={({ date }) => setSelection({ startDate: date })}
+            />
+          )}
+        </Screen>
+      </View>
+    </Overlay>
+  );
 }
 
-export function DatePickerDialog(
-  props: PickerProps<string>,
-): ReactElement | null {
-  const modalProps = useModalProps(props);
-  const { isVisible, value, minDate, onConfirm, onCancel } = props;
-  if (!isVisible) {
-    return null;
-  }
-  return (
-    <DatePickerModal
-      {...modalProps}
-      mode="single"
-      date={parseISO(value ?? minDate)}
-      onConfirm={({ date }) => (date ? onConfirm(toIsoDate(date)) : onCancel())}
+export function DatePickerDialog({
+  value,
+  onConfirm,
+  ...pickerProps
+}: PickerProps<string>): ReactElement | null {
+  return pickerProps.isVisible ? (
+    <CalendarPage
+      {...pickerProps}
+      isRange={false}
+      value={value ? { startDate: value, endDate: value } : null}
+      onConfirm={({ startDate }) => onConfirm(startDate)}
     />
-  );
+  ) : null;
 }
 
 /** A single picked day is a range of that day. */
 export function DateRangePickerDialog(
-  props: PickerProps<DateRange>,
+  pickerProps: PickerProps<DateRange>,
 ): ReactElement | null {
-  const { t } = useTranslation();
-  const modalProps = useModalProps(props);
-  const { isVisible, value, minDate, onConfirm, onCancel } = props;
-  if (!isVisible) {
-    return null;
-  }
-  return (
-    <DatePickerModal
-      {...modalProps}
-      mode="range"
-      startLabel={t("common.from")}
-      endLabel={t("common.until")}
-      startDate={parseISO(value?.startDate ?? minDate)}
-      endDate={value ? parseISO(value.endDate) : undefined}
-      onConfirm={({ startDate, endDate }) =>
-        startDate
-          ? onConfirm({
-              startDate: toIsoDate(startDate),
-              endDate: toIsoDate(endDate ?? startDate),
-            })
-          : onCancel()
-      }
-    />
-  );
+  return pickerProps.isVisible ? (
+    <CalendarPage {...pickerProps} isRange />
+  ) : null;
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
+import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { AppText } from "./AppText";
 
 interface FieldErrorProps {
@@ -11,6 +12,7 @@ interface FieldErrorProps {
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   const { colors } = useAppTheme();
+  useLiveRegionFallback(message);
   if (!message) {
     return null;
   }

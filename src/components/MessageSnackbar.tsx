@@ -1,9 +1,10 @@
 import { useAtom } from "jotai";
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { radii } from "../app/spacing";
+import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { messageAtom } from "../hooks/useShowMessage";
 
 /** Clears the tab bar and a footer's button. */
@@ -11,6 +12,15 @@ const BOTTOM_OFFSET = 80;
 
 export function MessageSnackbar(): ReactElement | null {
   const [message, setMessage] = useAtom(messageAtom);
+  useLiveRegionFallback(message?.text);
+
+  useEffect(() => {
+    // The keyboard would cover the message.
+    if (message) {
+      Keyboard.dismiss();
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }

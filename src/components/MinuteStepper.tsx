@@ -37,7 +37,7 @@ export function MinuteStepper({
 
   return (
     <View style={styles.stepper}>
-      {!isLabelHidden && <AppText>{label}</AppText>}
+      {!isLabelHidden && <AppText variant="bodyMedium">{label}</AppText>}
       <View style={[styles.control, isLabelHidden && styles.wideControl]}>
         <IconButton
           {...buttonColors}

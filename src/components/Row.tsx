@@ -41,8 +41,6 @@ export function Row({
 }: RowProps): ReactElement {
   const { colors } = useAppTheme();
   const hasChevron = onPress && !isDestructive;
-  // A row that leads with a picture names a thing; a row with an icon names a setting.
-  const labelVariant = leading || description ? "bodyStrong" : "body";
 
   const content = (
     <>
@@ -56,16 +54,13 @@ export function Row({
       <View style={styles.texts}>
         <View style={styles.labelLine}>
           <AppText
-            variant={labelVariant}
+            variant={leading ? "bodyStrong" : "bodyMedium"}
             color={isDestructive ? colors.error : undefined}
           >
             {label}
           </AppText>
           {value ? (
-            <AppText
-              variant="bodyStrong"
-              isMuted={labelVariant === "bodyStrong"}
-            >
+            <AppText variant="bodyStrong" isMuted={Boolean(leading)}>
               {value}
             </AppText>
           ) : null}

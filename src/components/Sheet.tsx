@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, spacing } from "../app/spacing";
@@ -10,6 +9,7 @@ import { useAppTheme } from "../app/theme";
 import { useBackPress } from "../hooks/useBackPress";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { SheetContext } from "./SheetContext";
 
 interface SheetProps {
@@ -36,7 +36,7 @@ export function Sheet({
     return null;
   }
   return (
-    <Portal>
+    <Overlay>
       <View
         role="dialog"
         aria-modal
@@ -87,7 +87,7 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

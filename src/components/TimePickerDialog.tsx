@@ -1,5 +1,6 @@
 import "./pickerTranslations";
 
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TimePickerModal } from "react-native-paper-dates";
@@ -21,7 +22,9 @@ export function TimePickerDialog({
   onCancel,
 }: TimePickerDialogProps): ReactElement | null {
   const { t, i18n } = useTranslation();
-  if (!isVisible) {
+  // The picker is a native modal, which would stay above an alarm that opens meanwhile.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
   return (

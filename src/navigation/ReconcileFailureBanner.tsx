@@ -23,7 +23,7 @@ export function ReconcileFailureBanner(): ReactElement | null {
         message={t("app.reconcileFailed")}
         action={{
           label: t("common.retry"),
-          onPress: () => void runtime.synchronize("refresh"),
+          onPress: () => runtime.synchronize("refresh"),
         }}
       />
     </View>

@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
-import { Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { settingsAtom } from "../atoms/stateAtoms";
+import { OverlayHost } from "../components/Overlay";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
 import { editorRoutes } from "./routes/editorRoutes";
 import { familyRoutes } from "./routes/familyRoutes";
@@ -21,7 +21,7 @@ function renderScreenLayout({
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <Portal.Host>{children}</Portal.Host>;
+  return <OverlayHost>{children}</OverlayHost>;
 }
 
 export function StackNavigator(): ReactElement {

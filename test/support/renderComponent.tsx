@@ -5,6 +5,7 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AppThemeProvider } from "../../src/app/AppThemeProvider";
+import { OverlayHost } from "../../src/components/Overlay";
 import { createI18n } from "../../src/core/i18n/createI18n";
 
 const Stack = createNativeStackNavigator();
@@ -18,7 +19,9 @@ export async function renderComponent(element) {
         <AppThemeProvider setting="light">
           <NavigationContainer>
             <Stack.Navigator>
-              <Stack.Screen name="Test">{() => element}</Stack.Screen>
+              <Stack.Screen name="Test">
+                {() => <OverlayHost>{element}</OverlayHost>}
+              </Stack.Screen>
             </Stack.Navigator>
           </NavigationContainer>
         </AppThemeProvider>
