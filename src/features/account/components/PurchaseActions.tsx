@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
@@ -10,24 +10,31 @@ import {
   purchasePlus,
   restorePurchases,
 } from "../../../core/account/billingService";
-import { useShowMessage } from "../../../hooks/useShowMessage";
-import { useAccountAction } from "../hooks/useAccountAction";
+import { describeAccountError } from "../describeAccountError";
 import { useBillingStatus } from "../hooks/useBillingStatus";
 
 /** Contacts the store, so it is mounted only after sign-in. */
 export function PurchaseActions(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const showMessage = useShowMessage();
-  const { runAction, isRunning } = useAccountAction();
   const { status, reloadStatus } = useBillingStatus();
+  const [isRunning, setIsRunning] = useState(false);
+  const [note, setNote] = useState<{
+    tone: "info" | "error";
+    message: string;
+  } | null>(null);
 
-  function activatePlus(obtainPlus: typeof purchasePlus): void {
-    void runAction(async () => {
-      if ((await obtainPlus(runtime)) === "queued") {
-        showMessage({ text: t("paywall.queued") });
-      }
-    });
+  // A snackbar would cover the buttons, so the outcome is shown above them.
+  async function activatePlus(obtainPlus: typeof purchasePlus): Promise<void> {
+    setIsRunning(true);
+    try {
+      const isQueued = (await obtainPlus(runtime)) === "queued";
+      setNote(isQueued ? { tone: "info", message: t("paywall.queued") } : null);
+    } catch (error) {
+      setNote({ tone: "error", message: describeAccountError(t, error) });
+    } finally {
+      setIsRunning(false);
+    }
   }
 
   if (!status) {
@@ -45,6 +52,7 @@ export function PurchaseActions(): ReactElement {
   }
   return (
     <>
+      {note && <Banner icon="information-outline" {...note} />}
       <Button
         label={t(
           status.isTrialAvailable ? "paywall.startTrial" : "paywall.subscribe",

@@ -109,6 +109,9 @@ export function FamilyOverview({
       )}
       <NewsList />
       <MemberList />
+      {members.length > 1 && hasPlus && (
+        <Footnote icon="gesture-tap">{t("family.memberHint")}</Footnote>
+      )}
       <Footnote icon="shield-check-outline">{t("family.privacy")}</Footnote>
     </>
   );

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
-import { AppText } from "../../../components/AppText";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
@@ -72,13 +71,7 @@ export function MemberList(): ReactElement {
             description={t(
               `member.status.${getMemberStatus(account, member, nowMs)}`,
             )}
-            trailing={
-              member.role === "admin" ? (
-                <AppText variant="caption" isMuted>
-                  {t("member.admin")}
-                </AppText>
-              ) : undefined
-            }
+            value={member.role === "admin" ? t("member.admin") : undefined}
             onPress={() =>
               navigation.navigate("Member", { memberId: member.id })
             }

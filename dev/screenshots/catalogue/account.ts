@@ -1,0 +1,111 @@
+import {
+  requestSignInCode,
+  signIn,
+} from "../../../src/core/account/sessionService";
+import {
+  saveSchoolExample,
+  saveTrainingExample,
+} from "../../examples/schoolExample";
+import { createInboxReader, grantPhonePlus } from "../../family/phoneFamily";
+import { grantPlus, signUp } from "../../family/sampleFamily";
+import type { Phone } from "../../preview/phone/Phone";
+import type { CatalogueEntry } from "../CatalogueEntry";
+
+async function openPaywall(phone: Phone): Promise<void> {
+  await signUp(phone.runtime, createInboxReader(phone));
+  await phone.navigate("Paywall", { feature: "family" });
+}
+
+async function endPlus(phone: Phone): Promise<void> {
+  await grantPhonePlus(phone);
+  await saveSchoolExample(phone.runtime);
+  await saveTrainingExample(phone.runtime);
+  await grantPlus(phone.runtime, createInboxReader(phone), "expired");
+}
+
+export const entries: CatalogueEntry[] = [
+  {
+    name: "paywall-signed-out",
+    setUp: (phone) => phone.navigate("Paywall", { feature: "appointments" }),
+  },
+  { name: "paywall-trial", setUp: openPaywall },
+  {
+    name: "paywall-refused",
+    setUp(phone) {
+      phone.device.billing.purchaseOutcome = "refused";
+      return openPaywall(phone);
+    },
+    interact: (page, t) =>
+      page.getByRole("button", { name: t("paywall.startTrial") }).click(),
+  },
+  {
+    name: "paywall-unsupported",
+    setUp(phone) {
+      phone.device.billing.isSupported = false;
+      return phone.navigate("Paywall");
+    },
+  },
+  {
+    name: "paywall-purchased",
+    setUp: openPaywall,
+    interact: (page, t) =>
+      page.getByRole("button", { name: t("paywall.startTrial") }).click(),
+  },
+  { name: "sign-in-email", setUp: (phone) => phone.navigate("SignIn") },
+  {
+    name: "sign-in-wrong-code",
+    setUp: (phone) => phone.navigate("SignIn"),
+    async interact(page, t) {
+      await page
+        .getByLabel(t("signIn.email.label"))
+        .fill(`mama.${crypto.randomUUID().slice(0, 4)}@example.org`);
+      await page
+        .getByRole("button", { name: t("signIn.email.submit") })
+        .click();
+      await page
+        .getByLabel(t("signIn.code.label"), { exact: true })
+        .fill("12345");
+      await page.keyboard.press("Enter");
+    },
+  },
+  {
+    name: "sign-in-profile",
+    async setUp(phone) {
+      const email = `${crypto.randomUUID()}@example.org`;
+      await requestSignInCode(phone.runtime, email);
+      await signIn(phone.runtime, email, await createInboxReader(phone)(email));
+      await phone.navigate("SignIn");
+    },
+  },
+  { name: "signed-out", setUp: (phone) => phone.navigate("Account") },
+  {
+    name: "trial",
+    async setUp(phone) {
+      await grantPlus(phone.runtime, createInboxReader(phone), "trial");
+      await phone.navigate("Account");
+    },
+  },
+  {
+    name: "lapsed",
+    async setUp(phone) {
+      await endPlus(phone);
+      await phone.navigate("Account");
+    },
+  },
+  {
+    name: "free-appointment",
+    async setUp(phone) {
+      await endPlus(phone);
+      await phone.navigate("FreeAppointment");
+    },
+  },
+  {
+    name: "delete",
+    async setUp(phone) {
+      await grantPhonePlus(phone);
+      await phone.navigate("Account");
+    },
+    interact: (page, t) =>
+      page.getByRole("button", { name: t("account.delete.action") }).click(),
+  },
+];

@@ -1,0 +1,211 @@
+import { grantPlus } from "../../../dev/family/sampleFamily";
+import { getLatestNudge } from "../../../src/core/account/getLatestNudge";
+import {
+  removeMember,
+  updateMember,
+} from "../../../src/core/account/membershipService";
+import { answerCantGoRequest } from "../../../src/core/account/messageService";
+import {
+  acceptProposal,
+  createProposal,
+} from "../../../src/core/account/proposalService";
+import { createPushGateway } from "../../../src/core/account/PushGateway";
+import {
+  createHeadlessWorld,
+  OCCURRENCE_ID,
+  POSITION_ON_THE_WAY,
+  PROPOSAL_CONTENT,
+} from "./createHeadlessWorld";
+
+const CANT_GO_EVENT = {
+  type: "cantGoReported",
+  occurrenceId: OCCURRENCE_ID,
+  reason: "sick",
+  note: "",
+};
+
+async function startFamily(options) {
+  const world = await createHeadlessWorld();
+  return { world, ...(await world.startFamily(options)) };
+}
+
+const getRequests = (phone) => phone.account.snapshot.cantGoRequests;
+
+describe("a can't-go request", () => {
+  async function startRequest(options) {
+    const family = await startFamily(options);
+    await family.world.setTime("06:53");
+    await family.child.dispatch(CANT_GO_EVENT);
+    async function sendAnswer(admin, answer) {
+      await answerCantGoRequest(
+        admin.runtime,
+        getRequests(admin).at(-1).id,
+        answer,
+      );
+      await family.world.settle();
+    }
+    return { ...family, sendAnswer };
+  }
+
+  it("takes the first admin's answer", async () => {
+    const { mother, father, child, sendAnswer } = await startRequest();
+    await updateMember(mother.runtime, father.id, { role: "admin" });
+    await father.refresh();
+    await sendAnswer(father, { answer: "goNow" });
+
+    await expect(sendAnswer(mother, { answer: "ok" })).rejects.toMatchObject({
+      code: "already_answered",
+    });
+    expect(child.occurrence).toMatchObject({
+      status: "ringing",
+      cantGoRequest: { answer: "goNow" },
+    });
+  });
+
+  it("does not take the answer to an earlier one", async () => {
+    const { mother, child, sendAnswer } = await startRequest();
+    await sendAnswer(mother, { answer: "goNow" });
+    await child.dispatch(CANT_GO_EVENT);
+    await child.refresh();
+
+    expect(child.occurrence.cantGoRequest.answer).toBe("pending");
+    expect(getRequests(mother).map(({ answer }) => answer)).toEqual([
+      "goNow",
+      "pending",
+    ]);
+  });
+
+  it("is never approved automatically, and a late OK cancels the missed trip", async () => {
+    const { world, mother, child, sendAnswer } = await startRequest();
+    await world.setTime("09:00");
+    expect(child.occurrence.status).toBe("missed");
+    await sendAnswer(mother, { answer: "ok" });
+
+    expect(child.occurrence.status).toBe("cancelled");
+  });
+
+  it("moves the shared deadline with the answer okLater", async () => {
+    const { world, mother, sendAnswer } = await startRequest({
+      shareMode: "status",
+    });
+    await sendAnswer(mother, { answer: "okLater", laterTime: "10:30" });
+    await world.setTime("07:10");
+
+    expect(mother.account.snapshot).toMatchObject({
+      notices: [],
+      sharedTrips: [],
+    });
+  });
+
+  it("is withdrawn when the child leaves after all", async () => {
+    const { mother, child } = await startRequest();
+    await child.moveTo(POSITION_ON_THE_WAY);
+
+    expect(getRequests(mother)).toEqual([]);
+  });
+
+  it("can still be answered after Plus has ended", async () => {
+    const { world, mother, child, sendAnswer } = await startRequest();
+    await grantPlus(mother.runtime, world.backend.readCode, "expired");
+    await child.refresh();
+    expect(child.occurrence.status).toBe("ringing");
+    await sendAnswer(mother, { answer: "ok" });
+
+    expect(child.occurrence.status).toBe("cancelled");
+  });
+
+  it("becomes a cancellation if Plus ended before it reached the server", async () => {
+    const { world, mother, child } = await startFamily();
+    await child.setOnline(false);
+    await child.dispatch(CANT_GO_EVENT);
+    await grantPlus(mother.runtime, world.backend.readCode, "expired");
+    await child.setOnline(true);
+
+    expect(child.occurrence.status).toBe("cancelled");
+  });
+
+  it("becomes a cancellation when the child has no family any more", async () => {
+    const { mother, child } = await startRequest();
+    await removeMember(mother.runtime, child.id);
+    await child.refresh();
+
+    expect(child.occurrence.status).toBe("cancelled");
+  });
+
+  it("reaches the admins with a note that is too long for the server", async () => {
+    const { mother, child } = await startFamily();
+    await child.dispatch({ ...CANT_GO_EVENT, note: "🤒".repeat(400) });
+
+    expect(getRequests(mother)).toHaveLength(1);
+  });
+});
+
+describe("a proposal", () => {
+  async function startProposal() {
+    const family = await startFamily();
+    await createProposal(
+      family.mother.runtime,
+      family.child.id,
+      PROPOSAL_CONTENT,
+    );
+    await family.world.settle();
+    return family;
+  }
+
+  it("is not applied on the server's word alone", async () => {
+    const { child } = await startProposal();
+    child.changeSnapshots(({ proposals }) =>
+      Object.assign(proposals[0], { status: "accepted" }),
+    );
+    await child.refresh();
+
+    expect(child.state.appointments).toHaveLength(1);
+  });
+
+  it("does not return after its appointment is deleted", async () => {
+    const { world, child } = await startProposal();
+    const [proposal] = child.account.snapshot.proposals;
+    await acceptProposal(child.runtime, proposal);
+    await world.settle();
+    expect(child.state.appointments).toHaveLength(2);
+    await child.dispatch({
+      type: "appointmentDeleted",
+      appointmentId: proposal.id,
+    });
+    await child.restart();
+
+    expect(child.state.appointments).toHaveLength(1);
+  });
+
+  it("reuses a saved place at the same location", async () => {
+    const { world, mother, child } = await startFamily();
+    const school = child.state.places.find(({ kind }) => kind === "school");
+    await createProposal(mother.runtime, child.id, {
+      message: "",
+      draft: { ...PROPOSAL_CONTENT.draft, destination: school },
+    });
+    await world.settle();
+    await acceptProposal(child.runtime, child.account.snapshot.proposals[0]);
+    await world.settle();
+
+    expect(child.state.places).toHaveLength(2);
+    expect(child.state.appointments[1].destinationPlaceId).toBe(school.id);
+  });
+});
+
+it("hands the latest nudge to the watch until it expires", async () => {
+  const { world, mother, child } = await startFamily();
+  await createPushGateway(mother.runtime).sendMessage(child.id, {
+    kind: "allOk",
+  });
+  await world.settle();
+  const getNudgeAfter = (delayMs) =>
+    getLatestNudge(
+      child.account,
+      child.runtime.i18n,
+      world.clock.getNowMs() + delayMs,
+    );
+
+  expect(getNudgeAfter(0).text).toBe("Mama: Alles ok?");
+  expect(getNudgeAfter(5 * 60_000)).toBeNull();
+});

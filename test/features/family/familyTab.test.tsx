@@ -1,0 +1,192 @@
+import { saveSchoolExample } from "../../../dev/examples/schoolExample";
+import { FakeMapView } from "../../../dev/fakes/FakeMapView";
+import { addAdult, getMemberId } from "../../../dev/family/sampleFamily";
+import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { createFamilyWorld } from "../../support/createFamilyWorld";
+
+const getPositionOnTheWay = (latOffset) => ({
+  lat: SAMPLE_PLACES.home.lat + latOffset,
+  lon: SAMPLE_PLACES.home.lon,
+});
+
+async function renderFamily() {
+  const family = await createFamilyWorld();
+  const members = await family.renderParentAndChild();
+  await members.parent.openTab("Familie");
+  return { ...family, ...members };
+}
+
+async function startTrip() {
+  const family = await renderFamily();
+  const { world, child, parentId } = family;
+  await world.settle(() =>
+    saveSchoolExample(child.runtime, {
+      shareWith: [parentId],
+      shareMode: "liveMap",
+    }),
+  );
+  await world.setTime("06:54", "2027-01-12");
+  await world.settle(() =>
+    child.device.location.setPosition(getPositionOnTheWay(0.002), "walking"),
+  );
+  return family;
+}
+
+describe("a shared trip", () => {
+  it("is visible to the sharer", async () => {
+    const { child } = await startTrip();
+
+    expect(
+      child.screen.getByText(
+        "Mama sieht deinen Status und unterwegs deinen Standort",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("loads the map on request, and follows the position", async () => {
+    const { world, parent, child } = await startTrip();
+    expect(parent.screen.getByText("Mia ist unterwegs")).toBeOnTheScreen();
+    expect(parent.screen.UNSAFE_queryByType(FakeMapView)).toBeNull();
+    await parent.press(/Karte/);
+    await world.advanceSeconds(10);
+    await world.settle(() =>
+      child.device.location.setPosition(getPositionOnTheWay(0.003), "walking"),
+    );
+    await world.advanceSeconds(12);
+
+    expect(
+      parent.screen.UNSAFE_getByType(FakeMapView).props.markers,
+    ).toContainEqual(
+      expect.objectContaining({
+        kind: "person",
+        ...getPositionOnTheWay(0.003),
+      }),
+    );
+    expect(
+      parent.screen.getByText("Ende-zu-Ende verschlüsselt · vor 12 Sek."),
+    ).toBeOnTheScreen();
+  });
+
+  it("warns of an old position", async () => {
+    const { world, parent, child } = await startTrip();
+    await world.settle(() => child.device.network.setOnline(false));
+    await world.advanceSeconds(240);
+
+    expect(
+      parent.screen.getByText(/Der letzte Standort kam vor 4 Min. an/),
+    ).toBeOnTheScreen();
+  });
+
+  it("turns into a notice on arrival, which can be closed", async () => {
+    const { world, parent, child } = await startTrip();
+    await world.setTime("07:23");
+    await world.settle(() =>
+      child.device.location.setPosition(SAMPLE_PLACES.school, "walking"),
+    );
+    expect(parent.screen.queryByText("Mia ist unterwegs")).toBeNull();
+    await parent.press("Schließen: Mia ist angekommen");
+
+    expect(parent.screen.queryByText("Mia ist angekommen")).toBeNull();
+  });
+
+  it.each(["Jetzt los!", "Alles ok?"])(
+    "carries the nudge '%s' to the child's screen",
+    async (text) => {
+      const { parent, child } = await startTrip();
+      await parent.press(text);
+
+      expect(child.screen.getByText(`Mama: ${text}`)).toBeOnTheScreen();
+    },
+  );
+});
+
+it("shows why a queued call was given up", async () => {
+  const { world, parent } = await renderFamily();
+  await world.settle(() => parent.device.network.setOnline(false));
+  await parent.press(/Mia/);
+  await parent.press("Alles ok?");
+  await parent.goBack();
+  expect(
+    parent.screen.getByText(/1 Nachricht wartet auf Netz/),
+  ).toBeOnTheScreen();
+  await world.advanceSeconds(360);
+
+  expect(
+    parent.screen.getByText("Dein Stupser wurde nicht gesendet"),
+  ).toBeOnTheScreen();
+});
+
+it("names what a proposal still lacks", async () => {
+  const { parent, childId } = await renderFamily();
+  await parent.navigate("Proposal", { memberId: childId });
+  await parent.press("Vorschlag senden");
+
+  for (const text of [
+    "Gib dem Termin einen Titel.",
+    "Wähle ein Ziel.",
+    "Wähle mindestens einen Tag.",
+  ]) {
+    expect(parent.screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+describe("the member screen", () => {
+  it("makes an adult an admin", async () => {
+    const { parent, renderApp, readCode } = await renderFamily();
+    const father = await renderApp({
+      setUp: (runtime) => addAdult(parent.runtime, runtime, readCode),
+    });
+    await parent.navigate("Member", { memberId: getMemberId(father.runtime) });
+    await parent.press(/Admin/, "switch");
+    await father.openTab("Familie");
+
+    expect(
+      father.screen.getByRole("button", { name: "Einladen" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("explains why the last admin keeps the role", async () => {
+    const { parent } = await renderFamily();
+    await parent.press(/Mama \(du\)/);
+    await parent.press(/Admin/, "switch");
+
+    expect(
+      parent.screen.getByText("Die Familie braucht mindestens einen Admin."),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers a child neither consent nor roles", async () => {
+    const { child, childId } = await renderFamily();
+    await child.navigate("Member", { memberId: childId });
+
+    expect(
+      child.screen.getByText(/Mama hat am 11. Jan. zugestimmt/),
+    ).toBeOnTheScreen();
+    expect(
+      child.screen.queryByRole("button", { name: "Zustimmung zurückziehen" }),
+    ).toBeNull();
+    expect(child.screen.queryByRole("switch")).toBeNull();
+  });
+
+  it("removes a child, whose phone then says that it is signed out", async () => {
+    const { parent, child } = await renderFamily();
+    await parent.press(/Mia/);
+    await parent.press("Aus der Familie entfernen");
+    await parent.pressInDialog("Entfernen");
+    await child.openTab("Familie");
+
+    expect(parent.screen.getByText("Mitglieder · 1 von 6")).toBeOnTheScreen();
+    expect(child.screen.getByText(/Du wurdest abgemeldet/)).toBeOnTheScreen();
+  });
+
+  it("lets a member leave", async () => {
+    const { parent } = await renderFamily();
+    await parent.press(/Mama \(du\)/);
+    await parent.press("Familie verlassen");
+    await parent.pressInDialog("Verlassen");
+
+    expect(
+      parent.screen.getByRole("button", { name: "Familie gründen" }),
+    ).toBeOnTheScreen();
+  });
+});
