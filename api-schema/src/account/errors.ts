@@ -42,7 +42,7 @@ export const ACCOUNT_ERROR_STATUSES = {
   rate_limited: 429,
   /** The operator has not configured this feature. */
   not_configured: 503,
-  /** The database, the mail server or a store did not answer. */
+  /** The mail server or a store did not answer. */
   service_unavailable: 503,
 } as const;
 

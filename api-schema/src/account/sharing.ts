@@ -51,7 +51,10 @@ const tripDetailsSchema = z.object({
   leaveAt: isoInstantSchema,
   estimatedArrivalAt: isoInstantSchema,
   /** When the device observed this status. An older report than the last one is ignored. */
-  reportedAt: isoInstantSchema,
+  reportedAt: isoInstantSchema.refine(
+    (instant) => Date.parse(instant) >= 0,
+    "Must not be before 1970",
+  ),
 });
 
 export const statusReportSchema = tripDetailsSchema.extend({

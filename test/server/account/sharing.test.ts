@@ -124,6 +124,17 @@ describeWithEachStore("sharing", (scenario) => {
       expect(await getTrips()).toEqual([]);
     });
 
+    it("refuses a report time that the recipients' state could not express", async () => {
+      await register();
+      const input = scenario.buildReport("missed", {
+        reportedAt: "0000-01-01T00:00:00+01:00",
+      });
+
+      expect(await child.getOutcome("reportStatus", input)).toBe(
+        "invalid_request",
+      );
+    });
+
     it("finishes a running trip after Plus ends, and starts no new one", async () => {
       await scenario.startTrip(child, [parent]);
       await parent.call(
@@ -177,6 +188,24 @@ describeWithEachStore("sharing", (scenario) => {
           },
         ],
       });
+    });
+
+    it("answers concurrent uploads each by its own trip, and keeps the newest", async () => {
+      await scenario.startTrip(child, [parent]);
+      await scenario.startTrip(parent, [child], { shareMode: "status" });
+      const older = scenario.buildLocation([parent]);
+      scenario.advanceMinutes(1);
+      const newer = scenario.buildLocation([parent]);
+      const outcomes = await Promise.all([
+        parent.getOutcome("uploadLocation", scenario.buildLocation([child])),
+        child.getOutcome("uploadLocation", newer),
+        child.getOutcome("uploadLocation", older),
+      ]);
+
+      expect(outcomes.slice(0, 2)).toEqual(["not_sharing", "ok"]);
+      expect(await getTrips()).toMatchObject([
+        { location: newer.body.envelopes[0] },
+      ]);
     });
 
     it("refuses a replayed position", async () => {

@@ -10,7 +10,6 @@ import {
   JOB_RETRY_LIMIT,
 } from "../AccountStore";
 import type { Schema } from "./postgresTable";
-import { retryOnConflict } from "./retryOnConflict";
 
 const QUEUE_NAME = "account";
 const BATCH_SIZE = 50;
@@ -21,6 +20,19 @@ export interface JobQueue extends Pick<AccountStore, "processJobs"> {
   /** Inserts the job through `db`, so that it commits or rolls back with the transaction. */
   enqueueJob(db: Kysely<Schema>, job: Job): Promise<void>;
   stop(): Promise<void>;
+}
+
+/** Under a lock, because pg-boss fails when replicas create its schema or a queue at the same time. */
+async function installQueue(pool: Pool, boss: PgBoss): Promise<void> {
+  const lockHolder = await pool.connect();
+  try {
+    await lockHolder.query("select pg_advisory_lock(hashtext('installQueue'))");
+    await boss.start();
+    await boss.createQueue(QUEUE_NAME);
+  } finally {
+    // Closes the connection, which frees the lock.
+    lockHolder.release(true);
+  }
 }
 
 export async function startJobQueue(
@@ -35,9 +47,7 @@ export async function startJobQueue(
     deleteAfterHours: 1,
   });
   boss.on("error", (error) => logger.error({ err: error }, "job queue error"));
-  await boss.start();
-  // Replicas that start together can deadlock here.
-  await retryOnConflict(() => boss.createQueue(QUEUE_NAME));
+  await installQueue(pool, boss);
 
   return {
     async enqueueJob(db, job) {
