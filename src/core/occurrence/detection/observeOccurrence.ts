@@ -5,13 +5,13 @@ import {
   isArrivalUnconfirmed,
   isAtOrigin,
 } from "../occurrenceSelectors";
-import { recordArrival } from "../trip/tripTransitions";
+import { advanceOccurrence } from "../transitions/advanceOccurrence";
 import { observeAtOrigin } from "./observeAtOrigin";
-import { isAtDestination, observeTrip } from "./observeTrip";
+import { observeTrip } from "./observeTrip";
 import { isFresh, type Observation } from "./sensorRules";
 
 /** A stale fix never stops an alarm, but it corrects the record once the alarm has timed out. */
-function mayShowDeparture(
+function isFixAtOrigin(
   occurrence: OccurrenceWithPlan,
   { latestFix }: Observation,
   nowMs: number,
@@ -22,27 +22,37 @@ function mayShowDeparture(
         latestFix.atMs < getTimeoutAtMs(occurrence.plan);
 }
 
+/** Also a fix that is delivered after the trip has ended as unconfirmed. */
+function isFixOfTrip(
+  occurrence: OccurrenceWithPlan,
+  { latestFix }: Observation,
+): boolean {
+  return (
+    occurrence.status === "underway" ||
+    (isArrivalUnconfirmed(occurrence) &&
+      latestFix.atMs < getTripEndAtMs(occurrence))
+  );
+}
+
 /** Applies what the latest sensor readings show: departure, return, missed connection or arrival. */
 export function observeOccurrence(
   occurrence: OccurrenceWithPlan,
   observation: Observation,
   nowMs: number,
 ): OccurrenceWithPlan {
-  const { latestFix } = observation;
-  if (latestFix.atMs < (occurrence.leftAtMs ?? occurrence.plan.wakeAtMs)) {
+  if (
+    observation.latestFix.atMs <
+    (occurrence.leftAtMs ?? occurrence.plan.wakeAtMs)
+  ) {
     return occurrence;
   }
-  const observed = mayShowDeparture(occurrence, observation, nowMs)
+  const departed = isFixAtOrigin(occurrence, observation, nowMs)
     ? observeAtOrigin(occurrence, observation)
     : occurrence;
-  if (observed.status === "underway") {
-    return observeTrip(observed, observation);
-  }
-  const isLateProofOfArrival =
-    isArrivalUnconfirmed(observed) &&
-    latestFix.atMs < getTripEndAtMs(observed) &&
-    isAtDestination(observed, latestFix);
-  return isLateProofOfArrival
-    ? recordArrival(observed, latestFix.atMs)
-    : observed;
+  return advanceOccurrence(
+    isFixOfTrip(departed, observation)
+      ? observeTrip(departed, observation)
+      : departed,
+    nowMs,
+  );
 }

@@ -20,7 +20,7 @@ import {
 import { findMissedRide, recordReachedStop } from "./stopDetection";
 import { discardWalk, finishWalk, startWalk } from "./walkMeasurement";
 
-export function isAtDestination(
+function isAtDestination(
   { origin, destination }: OccurrenceWithPlan,
   fix: LocationFix,
 ): boolean {
