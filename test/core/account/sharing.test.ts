@@ -7,8 +7,8 @@ import {
 } from "../../../src/core/account/membershipService";
 import { signOut } from "../../../src/core/account/sessionService";
 import { refreshPositions } from "../../../src/core/account/syncService";
-import { readKeyring } from "../../../src/core/crypto/keyring";
 import { decryptPositions } from "../../../src/core/account/verifySnapshot";
+import { readKeyring } from "../../../src/core/crypto/keyring";
 import {
   createHeadlessWorld,
   OCCURRENCE_ID,

@@ -1,10 +1,10 @@
 import { LOCATION_MAX_AGE_MS } from "@startklar/api-schema/account";
 
 import type { LocationFix } from "../../../models/DeviceEvent";
-import { isServerError } from "../AccountActionError";
 import { getLocationSubjectId } from "../../crypto/subjectIds";
 import type { AppContext, Reconciler } from "../../state/Reconciler";
 import { SECOND_MS } from "../../time/units";
+import { isServerError } from "../AccountActionError";
 import { callAccountApi } from "../callAccountApi";
 import { encryptContent } from "../encryptContent";
 import { hasQueuedCalls } from "../outbox";

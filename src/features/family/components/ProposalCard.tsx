@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { placesAtom } from "../../../atoms/stateAtoms";
