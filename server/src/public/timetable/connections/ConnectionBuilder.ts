@@ -12,9 +12,9 @@ import {
   ceilToMinute,
   floorToMinute,
   type Journey,
-  listRides,
   type Ride,
 } from "../routing/Journey";
+import { relocateTransfers } from "../routing/relocateTransfers";
 import type { ServiceCalendar } from "../routing/ServiceCalendar";
 import { TripTimes } from "../routing/TripTimes";
 import { getStationCoordinate, getTextPool } from "../storage/accessors";
@@ -61,7 +61,8 @@ export class ConnectionBuilder {
 
   buildConnection(journey: Journey): ApiConnection {
     const legs: ApiLeg[] = [];
-    for (const ride of listRides(journey)) {
+    const rides = relocateTransfers(this.data.arrays, this.tripTimes, journey);
+    for (const ride of rides) {
       const leg = this.buildRideLeg(ride);
       const alighting = legs.at(-1)?.stopTimes.at(-1);
       if (alighting && alighting.stopId !== leg.stopTimes[0].stopId) {

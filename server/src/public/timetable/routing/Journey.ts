@@ -29,11 +29,3 @@ export function floorToMinute(timeSec: number): number {
 export function ceilToMinute(timeSec: number): number {
   return Math.ceil(timeSec / 60) * 60;
 }
-
-export function listRides({ lastRide }: Journey): Ride[] {
-  const rides: Ride[] = [];
-  for (let ride: Ride | null = lastRide; ride; ride = ride.previous) {
-    rides.unshift(ride);
-  }
-  return rides;
-}

@@ -16,10 +16,8 @@ export class LowerBounds {
   readonly afterAlighting: RoundLabels;
   /** From boarding at a stop. */
   readonly afterBoarding: RoundLabels;
-  /** From boarding at a call, in any round. Valid only for the patterns in `firstRounds`. */
-  readonly afterCallSec: Int32Array;
-  /** The first round in which each pattern was scanned. */
-  private readonly firstRounds: SparseMap<number>;
+  /** From departing at a call, whether boarding there or staying on. */
+  readonly afterCall: RoundLabels;
   private readonly patterns: SparseMap<true>;
   private readonly boardingStops: SparseMap<true>;
   private readonly alightingStops: SparseMap<true>;
@@ -32,25 +30,16 @@ export class LowerBounds {
     const patternCount = arrays.patternLongDistanceFlags.length;
     this.afterAlighting = new RoundLabels(stopCount);
     this.afterBoarding = new RoundLabels(stopCount);
-    this.afterCallSec = new Int32Array(arrays.callStops.length);
-    this.firstRounds = new SparseMap(patternCount);
+    this.afterCall = new RoundLabels(arrays.callStops.length);
     this.patterns = new SparseMap(patternCount);
     this.boardingStops = new SparseMap(stopCount);
     this.alightingStops = new SparseMap(stopCount);
   }
 
-  /** Whether `pattern` can lead to the destination with at most `transferCount` transfers. */
-  isPatternUseful(pattern: number, transferCount: number): boolean {
-    const { firstRounds } = this;
-    return (
-      firstRounds.has(pattern) && firstRounds.get(pattern) <= transferCount
-    );
-  }
-
   compute(): void {
     this.afterAlighting.reset();
     this.afterBoarding.reset();
-    this.firstRounds.clear();
+    this.afterCall.reset();
     this.alightingStops.clear();
     for (const stop of this.scope.destinationStops) {
       this.afterAlighting.improve(stop, 0, 0);
@@ -78,7 +67,7 @@ export class LowerBounds {
         const call = stopCalls[i];
         if (
           callFlags[call] &&
-          this.scope.getDayMask(callPatterns[call]) !== 0
+          this.scope.isPatternRunning(callPatterns[call])
         ) {
           this.patterns.set(callPatterns[call], true);
         }
@@ -124,11 +113,7 @@ export class LowerBounds {
   private scanPatterns(round: number): void {
     this.boardingStops.clear();
     for (let index = 0; index < this.patterns.size; index++) {
-      const pattern = this.patterns.keys[index];
-      this.scanPattern(pattern, round);
-      if (!this.firstRounds.has(pattern)) {
-        this.firstRounds.set(pattern, round);
-      }
+      this.scanPattern(this.patterns.keys[index], round);
     }
   }
 
@@ -144,12 +129,11 @@ export class LowerBounds {
       call--
     ) {
       const stop = callStops[call];
-      const boundSec = callBoardingFlags[call]
-        ? totalSec - callMinElapsedSec[call]
-        : UNREACHABLE_SEC;
-      this.afterCallSec[call] = boundSec;
+      const boundSec = totalSec - callMinElapsedSec[call];
       if (
         boundSec <= this.scope.durationSec &&
+        this.afterCall.improve(call, round, boundSec) &&
+        callBoardingFlags[call] &&
         this.afterBoarding.improve(stop, round, boundSec)
       ) {
         this.boardingStops.set(stop, true);

@@ -13,23 +13,32 @@ import { TripTimes } from "./TripTimes";
 
 const LAST_ROUND = MAX_RIDE_COUNT - 1;
 
+/** A stop that can be boarded at earlier than before. */
+interface Boarding {
+  /** The ride that leads here; null at the origin. */
+  previous: Ride | null;
+  readySec: number;
+  /** Later departures were within reach before, and have been explored. */
+  lastNewDepartureSec: number;
+}
+
 /**
  * rRAPTOR (Delling, Pajor and Werneck, 2012): one run per departure, from the latest to the
  * earliest. Labels survive between runs, so a run explores only what its earlier departure
- * improves. Round `k` finds the journeys with `k` transfers.
+ * improves. Round `k` finds the journeys with `k` transfers. A run improves few stops, so it
+ * follows the trips that these make reachable rather than scanning whole patterns.
  */
 export class RangeRaptor {
   /** The latest arrival at the destination that would still be an improvement. */
   private limitSec = 0;
   private readonly readyTimes: RoundLabels;
   private readonly arrivalTimes: RoundLabels;
-  /** Stops whose ready time improved, with the ride that led there. */
-  private readonly boardingStops: SparseMap<Ride | null>;
-  /** Stops whose arrival time improved in this round, with the ride that arrives. */
+  /** The stops that improved in the current round. */
+  private readonly boardingStops: SparseMap<Boarding>;
   private readonly alightingStops: SparseMap<Ride>;
-  /** The patterns to scan, with the first call to look at. */
-  private readonly queue: SparseMap<number>;
-  private destinationRide: Ride | null = null;
+  /** The current run: its departure, and its best journey of each round that has one. */
+  private departureSec = 0;
+  private journeys: Journey[] = [];
   private readonly tripTimes: TripTimes;
 
   constructor(
@@ -37,17 +46,17 @@ export class RangeRaptor {
     private readonly scope: SearchScope,
     private readonly bounds: LowerBounds,
   ) {
-    this.tripTimes = new TripTimes(arrays);
     const stopCount = arrays.stopStations.length;
     this.readyTimes = new RoundLabels(stopCount);
     this.arrivalTimes = new RoundLabels(stopCount);
     this.boardingStops = new SparseMap(stopCount);
     this.alightingStops = new SparseMap(stopCount);
-    this.queue = new SparseMap(arrays.patternLongDistanceFlags.length);
+    this.tripTimes = new TripTimes(arrays);
   }
 
-  reset(): void {
-    this.limitSec = this.scope.durationSec;
+  /** Forgets all runs. The next ones look for arrivals up to `limitSec`, a whole minute. */
+  reset(limitSec: number): void {
+    this.limitSec = this.scope.floorToArrival(limitSec);
     this.readyTimes.reset();
     this.arrivalTimes.reset();
   }
@@ -57,163 +66,50 @@ export class RangeRaptor {
    * in an earlier minute than all found since `reset`. They come by ascending transfer count.
    */
   run(departureSec: number, originCalls: number[]): Journey[] {
-    this.boardingStops.clear();
-    this.queue.clear();
+    const { alightingStops, boardingStops } = this;
+    this.departureSec = departureSec;
+    this.journeys = [];
+    boardingStops.clear();
+    alightingStops.clear();
     for (const stop of this.scope.originStops) {
-      this.readyTimes.improve(stop, 0, departureSec);
-      this.boardingStops.set(stop, null);
+      this.improveReadyTime(stop, 0, departureSec, null);
     }
     for (const call of originCalls) {
-      this.enqueueCall(call, 0, departureSec);
+      this.boardAt(call, 0, boardingStops.get(this.arrays.callStops[call]));
     }
-
-    const journeys: Journey[] = [];
-    for (let round = 0; this.queue.size > 0; round++) {
-      const lastRide = this.scanQueue(round);
-      if (lastRide) {
-        const arrivalSec = this.limitSec + 60;
-        journeys.push({ departureSec, arrivalSec, lastRide });
-      }
-      this.queue.clear();
-      if (round < LAST_ROUND) {
-        this.relaxTransfers(round + 1);
-        this.enqueueBoardingStops(round + 1);
-      }
-    }
-    return journeys;
-  }
-
-  private enqueueCall(call: number, round: number, readySec: number): void {
-    const { bounds, queue } = this;
-    const pattern = this.arrays.callPatterns[call];
-    if (
-      bounds.isPatternUseful(pattern, LAST_ROUND - round) &&
-      readySec + bounds.afterCallSec[call] <= this.limitSec &&
-      (!queue.has(pattern) || call < queue.get(pattern))
+    for (
+      let round = 1;
+      round <= LAST_ROUND && alightingStops.size > 0;
+      round++
     ) {
-      queue.set(pattern, call);
+      boardingStops.clear();
+      this.relaxTransfers(round);
+      alightingStops.clear();
+      this.boardAtImprovedStops(round);
     }
+    return this.journeys.filter(Boolean);
   }
 
-  private enqueueBoardingStops(round: number): void {
-    const { stopCallOffsets, stopCalls } = this.arrays;
-    for (let index = 0; index < this.boardingStops.size; index++) {
-      const stop = this.boardingStops.keys[index];
-      const readySec = this.readyTimes.get(stop, round);
-      for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
-        this.enqueueCall(stopCalls[i], round, readySec);
-      }
-    }
-  }
-
-  /** Returns the ride that improves the arrival at the destination, if there is one. */
-  private scanQueue(round: number): Ride | null {
-    const { queue, scope } = this;
-    this.alightingStops.clear();
-    this.destinationRide = null;
-    for (let index = 0; index < queue.size; index++) {
-      const pattern = queue.keys[index];
-      const dayMask = scope.getDayMask(pattern);
-      // Trips of different service days may overtake each other, so each day is its own scan.
-      for (let dayIndex = 0; dayIndex < scope.days.length; dayIndex++) {
-        if (dayMask & (1 << dayIndex)) {
-          const day = scope.days[dayIndex];
-          this.scanPattern(pattern, queue.values[index], day, round);
-        }
-      }
-    }
-    return this.destinationRide;
-  }
-
-  private scanPattern(
-    pattern: number,
-    startCall: number,
-    day: SearchDay,
+  private improveReadyTime(
+    stop: number,
     round: number,
+    readySec: number,
+    previous: Ride | null,
   ): void {
-    const { arrays, boardingStops, bounds } = this;
-    const firstCall = arrays.patternCallOffsets[pattern];
-    const endCall = arrays.patternCallOffsets[pattern + 1];
-    const firstTrip = arrays.patternTripOffsets[pattern];
-    let endTrip = arrays.patternTripOffsets[pattern + 1];
-    let trip: number | null = null;
-    let boardingCall = startCall;
-    let slackSec = 0;
-
-    for (let call = startCall; call < endCall; call++) {
-      const stop = arrays.callStops[call];
-      const position = call - firstCall;
-      if (trip !== null && arrays.callAlightingFlags[call]) {
-        const arrivalSec =
-          day.offsetSec + this.tripTimes.getArrivalSec(trip, position);
-        if (this.improveArrival(stop, round, arrivalSec)) {
-          const previous = boardingStops.get(arrays.callStops[boardingCall]);
-          const ride = {
-            trip,
-            day,
-            boardingCall,
-            alightingCall: call,
-            previous,
-          };
-          this.recordRide(stop, ride, arrivalSec);
-        }
-      }
-      if (!boardingStops.has(stop)) {
-        continue;
-      }
-      const readySec = this.readyTimes.get(stop, round);
-      const latestSec = this.limitSec - bounds.afterCallSec[call];
-      const foundTrip =
-        readySec <= latestSec
-          ? this.tripTimes.findEarliestTrip(
-              day,
-              firstTrip,
-              endTrip,
-              position,
-              readySec,
-              latestSec,
-            )
-          : null;
-      if (foundTrip === null) {
-        continue;
-      }
-      // Of several stops at which the same trip can be caught, the safest transfer wins.
-      const foundSlackSec =
-        day.offsetSec +
-        this.tripTimes.getDepartureSec(foundTrip, position) -
-        readySec;
-      if (foundTrip !== trip || foundSlackSec > slackSec) {
-        trip = foundTrip;
-        endTrip = trip + 1;
-        boardingCall = call;
-        slackSec = foundSlackSec;
-      }
-    }
-  }
-
-  private improveArrival(stop: number, round: number, arrivalSec: number) {
-    const boundSec = this.bounds.afterAlighting.get(stop, LAST_ROUND - round);
-    return (
-      arrivalSec + boundSec <= this.limitSec &&
-      this.arrivalTimes.improve(stop, round, arrivalSec)
-    );
-  }
-
-  private recordRide(stop: number, ride: Ride, arrivalSec: number): void {
-    const isDestination = this.bounds.afterAlighting.get(stop, 0) === 0;
-    if (isDestination) {
-      this.limitSec = ceilToMinute(arrivalSec) - 60;
-      this.destinationRide = ride;
-    } else {
-      this.alightingStops.set(stop, ride);
+    const { boardingStops, readyTimes } = this;
+    const oldReadySec = readyTimes.get(stop, round);
+    if (readyTimes.improve(stop, round, readySec)) {
+      const lastNewDepartureSec = boardingStops.has(stop)
+        ? boardingStops.get(stop).lastNewDepartureSec
+        : oldReadySec - 1;
+      boardingStops.set(stop, { previous, readySec, lastNewDepartureSec });
     }
   }
 
   private relaxTransfers(round: number): void {
     const { transferDurationsSec, transferOffsets, transferTargets } =
       this.arrays;
-    const { alightingStops, boardingStops, bounds } = this;
-    boardingStops.clear();
+    const { alightingStops, bounds } = this;
     for (let index = 0; index < alightingStops.size; index++) {
       const stop = alightingStops.keys[index];
       const arrivalSec = this.arrivalTimes.get(stop, round - 1);
@@ -221,13 +117,109 @@ export class RangeRaptor {
         const target = transferTargets[i];
         const readySec = arrivalSec + transferDurationsSec[i];
         const boundSec = bounds.afterBoarding.get(target, LAST_ROUND - round);
-        if (
-          readySec + boundSec <= this.limitSec &&
-          this.readyTimes.improve(target, round, readySec)
-        ) {
-          boardingStops.set(target, alightingStops.values[index]);
+        if (readySec + boundSec <= this.limitSec) {
+          this.improveReadyTime(
+            target,
+            round,
+            readySec,
+            alightingStops.values[index],
+          );
         }
       }
+    }
+  }
+
+  private boardAtImprovedStops(round: number): void {
+    const { stopCallOffsets, stopCalls } = this.arrays;
+    const { boardingStops } = this;
+    for (let index = 0; index < boardingStops.size; index++) {
+      const stop = boardingStops.keys[index];
+      for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
+        this.boardAt(stopCalls[i], round, boardingStops.values[index]);
+      }
+    }
+  }
+
+  private boardAt(call: number, round: number, boarding: Boarding): void {
+    const { arrays, bounds } = this;
+    const { lastNewDepartureSec, previous, readySec } = boarding;
+    const latestSec = Math.min(
+      lastNewDepartureSec,
+      this.limitSec - bounds.afterCall.get(call, LAST_ROUND - round),
+    );
+    if (readySec > latestSec || !arrays.callBoardingFlags[call]) {
+      return;
+    }
+    const pattern = arrays.callPatterns[call];
+    const position = call - arrays.patternCallOffsets[pattern];
+    // Trips of different service days may overtake each other, so each day has its own earliest.
+    for (const day of this.scope.days) {
+      const trip = this.tripTimes.findEarliestTrip(
+        day,
+        pattern,
+        position,
+        readySec,
+        latestSec,
+      );
+      if (trip !== null) {
+        this.followTrip(trip, day, call, round, previous);
+      }
+    }
+  }
+
+  private followTrip(
+    trip: number,
+    day: SearchDay,
+    boardingCall: number,
+    round: number,
+    previous: Ride | null,
+  ): void {
+    const { arrays, bounds, tripTimes } = this;
+    const pattern = arrays.callPatterns[boardingCall];
+    const firstCall = arrays.patternCallOffsets[pattern];
+    const endCall = arrays.patternCallOffsets[pattern + 1];
+    for (let call = boardingCall + 1; call < endCall; call++) {
+      const stop = arrays.callStops[call];
+      const arrivalSec =
+        day.offsetSec + tripTimes.getArrivalSec(trip, call - firstCall);
+      if (
+        arrays.callAlightingFlags[call] &&
+        arrivalSec + bounds.afterAlighting.get(stop, LAST_ROUND - round) <=
+          this.limitSec &&
+        this.arrivalTimes.improve(stop, round, arrivalSec)
+      ) {
+        const ride = { trip, day, boardingCall, alightingCall: call, previous };
+        this.recordRide(stop, round, ride, arrivalSec);
+      }
+      const departureSec =
+        day.offsetSec + tripTimes.getDepartureSec(trip, call - firstCall);
+      const isTooLate =
+        departureSec + bounds.afterCall.get(call, LAST_ROUND - round) >
+        this.limitSec;
+      // The boarding at this stop covers the rest of the trip.
+      const isBoardedHere =
+        arrays.callBoardingFlags[call] &&
+        this.readyTimes.get(stop, round) <= departureSec;
+      if (isTooLate || isBoardedHere) {
+        return;
+      }
+    }
+  }
+
+  private recordRide(
+    stop: number,
+    round: number,
+    ride: Ride,
+    timeSec: number,
+  ): void {
+    const isDestination = this.bounds.afterAlighting.get(stop, 0) === 0;
+    if (isDestination) {
+      const { departureSec } = this;
+      const arrivalSec = ceilToMinute(timeSec);
+      this.journeys[round] = { departureSec, arrivalSec, lastRide: ride };
+      this.limitSec = this.scope.floorToArrival(arrivalSec - 60);
+    } else {
+      this.alightingStops.set(stop, ride);
     }
   }
 }

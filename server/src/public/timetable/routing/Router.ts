@@ -5,7 +5,8 @@ import { RangeRaptor } from "./RangeRaptor";
 import { MAX_RIDE_COUNT } from "./RoundLabels";
 import { type SearchRequest, SearchScope } from "./SearchScope";
 import type { ServiceCalendar } from "./ServiceCalendar";
-import { TripTimes } from "./TripTimes";
+
+const EXPECTED_WAIT_SEC = 30 * 60;
 
 /** Holds the working memory of one search at a time. Searches are synchronous, so one is enough. */
 export class Router {
@@ -13,13 +14,11 @@ export class Router {
   private readonly bounds: LowerBounds;
   private readonly raptor: RangeRaptor;
   private originCalls: number[] = [];
-  private readonly tripTimes: TripTimes;
 
   constructor(
     private readonly arrays: TimetableArrays,
     calendar: ServiceCalendar,
   ) {
-    this.tripTimes = new TripTimes(arrays);
     this.scope = new SearchScope(arrays, calendar);
     this.bounds = new LowerBounds(arrays, this.scope);
     this.raptor = new RangeRaptor(arrays, this.scope, this.bounds);
@@ -27,18 +26,16 @@ export class Router {
 
   /** Ends the previous search. */
   startSearch(request: SearchRequest): void {
-    const { callPatterns, stopCallOffsets, stopCalls } = this.arrays;
+    const { callBoardingFlags } = this.arrays;
     const { bounds, scope } = this;
     scope.reset(request);
     bounds.compute();
-    this.originCalls = scope.originStops
-      .flatMap((stop) => [
-        ...stopCalls.subarray(stopCallOffsets[stop], stopCallOffsets[stop + 1]),
-      ])
+    this.originCalls = scope
+      .listCalls(scope.originStops)
       .filter(
         (call) =>
-          bounds.isPatternUseful(callPatterns[call], MAX_RIDE_COUNT - 1) &&
-          bounds.afterCallSec[call] <= scope.durationSec,
+          callBoardingFlags[call] &&
+          bounds.afterCall.get(call, MAX_RIDE_COUNT - 1) <= scope.durationSec,
       );
   }
 
@@ -52,9 +49,7 @@ export class Router {
     if (callsByDepartureSec.size === 0) {
       return;
     }
-    this.raptor.reset();
-    // This run stands for all later departures, which may dominate those in the range.
-    this.raptor.run(endSec, this.originCalls);
+    this.runLaterDepartures(endSec);
     const departures = [...callsByDepartureSec].sort(([a], [b]) => b - a);
     for (const [departureSec, calls] of departures) {
       const journeys = this.raptor.run(departureSec, calls);
@@ -64,36 +59,37 @@ export class Router {
     }
   }
 
+  /** One run stands for all departures from `startSec` on, which may dominate earlier ones. */
+  private runLaterDepartures(startSec: number): void {
+    const { bounds, originCalls, raptor, scope } = this;
+    // A tight limit prunes far more, and in a city it usually suffices.
+    const minDurationSec = originCalls.reduce(
+      (minSec, call) =>
+        Math.min(minSec, bounds.afterCall.get(call, MAX_RIDE_COUNT - 1)),
+      scope.durationSec,
+    );
+    const tightLimitSec = floorToMinute(
+      startSec + minDurationSec + EXPECTED_WAIT_SEC,
+    );
+    raptor.reset(Math.min(tightLimitSec, scope.durationSec));
+    if (raptor.run(startSec, originCalls).length === 0) {
+      raptor.reset(scope.durationSec);
+      raptor.run(startSec, originCalls);
+    }
+  }
+
   private collectDepartures(
     startSec: number,
     endSec: number,
   ): Map<number, number[]> {
-    const { arrays } = this;
     const callsByDepartureSec = new Map<number, number[]>();
     for (const call of this.originCalls) {
-      const pattern = arrays.callPatterns[call];
-      const position = call - arrays.patternCallOffsets[pattern];
-      const endTrip = arrays.patternTripOffsets[pattern + 1];
-      for (const day of this.scope.days) {
-        const findTripFrom = (firstTrip: number) =>
-          this.tripTimes.findEarliestTrip(
-            day,
-            firstTrip,
-            endTrip,
-            position,
-            startSec,
-            endSec - 1,
-          );
-        let trip = findTripFrom(arrays.patternTripOffsets[pattern]);
-        for (; trip !== null; trip = findTripFrom(trip + 1)) {
-          const departureSec = floorToMinute(
-            day.offsetSec + this.tripTimes.getDepartureSec(trip, position),
-          );
-          const calls = callsByDepartureSec.get(departureSec) ?? [];
-          calls.push(call);
-          callsByDepartureSec.set(departureSec, calls);
-        }
-      }
+      this.scope.forEachStopTime(call, startSec, endSec - 1, (_, timeSec) => {
+        const departureSec = floorToMinute(timeSec);
+        const calls = callsByDepartureSec.get(departureSec) ?? [];
+        calls.push(call);
+        callsByDepartureSec.set(departureSec, calls);
+      });
     }
     return callsByDepartureSec;
   }

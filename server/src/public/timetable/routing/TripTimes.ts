@@ -3,12 +3,14 @@ import type { SearchDay } from "./Journey";
 
 /** Looks up a trip's times by `position`, which counts the calls of its pattern from 0. */
 export class TripTimes {
+  private readonly patternTripOffsets: Int32Array;
   private readonly startsSec: Int32Array;
   private readonly timeIndexes: Int32Array;
   private readonly relativeTimesSec: Int32Array;
   private readonly services: Int32Array;
 
   constructor(arrays: TimetableArrays) {
+    this.patternTripOffsets = arrays.patternTripOffsets;
     this.startsSec = arrays.tripStartsSec;
     this.timeIndexes = arrays.tripTimeIndexes;
     this.relativeTimesSec = arrays.relativeTimesSec;
@@ -28,33 +30,47 @@ export class TripTimes {
   }
 
   /**
-   * The first of a pattern's trips from `firstTrip` up to `endTrip`, exclusive, that runs on `day`
-   * and departs at `position` between the two search times, inclusive.
+   * The first trip of `pattern` that runs on `day` and departs at `position` between the two
+   * search times, inclusive.
    */
   findEarliestTrip(
     day: SearchDay,
-    firstTrip: number,
-    endTrip: number,
+    pattern: number,
     position: number,
     earliestSec: number,
     latestSec: number,
   ): number | null {
-    const { activeServices, offsetSec } = day;
-    let low = firstTrip;
-    let high = endTrip;
-    // Probing the last trip first settles the most frequent case, that there is none.
-    for (let probe = high - 1; low < high; probe = (low + high) >> 1) {
-      if (offsetSec + this.getDepartureSec(probe, position) < earliestSec) {
-        low = probe + 1;
-      } else {
-        high = probe;
-      }
+    const { startsSec } = this;
+    const firstTrip = this.patternTripOffsets[pattern];
+    const endTrip = this.patternTripOffsets[pattern + 1];
+    const earliestDaySec = earliestSec - day.offsetSec;
+    const lastDepartureSec = this.getDepartureSec(endTrip - 1, position);
+    if (lastDepartureSec < earliestDaySec) {
+      return null;
     }
-    for (let trip = low; trip < endTrip; trip++) {
-      if (offsetSec + this.getDepartureSec(trip, position) > latestSec) {
+    // Bisecting the start times reads one array, not three. The loops below correct the estimate.
+    const estimatedStartSec =
+      earliestDaySec - (lastDepartureSec - startsSec[endTrip - 1]);
+    let trip = firstTrip;
+    for (let count = endTrip - firstTrip; count > 1; count -= count >> 1) {
+      trip +=
+        startsSec[trip + (count >> 1)] < estimatedStartSec ? count >> 1 : 0;
+    }
+    while (
+      trip > firstTrip &&
+      this.getDepartureSec(trip - 1, position) >= earliestDaySec
+    ) {
+      trip--;
+    }
+    for (; trip < endTrip; trip++) {
+      const departureSec = day.offsetSec + this.getDepartureSec(trip, position);
+      if (departureSec > latestSec) {
         break;
       }
-      if (activeServices[this.services[trip]]) {
+      if (
+        departureSec >= earliestSec &&
+        day.activeServices[this.services[trip]]
+      ) {
         return trip;
       }
     }

@@ -11,24 +11,30 @@ const WINDOW_SEC = 6 * 3600;
 /** The latest on-time journey and three before it. */
 const MAX_ON_TIME_COUNT = 4;
 const MAX_LATER_COUNT = 12;
-const FIRST_RANGE_SEC = 2 * 3600;
+const DEFAULT_HEADWAY_SEC = 300;
+const RANGE_MARGIN_FACTOR = 1.5;
+const RANGE_GROWTH_FACTOR = 3;
 
-/** The first `count` departures from `startSec`, each with its fewest transfers. */
+/**
+ * The first `count` departures from `startSec` to `endSec`, each with its fewest transfers. A range
+ * is searched from its end, so the first is only as long as `expectedHeadwaySec` suggests.
+ */
 function findNextJourneys(
   router: Router,
   startSec: number,
   endSec: number,
   count: number,
+  expectedHeadwaySec: number,
 ): Journey[] {
   const journeys: Journey[] = [];
-  // A range is searched backwards, so a short first one saves most of the work on a frequent line.
+  let rangeSec = ceilToMinute(count * expectedHeadwaySec * RANGE_MARGIN_FACTOR);
   let rangeStartSec = startSec;
-  for (const rangeEndSec of [startSec + FIRST_RANGE_SEC, endSec + 60]) {
-    if (journeys.length < count) {
-      const departures = [...router.findDepartures(rangeStartSec, rangeEndSec)];
-      journeys.push(...departures.reverse().map(([journey]) => journey));
-      rangeStartSec = rangeEndSec;
-    }
+  while (journeys.length < count && rangeStartSec <= endSec) {
+    const rangeEndSec = Math.min(rangeStartSec + rangeSec, endSec + 60);
+    const departures = [...router.findDepartures(rangeStartSec, rangeEndSec)];
+    journeys.push(...departures.reverse().map(([journey]) => journey));
+    rangeStartSec = rangeEndSec;
+    rangeSec *= RANGE_GROWTH_FACTOR;
   }
   return journeys.slice(0, count);
 }
@@ -55,11 +61,23 @@ export function findJourneysArrivingBy(
       break;
     }
   }
-  const missingCount = Math.max(MAX_LATER_COUNT - lateJourneys.length, 0);
-  return [
+  const journeys = [
     ...onTimeJourneys,
     ...lateJourneys.slice(0, MAX_LATER_COUNT),
-    ...findNextJourneys(router, afterDeadlineSec, durationSec, missingCount),
+  ];
+  const missingCount = Math.max(MAX_LATER_COUNT - lateJourneys.length, 0);
+  const headwaySec =
+    (afterDeadlineSec - (journeys[0]?.departureSec ?? 0)) /
+    Math.max(journeys.length, 1);
+  return [
+    ...journeys,
+    ...findNextJourneys(
+      router,
+      afterDeadlineSec,
+      durationSec,
+      missingCount,
+      headwaySec,
+    ),
   ];
 }
 
@@ -73,5 +91,11 @@ export function findJourneysDepartingAt(
   const durationSec =
     floorToMinute(departAtEpochSec) + WINDOW_SEC - startEpochSec;
   router.startSearch({ ...request, startEpochSec, durationSec });
-  return findNextJourneys(router, 0, durationSec, MAX_LATER_COUNT);
+  return findNextJourneys(
+    router,
+    0,
+    durationSec,
+    MAX_LATER_COUNT,
+    DEFAULT_HEADWAY_SEC,
+  );
 }

@@ -188,10 +188,19 @@ it("allows 3 transfers and no more", async () => {
   expect(describeConnections(timetable, "A", "F")).toEqual([]);
 });
 
-it("changes where there is the most time, without riding back", async () => {
-  const timetable = await loadFeed({
-    trips: { T1: "A 07:00, B 07:05, C 07:08", T2: "C 07:10, B 07:13, D 07:20" },
-  });
+it.each([
+  [
+    "without riding back",
+    "A 07:00, B 07:05, C 07:08",
+    "C 07:10, B 07:13, D 07:20",
+  ],
+  [
+    "before the second trip catches up",
+    "A 07:00, B 07:05, C 07:15",
+    "B 07:12, C 07:17, D 07:20",
+  ],
+])("changes where there is the most time, %s", async (_, T1, T2) => {
+  const timetable = await loadFeed({ trips: { T1, T2 } });
 
   const [{ legs }] = findConnections(timetable, "A", "D");
 
