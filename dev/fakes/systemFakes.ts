@@ -5,6 +5,7 @@ import type {
   SystemSettingsPage,
 } from "../../src/core/platform/systemInterfaces";
 import { createEmitter } from "../../src/core/state/createEmitter";
+import { getBerlinOffsetMs } from "../../src/core/time/berlinTime";
 import type { DeviceCondition } from "../../src/models/DeviceStatus";
 
 export interface FakeKeychain extends Keychain {
@@ -48,6 +49,8 @@ export interface FakeSystemSettings extends SystemSettings {
   readonly condition: DeviceCondition;
   readonly languageCodes: string[];
   readonly openedPages: SystemSettingsPage[];
+  /** Moves the phone out of Berlin's time zone. */
+  setUtcOffsetMs(offsetMs: number): void;
 }
 
 export function createFakeSystemSettings(
@@ -62,12 +65,17 @@ export function createFakeSystemSettings(
   };
   const languageCodes = [languageCode];
   const openedPages: SystemSettingsPage[] = [];
+  let utcOffsetMs: number | undefined;
   return {
     condition,
     languageCodes,
     openedPages,
     getCondition: async () => ({ ...condition }),
     getLanguageCodes: () => languageCodes,
+    getUtcOffsetMs: (instantMs) => utcOffsetMs ?? getBerlinOffsetMs(instantMs),
+    setUtcOffsetMs(offsetMs) {
+      utcOffsetMs = offsetMs;
+    },
     openPage: async (page) => {
       openedPages.push(page);
     },

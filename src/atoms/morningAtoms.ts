@@ -7,7 +7,8 @@ import { getDetectionStatus } from "../core/occurrence/detection/manualDeparture
 import { getUsableFix } from "../core/occurrence/detection/sensorRules";
 import { selectMorningViews } from "../core/occurrence/selectMorningViews";
 import { getBerlinOffsetMs } from "../core/time/berlinTime";
-import { MINUTE_MS, SECOND_MS } from "../core/time/units";
+import { SECOND_MS } from "../core/time/units";
+import { runtimeAtom } from "./runtimeAtoms";
 import { appStateAtom } from "./stateAtoms";
 import { currentMinuteMsAtom, nowMsAtom } from "./timeAtoms";
 
@@ -40,7 +41,7 @@ export const mustAskAdminAtom = atom((get) =>
 export const isInForeignTimeZoneAtom = atom((get) => {
   const nowMs = get(currentMinuteMsAtom);
   return (
-    -new Date(nowMs).getTimezoneOffset() * MINUTE_MS !==
+    get(runtimeAtom).dependencies.systemSettings.getUtcOffsetMs(nowMs) !==
     getBerlinOffsetMs(nowMs)
   );
 });

@@ -3,10 +3,12 @@ import { z } from "zod";
 import { locationFixSchema, motionActivitySchema } from "./DeviceEvent";
 import { instantSchema } from "./primitives";
 
-/** The latest readings. They are deleted when no occurrence is running. */
+/** The latest readings. The fixes are deleted when no occurrence is running. */
 const sensorsSchema = z.object({
   latestFix: locationFixSchema.nullable(),
   previousFix: locationFixSchema.nullable(),
+  /** Outlives the fixes, so that an old one is still recognised when it arrives again. */
+  latestFixAtMs: instantSchema.nullable(),
   motion: z
     .object({ activity: motionActivitySchema, atMs: instantSchema })
     .nullable(),
@@ -35,6 +37,7 @@ export const INITIAL_MORNING_STATE: MorningState = {
   sensors: {
     latestFix: null,
     previousFix: null,
+    latestFixAtMs: null,
     motion: null,
     movedAtMs: null,
   },

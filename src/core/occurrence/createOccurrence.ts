@@ -1,5 +1,6 @@
 import type { AlarmProgress, Occurrence } from "../../models/Occurrence";
 import type { PlannedOccurrence } from "../../models/Plan";
+import type { TripProgress } from "../../models/TripProgress";
 
 export const INITIAL_ALARM_PROGRESS: AlarmProgress = {
   snoozeCount: 0,
@@ -7,6 +8,17 @@ export const INITIAL_ALARM_PROGRESS: AlarmProgress = {
   firedAtMs: null,
   hasFailed: false,
   dismissedAtMs: null,
+};
+
+export const INITIAL_TRIP_PROGRESS: TripProgress = {
+  reachedLegIndex: -1,
+  missedConnection: null,
+  missedConnectionCount: 0,
+  replacementConnection: null,
+  isDriven: false,
+  walkStart: null,
+  measuredWalkToStopMs: null,
+  measuredWalkFromStopMs: null,
 };
 
 /** An occurrence on which nothing has happened yet. An `Occurrence` as `planned` loses its progress. */
@@ -29,16 +41,7 @@ export function createOccurrence<Planned extends PlannedOccurrence>(
     cantGoRequest: null,
     cancellation: null,
     leftAtMs: null,
-    trip: {
-      reachedLegIndex: -1,
-      missedConnection: null,
-      missedConnectionCount: 0,
-      replacementConnection: null,
-      isDriven: false,
-      walkStart: null,
-      measuredWalkToStopMs: null,
-      measuredWalkFromStopMs: null,
-    },
+    trip: INITIAL_TRIP_PROGRESS,
     realtime: null,
     arrivedAtMs: null,
     isOutcomeAcknowledged: false,

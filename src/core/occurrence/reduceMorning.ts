@@ -1,7 +1,4 @@
-import isEqual from "fast-deep-equal";
-
 import type { AppState } from "../../models/AppState";
-import { INITIAL_MORNING_STATE } from "../../models/MorningState";
 import { hasPlus } from "../account/hasPlus";
 import { reducePlanning } from "../planning/reducePlanning";
 import type { AppEvent } from "../state/AppEvent";
@@ -27,12 +24,14 @@ function advanceOccurrences(state: AppState, nowMs: number): AppState {
 }
 
 /** No position is kept outside a morning or a trip. */
-function deleteIdleSensors(state: AppState): AppState {
-  const { sensors } = INITIAL_MORNING_STATE;
-  return isEqual(state.morning.sensors, sensors) ||
-    state.occurrences.some(isRunning)
+function deleteIdleFixes(state: AppState): AppState {
+  const { sensors } = state.morning;
+  return sensors.latestFix === null || state.occurrences.some(isRunning)
     ? state
-    : updateMorning(state, { ...state.morning, sensors });
+    : updateMorning(state, {
+        ...state.morning,
+        sensors: { ...sensors, latestFix: null, previousFix: null },
+      });
 }
 
 function applyCantGoAnswer(
@@ -108,7 +107,7 @@ export function reduceMorning(
 ): AppState {
   const advanced = advanceOccurrences(state, nowMs);
   const updated = applyEvent(advanced, event, nowMs);
-  return deleteIdleSensors(
+  return deleteIdleFixes(
     updated === advanced ? advanced : advanceOccurrences(updated, nowMs),
   );
 }

@@ -354,6 +354,18 @@ describe("fixes that are delivered hours late", () => {
     ).toBe("missed");
   });
 
+  test("change nothing if they were judged before", () => {
+    const morning = createMorning()
+      .depart("06:30")
+      .setTime("06:45")
+      .reportFix(buildHome())
+      .setTime("13:00");
+
+    expect(reportAt(morning, "06:30", westOfHome(200)).occurrence.status).toBe(
+      "missed",
+    );
+  });
+
   test("change nothing if they were measured after the timeout", () => {
     expect(
       reportAt(createMorning().setTime("13:00"), "08:00", westOfHome(200))

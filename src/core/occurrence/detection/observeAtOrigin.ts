@@ -16,7 +16,8 @@ import {
   isWithin,
   type Observation,
 } from "./sensorRules";
-import { recordReachedStop } from "./stopDetection";
+import { observeWalkToStop } from "./walkMeasurement";
+import { INITIAL_TRIP_PROGRESS } from "../createOccurrence";
 
 export const DOORSTEP_RADIUS_METERS = 50;
 const FAR_DISTANCE_METERS = 1000;
@@ -63,6 +64,16 @@ function getProximity(
     : originProximity;
 }
 
+/** A change of proximity ends the walk that had begun. */
+function updateProximity(
+  occurrence: OccurrenceWithPlan,
+  originProximity: Occurrence["originProximity"],
+): OccurrenceWithPlan {
+  return originProximity === occurrence.originProximity
+    ? occurrence
+    : { ...occurrence, originProximity, trip: INITIAL_TRIP_PROGRESS };
+}
+
 /** Judges a fix between the wake time and the departure. */
 export function observeAtOrigin(
   occurrence: OccurrenceWithPlan,
@@ -82,18 +93,11 @@ export function observeAtOrigin(
   if (minDistanceMeters >= GEOFENCE_RADIUS_METERS && isMoving(observation)) {
     return startTrip(occurrence, latestFix.atMs, isInVehicle(observation));
   }
-  const originProximity = getProximity(occurrence, observation);
-  if (originProximity === occurrence.originProximity) {
-    return originProximity === "movingOut"
-      ? recordReachedStop(occurrence, latestFix)
-      : occurrence;
-  }
-  const moved = {
-    ...occurrence,
-    originProximity,
-    trip: { ...occurrence.trip, reachedLegIndex: -1 },
-  };
-  return originProximity === "movingOut"
-    ? recordReachedStop(moved, latestFix)
+  const moved = updateProximity(
+    occurrence,
+    getProximity(occurrence, observation),
+  );
+  return moved.originProximity === "movingOut"
+    ? observeWalkToStop(moved, observation)
     : moved;
 }

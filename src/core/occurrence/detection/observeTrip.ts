@@ -2,13 +2,7 @@ import { getDistanceMeters } from "@startklar/api-schema/public";
 
 import type { LocationFix } from "../../../models/DeviceEvent";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import { getAlightingStop, getBoardingStop } from "../../planning/connections";
-import { createOccurrence } from "../createOccurrence";
-import {
-  getActiveConnection,
-  getExpectedRides,
-  getTripPhase,
-} from "../trip/tripSelectors";
+import { INITIAL_TRIP_PROGRESS } from "../createOccurrence";
 import { missRide, recordArrival } from "../trip/tripTransitions";
 import { DOORSTEP_RADIUS_METERS } from "./observeAtOrigin";
 import {
@@ -17,8 +11,8 @@ import {
   isWithin,
   type Observation,
 } from "./sensorRules";
-import { findMissedRide, recordReachedStop } from "./stopDetection";
-import { discardWalk, finishWalk, startWalk } from "./walkMeasurement";
+import { findMissedRide } from "./stopDetection";
+import { observeWalkFromStop, observeWalkToStop } from "./walkMeasurement";
 
 function isAtDestination(
   { origin, destination }: OccurrenceWithPlan,
@@ -43,52 +37,6 @@ function hasReturnedInTime(
   );
 }
 
-function returnToOrigin(occurrence: OccurrenceWithPlan): OccurrenceWithPlan {
-  const { trip, originProximity, leftAtMs } = createOccurrence(occurrence);
-  return { ...occurrence, status: "waking", trip, originProximity, leftAtMs };
-}
-
-/** Measures the walk to the first stop and the walk from the last one. */
-function observeWalks(
-  occurrence: OccurrenceWithPlan,
-  hadReachedStop: boolean,
-  observation: Observation,
-): OccurrenceWithPlan {
-  const { latestFix } = observation;
-  const { origin, destination, plan, leftAtMs, trip } = occurrence;
-  const hasLocatedStops =
-    getExpectedRides(occurrence).length > 0 &&
-    plan.connection.legs[0].stopTimes[0].stopId !== "";
-  if (!hasLocatedStops || isInVehicle(observation)) {
-    return discardWalk(occurrence);
-  }
-  if (!hadReachedStop) {
-    const stop = getBoardingStop(plan.connection);
-    if (trip.reachedLegIndex >= 0) {
-      return finishWalk(occurrence, "measuredWalkToStopMs", latestFix, {
-        from: origin,
-        to: stop,
-      });
-    }
-    return latestFix.atMs === leftAtMs
-      ? startWalk(occurrence, latestFix, stop)
-      : occurrence;
-  }
-  const stop = getAlightingStop(getActiveConnection(occurrence));
-  if (isAtDestination(occurrence, latestFix)) {
-    return finishWalk(occurrence, "measuredWalkFromStopMs", latestFix, {
-      from: stop,
-      to: destination,
-    });
-  }
-  const hasAlighted =
-    getTripPhase(occurrence, latestFix.atMs).kind === "toDestination" &&
-    isWithin(latestFix, stop, GEOFENCE_RADIUS_METERS);
-  return hasAlighted
-    ? startWalk(occurrence, latestFix, destination)
-    : occurrence;
-}
-
 /** Judges a fix between the departure and the arrival. */
 export function observeTrip(
   occurrence: OccurrenceWithPlan,
@@ -96,18 +44,23 @@ export function observeTrip(
 ): OccurrenceWithPlan {
   const { latestFix } = observation;
   if (hasReturnedInTime(occurrence, observation)) {
-    return returnToOrigin(occurrence);
+    return {
+      ...occurrence,
+      status: "waking",
+      originProximity: "near",
+      leftAtMs: null,
+      trip: INITIAL_TRIP_PROGRESS,
+    };
   }
   const missedRide = findMissedRide(occurrence, observation);
   const checked = missedRide
     ? missRide(occurrence, missedRide, "detected", latestFix.atMs)
     : occurrence;
-  const observed = observeWalks(
-    recordReachedStop(checked, latestFix),
-    occurrence.trip.reachedLegIndex >= 0,
+  const hasArrived = isAtDestination(occurrence, latestFix);
+  const observed = observeWalkFromStop(
+    observeWalkToStop(checked, observation),
     observation,
+    hasArrived,
   );
-  return isAtDestination(observed, latestFix)
-    ? recordArrival(observed, latestFix.atMs)
-    : observed;
+  return hasArrived ? recordArrival(observed, latestFix.atMs) : observed;
 }

@@ -14,23 +14,26 @@ export type SensorEvent = Extract<
 /** A stored reading from the future dates from a wrong clock and outdates nothing. */
 function isOutdated(
   atMs: number,
-  storedAtMs: number | null | undefined,
+  storedAtMs: number | null,
   nowMs: number,
 ): boolean {
-  return (
-    typeof storedAtMs === "number" && atMs < storedAtMs && storedAtMs <= nowMs
-  );
+  return storedAtMs !== null && atMs < storedAtMs && storedAtMs <= nowMs;
 }
 
 function addFix(sensors: Sensors, fix: LocationFix, nowMs: number): Sensors {
   const { latestFix } = sensors;
   const isIgnored =
     fix.accuracyMeters <= 0 ||
-    isOutdated(fix.atMs, latestFix?.atMs, nowMs) ||
+    isOutdated(fix.atMs, sensors.latestFixAtMs, nowMs) ||
     isEqual(fix, latestFix);
   return isIgnored
     ? sensors
-    : { ...sensors, latestFix: fix, previousFix: latestFix };
+    : {
+        ...sensors,
+        latestFix: fix,
+        previousFix: latestFix,
+        latestFixAtMs: fix.atMs,
+      };
 }
 
 function addMovement(sensors: Sensors, atMs: number, nowMs: number): Sensors {
@@ -57,7 +60,7 @@ export function reduceSensors(
     }
     case "activityDetected": {
       const { activity } = event;
-      if (isOutdated(atMs, sensors.motion?.atMs, nowMs)) {
+      if (isOutdated(atMs, sensors.motion?.atMs ?? null, nowMs)) {
         return sensors;
       }
       const updated = { ...sensors, motion: { activity, atMs } };

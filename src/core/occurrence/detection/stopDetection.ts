@@ -26,7 +26,7 @@ const MIN_APPROACH_METERS = 15;
 const MAX_WAIT_MS = 10 * MINUTE_MS;
 
 /** A connection that was typed in by hand has no stop positions. */
-function getLocatedRides(occurrence: OccurrenceWithPlan): ExpectedLeg[] {
+export function getLocatedRides(occurrence: OccurrenceWithPlan): ExpectedLeg[] {
   return getExpectedRides(occurrence).filter(
     ({ leg }) => leg.stopTimes[0].stopId !== "",
   );

@@ -5,13 +5,21 @@ import {
 
 import type { LocationFix } from "../../../models/DeviceEvent";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { getLastStop } from "../../planning/connections";
 import { updateTrip } from "../trip/tripTransitions";
-import { isAccurate } from "./sensorRules";
+import {
+  GEOFENCE_RADIUS_METERS,
+  isAccurate,
+  isInVehicle,
+  isWithin,
+  type Observation,
+} from "./sensorRules";
+import { getLocatedRides, recordReachedStop } from "./stopDetection";
 
 /** Over a shorter distance the error of the fixes outweighs the measurement. */
-const MIN_MEASURED_METERS = 80;
+const MIN_MEASURED_METERS = 50;
 
-export function startWalk(
+function startWalk(
   occurrence: OccurrenceWithPlan,
   fix: LocationFix,
   to: Coordinate,
@@ -26,32 +34,87 @@ export function startWalk(
     : occurrence;
 }
 
+function discardWalk(occurrence: OccurrenceWithPlan): OccurrenceWithPlan {
+  return occurrence.trip.walkStart
+    ? updateTrip(occurrence, { walkStart: null })
+    : occurrence;
+}
+
 /** Fixes cover only the middle of a walk, so its pace is extrapolated to the whole distance. */
-export function finishWalk(
-  occurrence: OccurrenceWithPlan,
-  field: "measuredWalkToStopMs" | "measuredWalkFromStopMs",
+function estimateWalkMs(
+  { trip: { walkStart } }: OccurrenceWithPlan,
   fix: LocationFix,
-  { from, to }: { from: Coordinate; to: Coordinate },
-): OccurrenceWithPlan {
-  const { walkStart } = occurrence.trip;
+  from: Coordinate,
+  to: Coordinate,
+): number | null {
   if (!walkStart) {
-    return occurrence;
+    return null;
   }
   const coveredMeters = walkStart.remainingMeters - getDistanceMeters(fix, to);
   const elapsedMs = fix.atMs - walkStart.atMs;
-  const isMeasurable = coveredMeters >= MIN_MEASURED_METERS && elapsedMs > 0;
-  return updateTrip(occurrence, {
-    walkStart: null,
-    [field]: isMeasurable
-      ? Math.round((elapsedMs * getDistanceMeters(from, to)) / coveredMeters)
-      : null,
-  });
+  return coveredMeters >= MIN_MEASURED_METERS && elapsedMs > 0
+    ? Math.round((elapsedMs * getDistanceMeters(from, to)) / coveredMeters)
+    : null;
 }
 
-export function discardWalk(
+/** Records the stops that the user reaches, and how long the walk to the first one took. */
+export function observeWalkToStop(
   occurrence: OccurrenceWithPlan,
+  observation: Observation,
 ): OccurrenceWithPlan {
-  return occurrence.trip.walkStart
-    ? updateTrip(occurrence, { walkStart: null })
+  const { latestFix } = observation;
+  const observed = recordReachedStop(occurrence, latestFix);
+  const [firstRide] = getLocatedRides(occurrence);
+  if (!firstRide || occurrence.trip.reachedLegIndex >= 0) {
+    return observed;
+  }
+  if (isInVehicle(observation) || latestFix.atMs > firstRide.departureAtMs) {
+    return discardWalk(observed);
+  }
+  const [stop] = firstRide.leg.stopTimes;
+  return observed === occurrence
+    ? startWalk(occurrence, latestFix, stop)
+    : updateTrip(observed, {
+        walkStart: null,
+        measuredWalkToStopMs: estimateWalkMs(
+          occurrence,
+          latestFix,
+          occurrence.origin,
+          stop,
+        ),
+      });
+}
+
+export function observeWalkFromStop(
+  occurrence: OccurrenceWithPlan,
+  observation: Observation,
+  hasArrived: boolean,
+): OccurrenceWithPlan {
+  const { latestFix } = observation;
+  const lastRide = getLocatedRides(occurrence).at(-1);
+  if (
+    !lastRide ||
+    occurrence.trip.reachedLegIndex < 0 ||
+    latestFix.atMs < lastRide.arrivalAtMs
+  ) {
+    return occurrence;
+  }
+  if (isInVehicle(observation)) {
+    return discardWalk(occurrence);
+  }
+  const stop = getLastStop(lastRide.leg);
+  if (hasArrived) {
+    return updateTrip(occurrence, {
+      walkStart: null,
+      measuredWalkFromStopMs: estimateWalkMs(
+        occurrence,
+        latestFix,
+        stop,
+        occurrence.destination,
+      ),
+    });
+  }
+  return isWithin(latestFix, stop, GEOFENCE_RADIUS_METERS)
+    ? startWalk(occurrence, latestFix, occurrence.destination)
     : occurrence;
 }
