@@ -5,7 +5,6 @@ import {
 
 import { createRadiusSearch, type RadiusSearch } from "../createRadiusSearch";
 import type { Timetable } from "../timetable/Timetable";
-import { matchWords } from "./matchWords";
 import type { Place, PlaceQuery } from "./Place";
 import {
   buildTownEntries,
@@ -16,6 +15,7 @@ import {
 import type { PostcodeArea } from "./postcodes";
 import { splitNormalizedWords, splitWords } from "./searchTerms";
 import { buildTermIndex, type TermIndex } from "./termIndex";
+import { WordMatcher } from "./WordMatcher";
 
 const METERS_PER_DEGREE_LAT = 111_195;
 const RESULT_LIMIT = 10;
@@ -37,6 +37,8 @@ interface EntryColumns {
 
 /** Ranked search over stations, towns and postcodes. */
 export class PlaceIndex {
+  private readonly matcher: WordMatcher;
+
   static async build(
     stations: StationSource,
     postcodeAreas: PostcodeArea[],
@@ -71,7 +73,9 @@ export class PlaceIndex {
     private readonly columns: EntryColumns,
     private readonly getEntry: (entryIndex: number) => PlaceEntry,
     private readonly findAreas: RadiusSearch<PostcodeArea>,
-  ) {}
+  ) {
+    this.matcher = new WordMatcher(termIndex);
+  }
 
   findPlaces({ text, position }: PlaceQuery): Place[] {
     const words = splitNormalizedWords(text).slice(0, MAX_QUERY_WORD_COUNT);
@@ -124,8 +128,7 @@ export class PlaceIndex {
   ): PlaceEntry[] {
     const { lats, lons, importances } = this.columns;
     const { wordCounts } = this.termIndex;
-    const { entryIndexes, penalties } = matchWords(
-      this.termIndex,
+    const { entryIndexes, penalties } = this.matcher.matchWords(
       words,
       allowsTypos,
     );

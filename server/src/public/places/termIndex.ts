@@ -113,6 +113,10 @@ function slicePostings(index: TermIndex, firstTerm: string, endTerm: string) {
   );
 }
 
+export function hasPrefix({ terms }: TermIndex, prefix: string): boolean {
+  return terms[findLowerBound(terms, prefix)]?.startsWith(prefix) ?? false;
+}
+
 export function findEntriesByTerm(index: TermIndex, term: string): Uint32Array {
   return slicePostings(index, term, `${term}\u0000`);
 }
