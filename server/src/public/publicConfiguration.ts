@@ -6,10 +6,16 @@ import {
 } from "../shared/configuration";
 import { plusPublicKeySchema } from "../shared/plusToken";
 
-const httpUrlSchema = z.url({
-  protocol: /^https?$/,
-  error: "must be an http or https URL",
-});
+const httpUrlSchema = z
+  .url({
+    protocol: /^https?$/,
+    error: "must be an http or https URL",
+  })
+  // fetch refuses these with a message that holds the whole URL, which would reach the log.
+  .refine(
+    (url) => !/^\w+:\/\/[^/]*@/.test(url),
+    "must not hold a user name or password",
+  );
 
 const variablesSchema = baseEnvironmentSchema.extend({
   PORT: baseEnvironmentSchema.shape.PORT.default(8080),

@@ -23,6 +23,10 @@ test("trusted proxies are a list", () => {
 
 test.each([
   [{ TIMETABLE_DIRECTORY: "" }, "TIMETABLE_DIRECTORY: is required"],
+  [
+    { PHOTON_URL: "https://user:secret@example.org" },
+    "PHOTON_URL: must not hold a user name",
+  ],
   [{ PORT: "http" }, "PORT: "],
   [
     { TRUSTED_PROXIES: "true" },
