@@ -3,11 +3,9 @@ import type { Coordinate } from "@startklar/api-schema/public";
 import { toCoordinate } from "./sampleGeometry";
 import type { SAMPLE_STOPS } from "./samplePlaces";
 
-export type SampleStopKey = keyof typeof SAMPLE_STOPS;
-
 /** A call at a stop, with the minutes since the first stop. */
-export interface SampleCall {
-  stopKey: SampleStopKey;
+interface SampleCall {
+  stopKey: keyof typeof SAMPLE_STOPS;
   offsetMin: number;
   /** A bend of the shape between the previous stop and this one. */
   via?: Coordinate;

@@ -1,5 +1,5 @@
 import {
-  coordinateSchema,
+  type Coordinate,
   schoolHolidaySchema,
   stopIdSchema,
   weatherConditionSchema,
@@ -9,7 +9,7 @@ import { z } from "zod";
 // The requests and responses of the dev control server. The preview imports this file.
 
 /** Without `stopId` and `departureTime` a disruption affects every trip. */
-export const disruptionSchema = z.object({
+const disruptionSchema = z.object({
   /** Only the trips that call at this stop. */
   stopId: stopIdSchema.optional(),
   /** Only the trips that depart at this time in Berlin, `HH:mm`, from `stopId` or else from any stop. */
@@ -50,12 +50,12 @@ export const timetableSettingsSchema = z.object({
 
 export const clockSettingsSchema = z.object({ nowMs: z.number() });
 
-export const devInfoSchema = z.object({
-  nowMs: z.number(),
-  isSampleRegion: z.boolean(),
-  center: coordinateSchema,
-  validFrom: z.string(),
-  validUntil: z.string(),
-  accountStore: z.string(),
-});
-export type DevInfo = z.infer<typeof devInfoSchema>;
+export interface DevInfo {
+  nowMs: number;
+  isSampleRegion: boolean;
+  center: Coordinate;
+  /** The timetable's validity, as ISO dates. */
+  validFrom: string;
+  validUntil: string;
+  accountStore: string;
+}
