@@ -2,11 +2,10 @@ import axe from "axe-core";
 import { Dimensions } from "react-native";
 
 import { getMaxFontScale } from "../../src/app/typography";
+import { EXAMPLE_START_MS } from "../examples/exampleTime";
 import type { CatalogueEntry } from "./CatalogueEntry";
 
 // The part of taking a screenshot that runs in the page.
-
-const DEFAULT_NOW_MS = Date.parse("2027-01-11T20:00:00+01:00");
 
 const getDimensions = Dimensions.get.bind(Dimensions);
 
@@ -25,7 +24,7 @@ export async function setUpEntry(
     /* @vite-ignore */ `/@fs${filePath}`
   );
   const {
-    nowMs = DEFAULT_NOW_MS,
+    nowMs = EXAMPLE_START_MS,
     permissionStatus = "granted",
     settings,
     storageEntries,
@@ -77,15 +76,18 @@ export function scaleFonts(fontScale: number): void {
 
 /** The serious and critical findings of axe-core, one line each. */
 export async function findAccessibilityViolations(): Promise<string[]> {
-  const { violations } = await axe.run(document.body, {
-    resultTypes: ["violations"],
-    rules: {
-      // A phone scrolls by touch and by screen reader, not by keyboard focus.
-      "scrollable-region-focusable": { enabled: false },
-      // React Native's `Modal` has no name, and only react-native-web gives it the dialog role.
-      "aria-dialog-name": { enabled: false },
+  const { violations } = await axe.run(
+    { include: "body", exclude: "#status-bar" },
+    {
+      resultTypes: ["violations"],
+      rules: {
+        // A phone scrolls by touch and by screen reader, not by keyboard focus.
+        "scrollable-region-focusable": { enabled: false },
+        // React Native's `Modal` has no name, and only react-native-web gives it the dialog role.
+        "aria-dialog-name": { enabled: false },
+      },
     },
-  });
+  );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>

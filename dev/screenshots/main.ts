@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 
 import type { Browser } from "playwright-core";
 
+import { EXAMPLE_START_MS } from "../examples/exampleTime";
 import { startDevEnvironment } from "../servers/startDevEnvironment";
 import { launchChromium } from "./launchChromium";
 import { loadCatalogue, type LoadedEntry } from "./loadCatalogue";
@@ -14,7 +15,6 @@ import { writeContactSheets } from "./writeContactSheets";
 // Usage: npm run screenshots -- [ID prefix...] [--quick] [--variant dark-en-320]... [--sheet]
 
 const OUTPUT_DIRECTORY = "out/screenshots";
-const START_AT_MS = Date.parse("2027-01-11T20:00:00+01:00");
 const INTERACTION_TIMEOUT_MS = 8000;
 const MAX_PROBLEM_LENGTH = 500;
 
@@ -70,7 +70,7 @@ async function main(): Promise<void> {
 
   const environment = await startDevEnvironment({
     port: 0,
-    nowMs: START_AT_MS,
+    nowMs: EXAMPLE_START_MS,
   });
   const browser = await launchChromium();
   try {

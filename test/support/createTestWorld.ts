@@ -1,14 +1,12 @@
 import { act } from "@testing-library/react-native";
 
+import { EXAMPLE_START_MS } from "../../dev/examples/exampleTime";
 import { createFakeClock } from "../../dev/fakes/createFakeClock";
 import { createRequestTracker } from "../../dev/fakes/createRequestTracker";
 import { createSampleServer } from "../../dev/region/createSampleServer";
 import type { Runtime } from "../../src/core/state/createRuntime";
 import { getBerlinDate, toBerlinInstant } from "../../src/core/time/berlinTime";
 import { SECOND_MS } from "../../src/core/time/units";
-
-/** The Monday evening before the school day of the fixtures. */
-const DEFAULT_NOW_MS = toBerlinInstant("2027-01-11", "20:00");
 
 /** Longer than any animation or input debounce, and far shorter than a snackbar stays. */
 const TIMER_STEP_MS = 400;
@@ -17,7 +15,7 @@ export type TestWorld = Awaited<ReturnType<typeof createTestWorld>>;
 
 /** The clock and the public server that the apps of one test share. */
 export async function createTestWorld({
-  nowMs = DEFAULT_NOW_MS,
+  nowMs = EXAMPLE_START_MS,
   plusTokenKeys = undefined,
 } = {}) {
   const clock = createFakeClock(nowMs);

@@ -50,7 +50,9 @@ export function createUserActions(getView, world: TestWorld) {
       timeOfDay
         .split(":")
         .forEach((part, index) => fireEvent.changeText(inputs[index], part));
-      return press("OK");
+      return pressElement(
+        getView().getAllByRole("button", { name: "OK" }).at(-1),
+      );
     },
   };
 }

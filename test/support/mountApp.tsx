@@ -1,3 +1,4 @@
+import { NavigationIndependentTree } from "@react-navigation/native";
 import { render, screen, within } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 import { View } from "react-native";
@@ -14,7 +15,9 @@ afterEach(() => {
 function MountedApps() {
   return [...mountedRoots].map(([appId, Root]) => (
     <View key={appId} testID={appId}>
-      <Root />
+      <NavigationIndependentTree>
+        <Root />
+      </NavigationIndependentTree>
     </View>
   ));
 }

@@ -20,6 +20,7 @@ import { FakeMapView } from "../../fakes/FakeMapView";
 import { SAMPLE_PLACES } from "../../region/samplePlaces";
 import type { DevInfo } from "../../servers/devControlSchema";
 import { sendControl } from "../controlApi";
+import { openLink } from "./openLink";
 import type { Phone, ResetOptions } from "./Phone";
 import { drawStatusBar } from "./statusBar";
 
@@ -47,7 +48,7 @@ export function createPhone(info: DevInfo): Phone {
     languageCode,
     storageEntries,
   }: ResetOptions): FakeDevice {
-    return createFakeDevice({
+    const newDevice = createFakeDevice({
       clock: createFakeClock(nowMs ?? device.clock.getNowMs()),
       publicHttpClient: connectServer("/api/public"),
       accountHttpClient: connectServer("/api/account"),
@@ -58,6 +59,10 @@ export function createPhone(info: DevInfo): Phone {
       languageCode,
       storageEntries,
     });
+    newDevice.links.onLink((link) =>
+      openLink(app.navigationRef, newDevice, link),
+    );
+    return newDevice;
   }
 
   async function settle(): Promise<void> {

@@ -26,3 +26,9 @@ window.addEventListener("keydown", ({ key, timeStamp }) => {
     );
   }
 });
+
+// In a browser, React Navigation mirrors its state into the address. A phone has no address, and a
+// relaunch must not start on the previous screen.
+for (const method of ["pushState", "replaceState", "go"] as const) {
+  window.history[method] = () => undefined;
+}

@@ -7,7 +7,7 @@ function isDarkBehindStatusBar(): boolean {
       getComputedStyle(element)
         .backgroundColor.match(/[\d.]+/g)
         ?.map(Number) ?? [];
-    if (alpha === 1) {
+    if (alpha >= 0.5) {
       return red + green + blue < 3 * 128;
     }
   }

@@ -1,3 +1,5 @@
+import type { ParseKeys } from "i18next";
+
 import { FORMAT_VERSION } from "../../../src/core/storage/stateStorage";
 import { saveSchoolExample } from "../../examples/schoolExample";
 import type { Phone } from "../../preview/phone/Phone";
@@ -19,6 +21,14 @@ async function openOverview(phone: Phone): Promise<void> {
   await phone.navigate("PlanOverview");
 }
 
+function pressButtons(...labelKeys: ParseKeys[]): CatalogueEntry["interact"] {
+  return async (page, t) => {
+    for (const labelKey of labelKeys) {
+      await page.getByRole("button", { name: t(labelKey) }).click();
+    }
+  };
+}
+
 export const entries: CatalogueEntry[] = [
   {
     name: "newer-data",
@@ -31,29 +41,19 @@ export const entries: CatalogueEntry[] = [
     settings: { isOnboardingComplete: false },
     setUp: async ({ device }) =>
       Object.assign(device.storage, { rejectsWrites: true }),
-    interact: async (page, t) => {
-      await page
-        .getByRole("button", { name: t("onboarding.welcome.start") })
-        .click();
-      await page
-        .getByRole("button", { name: t("onboarding.audience.child") })
-        .click();
-    },
+    interact: pressButtons(
+      "onboarding.welcome.start",
+      "onboarding.audience.child",
+    ),
   },
   {
     name: "picker-time",
     setUp: openPlan,
-    interact: async (page, t) => {
-      await page.getByRole("button", { name: t("dateChange.title") }).click();
-      await page
-        .getByRole("button", { name: t("dateChange.otherTime") })
-        .click();
-    },
+    interact: pressButtons("dateChange.title", "dateChange.otherTime"),
   },
   {
     name: "picker-dates",
     setUp: openOverview,
-    interact: (page, t) =>
-      page.getByRole("button", { name: t("overview.addPause") }).click(),
+    interact: pressButtons("overview.addPause"),
   },
 ];

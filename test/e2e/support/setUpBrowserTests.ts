@@ -2,6 +2,7 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
+import { EXAMPLE_START_MS } from "../../../dev/examples/exampleTime";
 import { launchChromium } from "../../../dev/screenshots/launchChromium";
 import { openPhonePage } from "../../../dev/screenshots/openPhonePage";
 
@@ -39,6 +40,14 @@ export function setUpBrowserTests({ getDatabaseUrl = async () => "" } = {}) {
     });
   });
 
+  beforeEach(() =>
+    fetch(`${previewUrl}/api/dev/clock`, {
+      method: "PUT",
+      headers: { "content-type": "application/json" },
+      body: JSON.stringify({ nowMs: EXAMPLE_START_MS }),
+    }),
+  );
+
   afterAll(async () => {
     await browser?.close();
     if (environmentProcess?.connected) {
@@ -55,7 +64,7 @@ export function setUpBrowserTests({ getDatabaseUrl = async () => "" } = {}) {
       const page = await browser.newPage({
         viewport: { width: 1500, height: 950 },
       });
-      page.setDefaultTimeout(BROWSER_TEST_TIMEOUT_MS / 2);
+      page.setDefaultTimeout(BROWSER_TEST_TIMEOUT_MS / 4);
       await page.goto(previewUrl);
       return page;
     },
