@@ -37,7 +37,7 @@ export function EmptyState({
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} />}
       {children}
     </View>
   );
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  action: { marginHorizontal: spacing.sm },
 });

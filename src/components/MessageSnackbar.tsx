@@ -1,5 +1,6 @@
 import { useAtom } from "jotai";
 import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
@@ -11,6 +12,7 @@ import { messageAtom } from "../hooks/useShowMessage";
 const BOTTOM_OFFSET = 80;
 
 export function MessageSnackbar(): ReactElement | null {
+  const { t } = useTranslation();
   const [message, setMessage] = useAtom(messageAtom);
   useLiveRegionFallback(message?.text);
 
@@ -29,6 +31,9 @@ export function MessageSnackbar(): ReactElement | null {
       key={message.text}
       visible
       action={message.action}
+      icon="close"
+      onIconPress={() => setMessage(null)}
+      iconAccessibilityLabel={t("common.hideMessage")}
       onDismiss={() => setMessage(null)}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}

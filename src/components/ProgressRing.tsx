@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   useAnimatedProps,
   useSharedValue,
@@ -7,6 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
+import { spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -24,13 +25,19 @@ interface ProgressRingProps {
 
 export function ProgressRing({
   progress,
-  size = 216,
+  size: baseSize = 216,
   strokeWidth = 16,
   color,
   trackColor,
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  // The ring grows with the text inside it, as far as the screen allows.
+  const size = Math.min(
+    baseSize * Math.sqrt(Math.max(fontScale, 1)),
+    width - 2 * spacing.lg,
+  );
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const targetOffset = circumference * (1 - Math.min(Math.max(progress, 0), 1));

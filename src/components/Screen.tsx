@@ -53,7 +53,7 @@ export function Screen({
   backgroundColor,
   contentStyle,
 }: ScreenProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -115,11 +115,14 @@ export function Screen({
         {floatingAction && (
           <FAB
             icon={floatingAction.icon}
+            // The dark theme's default is the colour of the main card.
+            color={dark ? colors.onPrimary : undefined}
             accessibilityLabel={floatingAction.label}
             onPress={() => floatingAction.onPress()}
             style={[
               styles.floatingAction,
               { bottom: contentBottomInset + spacing.lg },
+              dark && { backgroundColor: colors.primary },
             ]}
           />
         )}

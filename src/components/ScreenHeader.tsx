@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: 60,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
   title: { flex: 1, marginHorizontal: spacing.xs },

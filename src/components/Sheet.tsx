@@ -8,6 +8,7 @@ import { radii, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { useBackPress } from "../hooks/useBackPress";
 import { AppText } from "./AppText";
+import { ContrastingStatusBar } from "./ContrastingStatusBar";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { SheetContext } from "./SheetContext";
@@ -44,6 +45,7 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
+        <ContrastingStatusBar backgroundColor={colors.scrim} />
         <Pressable
           accessible={false}
           tabIndex={-1}

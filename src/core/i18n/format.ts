@@ -1,4 +1,4 @@
-import type { TFunction } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
 
 import type { ConnectionSummary } from "../../models/Connection";
 import { countDaysBetween, getWeekday } from "../time/calendar";
@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/units";
 type NameList = "weekdays" | "shortWeekdays" | "months" | "shortMonths";
 
 function getName(t: TFunction, list: NameList, ordinal: number): string {
-  return t(`format.${list}`, { returnObjects: true })[ordinal - 1] ?? "";
+  return t(`format.${list}.${ordinal - 1}` as ParseKeys);
 }
 
 /** "Dienstag" */
