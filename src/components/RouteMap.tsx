@@ -22,7 +22,7 @@ import {
 import { RouteSketch } from "./RouteSketch";
 import { StopList } from "./StopList";
 
-const MAP_HEIGHT = 280;
+const MAP_HEIGHT = 240;
 
 interface RouteMapProps extends RouteEnds {
   connection: Connection;
@@ -44,6 +44,13 @@ export function RouteMap({
   const { MapView } = useRuntime().dependencies;
   const { loadsMapsAutomatically } = useAtomValue(settingsAtom);
   const [isExpanded, setIsExpanded] = useState(false);
+  // The times of all stops overlap until the user zooms in.
+  const [showsAllTimes, setShowsAllTimes] = useState(false);
+  const frameStyle = [styles.frame, { backgroundColor: colors.surfaceVariant }];
+  const markers = [
+    ...buildStopMarkers(connection, showsAllTimes ? "allStops" : "keyStops"),
+    ...extraMarkers,
+  ];
   const lines = buildRouteLines(
     connection,
     { origin, destination },
@@ -56,31 +63,37 @@ export function RouteMap({
 
   if (MapView && (isExpanded || loadsMapsAutomatically)) {
     return (
-      <View style={[styles.frame, styles.map]}>
-        <MapView
-          visibleCoordinates={[
-            ...lines.flatMap((line) => line.coordinates),
-            ...extraMarkers,
-          ]}
-          lines={lines}
-          markers={[
-            ...buildStopMarkers(connection, "allStops"),
-            ...extraMarkers,
-          ]}
-          isInteractive
-          isDark={dark}
-          accessibilityLabel={label}
-        />
+      <View style={frameStyle}>
+        <View style={styles.map}>
+          <MapView
+            visibleCoordinates={[
+              ...lines.flatMap((line) => line.coordinates),
+              ...extraMarkers,
+            ]}
+            lines={lines}
+            markers={markers}
+            isInteractive
+            isDark={dark}
+            accessibilityLabel={label}
+          />
+        </View>
+        {connection.legs.some((leg) => leg.stopTimes.length > 2) && (
+          <Button
+            variant="text"
+            size="compact"
+            icon="clock-outline"
+            label={t(
+              showsAllTimes ? "routeMap.fewerTimes" : "routeMap.allTimes",
+            )}
+            onPress={() => setShowsAllTimes(!showsAllTimes)}
+          />
+        )}
       </View>
     );
   }
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
-      <RouteSketch
-        lines={lines}
-        markers={[...buildStopMarkers(connection, "keyStops"), ...extraMarkers]}
-        accessibilityLabel={label}
-      />
+    <View style={frameStyle}>
+      <RouteSketch lines={lines} markers={markers} accessibilityLabel={label} />
       {isExpanded && (
         <View style={styles.stops}>
           <StopList

@@ -8,6 +8,7 @@ import type {
   MapLine,
   MapMarker,
 } from "../core/platform/interactionInterfaces";
+import { getLineColors } from "./lineColors";
 
 const WIDTH = 358;
 const HEIGHT = 132;
@@ -44,13 +45,51 @@ function createProjection(
   return ({ lat, lon }) => [scaleX(lon), scaleY(lat)];
 }
 
+function SketchMarker({
+  marker: { color, kind, label },
+}: {
+  marker: MapMarker;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  const textProps = {
+    textAnchor: "middle",
+    fontFamily: fontFamilies.bold,
+    fontSize: 12,
+  } as const;
+  if (kind === "person") {
+    return (
+      <>
+        <Circle r={14} fill={color} stroke={colors.surface} strokeWidth={3} />
+        <Text {...textProps} y={4} fill={getLineColors(color).content}>
+          {label}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <>
+      <Circle r={6} fill={colors.surface} stroke={color} strokeWidth={3} />
+      <Rect
+        x={-24}
+        y={-33}
+        width={48}
+        height={21}
+        rx={8}
+        fill={colors.surface}
+      />
+      <Text {...textProps} y={-18} fill={colors.onSurface}>
+        {label}
+      </Text>
+    </>
+  );
+}
+
 /** The route drawn on the phone, without a map service. */
 export function RouteSketch({
   lines,
   markers,
   accessibilityLabel,
 }: RouteSketchProps): ReactElement {
-  const { colors } = useAppTheme();
   const project = createProjection([
     ...lines.flatMap((line) => line.coordinates),
     ...markers,
@@ -80,29 +119,7 @@ export function RouteSketch({
           key={marker.id}
           transform={`translate(${project(marker).join(" ")})`}
         >
-          <Circle
-            r={6}
-            fill={marker.kind === "stop" ? colors.surface : marker.color}
-            stroke={marker.color}
-            strokeWidth={3}
-          />
-          <Rect
-            x={-24}
-            y={-33}
-            width={48}
-            height={21}
-            rx={8}
-            fill={colors.surface}
-          />
-          <Text
-            y={-18}
-            textAnchor="middle"
-            fontFamily={fontFamilies.bold}
-            fontSize={12}
-            fill={colors.onSurface}
-          >
-            {marker.label}
-          </Text>
+          <SketchMarker marker={marker} />
         </G>
       ))}
     </Svg>

@@ -64,7 +64,7 @@ export const entries: CatalogueEntry[] = [
   { name: "tab-notice", setUp: changeTimetableOvernight },
   {
     name: "tab-offline",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveSchoolExample(phone.runtime);
       phone.device.network.setOnline(false);
     },
@@ -80,14 +80,14 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "tab-unreachable",
-    async setUp({ device, runtime }) {
+    setUp: async ({ device, runtime }) => {
       device.network.setOnline(false);
       await saveSchoolExample(runtime);
     },
   },
   {
     name: "tab-locked",
-    async setUp({ runtime }) {
+    setUp: async ({ runtime }) => {
       await saveSchoolExample(runtime);
       await saveTrainingExample(runtime);
     },
@@ -96,14 +96,14 @@ export const entries: CatalogueEntry[] = [
   {
     name: "detail-map",
     setUp: openPlan,
-    async interact(page, t) {
+    interact: async (page, t) => {
       await pressButton(page, t("routeMap.load"));
       await pressButton(page, /^\d+ (Halte|stops)/);
     },
   },
   {
     name: "detail-transfer",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveTwoAppointments(phone);
       await phone.navigate("PlanDetail", {
         occurrenceId: "training:2027-01-12",
@@ -112,7 +112,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-moved",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await changeTimetableOvernight(phone);
       await phone.navigate("PlanDetail", {
         occurrenceId: "lessons:2027-01-12",
@@ -121,7 +121,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-late",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveFromOtherHome(phone, SAMPLE_PLACES.farmHome, {
         arriveAt: "07:10",
       });
@@ -132,7 +132,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-unconfirmed",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveFromOtherHome(phone, SAMPLE_PLACES.villageHome, {
         weekdays: [5, 6],
         arriveAt: "08:30",
@@ -176,7 +176,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-locked",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveSchoolExample(phone.runtime);
       await saveTrainingExample(phone.runtime);
       await phone.navigate("PlanDetail", {
@@ -202,7 +202,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "overview",
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveTwoAppointments(phone);
       const pause = { startDate: "2027-01-14", endDate: "2027-01-15" };
       await phone.runtime.dispatcher.dispatch({
@@ -216,7 +216,7 @@ export const entries: CatalogueEntry[] = [
   {
     name: "overview-holidays",
     nowMs: BEFORE_GOOD_FRIDAY_MS,
-    async setUp(phone) {
+    setUp: async (phone) => {
       await saveSchoolExample(phone.runtime, {
         pauses: [{ startDate: "2027-03-30", endDate: "2027-04-16" }],
       });

@@ -29,6 +29,8 @@ const SHORT_WALK_MIN = 5;
 const MAX_FALLBACK_WALK_MIN = 30;
 const MAX_STOP_WALK_MIN = 45;
 const COMPARED_STOP_COUNT = 4;
+/** A date without an on-time ride costs one request per pair of stops that the route keeps. */
+const OTHER_STOP_COUNT = 2;
 
 interface RouteRequest {
   origin: Place;
@@ -86,11 +88,14 @@ async function findBestRide(
   return selectCandidate(groups.flat(), arriveByMs);
 }
 
-function moveToFront(
+function listKeptStops(
   stop: RouteStop,
   stops: RouteStop[],
 ): [RouteStop, ...RouteStop[]] {
-  return [stop, ...stops.filter(({ id }) => id !== stop.id)];
+  return [
+    stop,
+    ...stops.filter(({ id }) => id !== stop.id).slice(0, OTHER_STOP_COUNT),
+  ];
 }
 
 async function compareStopPairs(
@@ -132,8 +137,8 @@ async function compareStopPairs(
       mode: "transit",
       originPlaceId: origin.id,
       destinationPlaceId: destination.id,
-      originStops: moveToFront(ride.from, originStops),
-      destinationStops: moveToFront(ride.to, destinationStops),
+      originStops: listKeptStops(ride.from, originStops),
+      destinationStops: listKeptStops(ride.to, destinationStops),
     },
   };
 }

@@ -1,12 +1,12 @@
-import type { AppState } from "../../models/AppState";
 import type { Appointment } from "../../models/Appointment";
+import type { AppState } from "../../models/AppState";
 import type { TimetableStatus } from "../../models/PlanningState";
 import type { AppContext } from "../state/Reconciler";
 import type { CachedSearch } from "./CachedSearch";
 import { getLastUnlockedDate } from "./freeTier";
 import { readSearches, serializeSearches } from "./searchCache";
 
-export interface TimetableUpdate {
+interface TimetableUpdate {
   searches: CachedSearch[];
   isTimetableUpdate: boolean;
   statusChanges: Partial<TimetableStatus>;

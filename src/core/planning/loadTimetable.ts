@@ -158,7 +158,10 @@ async function loadOnwardSearches(
   return !results.includes(null);
 }
 
-/** `probes` are fresh. A cached search still holds if it is from their feed and from after tonight's replan. */
+/**
+ * `probes` are fresh. A cached answer still holds if it is from their feed, whose version is a hash
+ * of its content. A refusal names no feed, and holds if it is from `minFetchedAtMs` or later.
+ */
 function listCurrentSearches(
   cached: CachedSearch[],
   probes: CachedSearch[],
@@ -167,10 +170,10 @@ function listCurrentSearches(
   const feedVersion = probes.find(
     (probe) => probe.feedVersion !== null,
   )?.feedVersion;
-  const current = cached.filter(
-    (search) =>
-      search.fetchedAtMs >= minFetchedAtMs &&
-      (search.feedVersion ?? feedVersion) === feedVersion,
+  const current = cached.filter((search) =>
+    search.feedVersion === null
+      ? search.fetchedAtMs >= minFetchedAtMs
+      : search.feedVersion === feedVersion,
   );
   return [...probes, ...current];
 }

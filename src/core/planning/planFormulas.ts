@@ -8,7 +8,7 @@ import { MINUTE_MS } from "../time/units";
 export const BOARDING_MARGIN_MIN = 2;
 export const RELAXED_BUFFER_MIN = 5;
 
-export type Routine = Pick<Appointment, "wakeOffsetMin" | "steps">;
+type Routine = Pick<Appointment, "wakeOffsetMin" | "steps">;
 export type WalkTimes = Pick<Plan, "walkToStopMin" | "walkFromStopMin">;
 
 export function sumStepDurationsMin(

@@ -6,7 +6,7 @@ import { getAlightingStop, getBoardingStop, isSelfPaced } from "./connections";
 import { getBufferMin } from "./planFormulas";
 import { estimateTravelMin } from "./travelEstimates";
 
-export interface QuickStop {
+interface QuickStop {
   durationMin: number;
   /** A position, or the part of the way that the stop lies on without a detour. */
   location: Coordinate | "beforeRide" | "afterRide";

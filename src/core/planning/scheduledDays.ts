@@ -5,7 +5,11 @@ import type { Silence } from "../../models/Plan";
 import { findHolidayRegion } from "../holidays/holidayRegion";
 import { findPublicHoliday } from "../holidays/publicHolidays";
 import { findSchoolHoliday } from "../holidays/schoolHolidays";
-import { getBerlinDate, toBerlinInstant } from "../time/berlinTime";
+import {
+  getBerlinDate,
+  getBerlinTime,
+  toBerlinInstant,
+} from "../time/berlinTime";
 import {
   addCalendarDays,
   countDaysBetween,
@@ -166,19 +170,23 @@ export function listScheduledDays(
   nowMs: number,
 ): ScheduledDay[] {
   const today = getBerlinDate(nowMs);
-  const windowEndDate = addCalendarDays(today, PLANNING_WINDOW_DAY_COUNT);
+  const windowEndMs = toBerlinInstant(
+    addCalendarDays(today, PLANNING_WINDOW_DAY_COUNT),
+    getBerlinTime(nowMs),
+  );
   const lastUnlockedDate = getLastUnlockedDate(state, appointment.id, today);
   const days: ScheduledDay[] = [];
   let ringingDayCount = 0;
   for (const date of iterateDates(appointment, today)) {
-    const isInWindow = date <= windowEndDate || date === appointment.oneOffDate;
-    const isLocked = lastUnlockedDate !== null && date > lastUnlockedDate;
-    if (!isInWindow && (isLocked || ringingDayCount >= MIN_RINGING_DAY_COUNT)) {
-      break;
-    }
     const day = buildScheduledDay(state, appointment, date);
     if (!day || day.arriveByMs <= nowMs) {
       continue;
+    }
+    const isInWindow =
+      day.arriveByMs <= windowEndMs || date === appointment.oneOffDate;
+    const isLocked = lastUnlockedDate !== null && date > lastUnlockedDate;
+    if (!isInWindow && (isLocked || ringingDayCount >= MIN_RINGING_DAY_COUNT)) {
+      break;
     }
     const silence: Silence | null = isLocked
       ? { reason: "plusRequired", holidayName: null }

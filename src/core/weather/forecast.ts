@@ -1,12 +1,12 @@
-import type { ForecastHour, PlanningState } from "../../models/PlanningState";
 import type { PlannedOccurrence } from "../../models/Plan";
+import type { ForecastHour, PlanningState } from "../../models/PlanningState";
 import { HOUR_MS } from "../time/units";
 
 const LIKELY_RAIN_PERCENT = 50;
 const COLD_CELSIUS = 3;
 const HOT_CELSIUS = 28;
 
-export type WeatherAdvice = "ice" | "snow" | "umbrella" | "cold" | "heat";
+type WeatherAdvice = "ice" | "snow" | "umbrella" | "cold" | "heat";
 
 /** The forecast for the origin in the hour nearest to leaving. */
 export function findLeaveForecast(

@@ -62,8 +62,13 @@ export function AppointmentCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  content: { flex: 1, gap: spacing.xs },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  content: { flex: 1 },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

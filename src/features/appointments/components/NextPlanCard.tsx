@@ -13,11 +13,15 @@ import { LEG_MODE_ICONS } from "../../../components/icons";
 import { TimeText } from "../../../components/TimeText";
 import { useLeaveWeather } from "../../../components/useLeaveWeather";
 import { formatLine, formatRelativeDate } from "../../../core/i18n/format";
+import { getBufferMin } from "../../../core/planning/planFormulas";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { OccurrenceChip } from "../../plan/components/OccurrenceChip";
 import { PlanBufferChip } from "../../plan/components/PlanBufferChip";
 import { TimeTile } from "./TimeTile";
+
+/** A second digit would push the chip below the time, so a larger buffer shows its level. */
+const MAX_SHOWN_BUFFER_MIN = 9;
 
 interface NextPlanCardProps {
   occurrence: OccurrenceWithPlan;
@@ -34,6 +38,9 @@ export function NextPlanCard({
   const weather = useLeaveWeather(occurrence);
   const { arriveByMs, date, plan, title, wakeMode } = occurrence;
   const [firstLeg] = plan.connection.legs;
+  const showsMinutes =
+    plan.isConfirmed &&
+    getBufferMin(arriveByMs, plan.arriveEstimateMs) <= MAX_SHOWN_BUFFER_MIN;
 
   return (
     <Card isMain backgroundColor={hero} onPress={onPress} style={styles.card}>
@@ -63,7 +70,7 @@ export function NextPlanCard({
         <AppText color={onHero}>{t("appointments.leaveAt")}</AppText>
         <View style={styles.leaveLine}>
           <TimeText timeMs={plan.leaveAtMs} variant="hero" color={onHero} />
-          {plan.isConfirmed ? (
+          {showsMinutes ? (
             <PlanBufferChip
               plan={plan}
               arriveByMs={arriveByMs}
@@ -96,7 +103,7 @@ export function NextPlanCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { paddingVertical: spacing.lg },
   header: {
     flexDirection: "row",
     alignItems: "flex-start",
@@ -109,7 +116,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

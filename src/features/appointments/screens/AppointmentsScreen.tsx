@@ -6,9 +6,11 @@ import { useTranslation } from "react-i18next";
 import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
 import { appointmentsAtom } from "../../../atoms/stateAtoms";
 import { EmptyState } from "../../../components/EmptyState";
-import { Screen } from "../../../components/Screen";
 import type { IconAction } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
 import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
+import { RunningOccurrenceCard } from "../../morning/components/RunningOccurrenceCard";
+import { ReadinessCard } from "../../readiness/components/ReadinessCard";
 import { AppointmentList } from "../components/AppointmentList";
 import { NextPlanCard } from "../components/NextPlanCard";
 import { PlanBanners } from "../components/PlanBanners";
@@ -30,6 +32,7 @@ export function AppointmentsScreen(): ReactElement {
   if (!hasAppointments) {
     return (
       <Screen title={t("tabs.appointments")} actions={[settingsAction]}>
+        <RunningOccurrenceCard />
         <EmptyState
           icon="bus"
           sideIcons={["home", "school"]}
@@ -60,6 +63,7 @@ export function AppointmentsScreen(): ReactElement {
         onPress: addAppointment,
       }}
     >
+      <RunningOccurrenceCard />
       <PlanBanners />
       <PlusEndingBanner />
       {nextOccurrence && (
@@ -72,6 +76,7 @@ export function AppointmentsScreen(): ReactElement {
           }
         />
       )}
+      <ReadinessCard />
       <AppointmentList />
       {nextOccurrence && <PlanSources occurrence={nextOccurrence} />}
     </Screen>

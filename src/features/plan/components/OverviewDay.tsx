@@ -46,7 +46,7 @@ export function OverviewDay({
       <View style={styles.content}>
         {isEmpty ? (
           <AppText variant="caption" isMuted style={styles.emptyText}>
-            {t("overview.noAppointment")}
+            {t(isToday ? "overview.nothingLeft" : "overview.noAppointment")}
           </AppText>
         ) : (
           <RowGroup>

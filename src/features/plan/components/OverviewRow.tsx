@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   row: {
     justifyContent: "center",
     minHeight: sizes.button,
+    gap: 2,
     paddingVertical: spacing.sm,
   },
   titleLine: {

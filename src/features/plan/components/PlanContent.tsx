@@ -106,7 +106,7 @@ export function PlanContent({
       </Sheet>
       <Sheet
         isVisible={openSheet === "quickStop"}
-        title={t("quickStop.title")}
+        title={t("quickStop.sheetTitle")}
         onClose={closeSheet}
       >
         <QuickStopForm occurrence={occurrence} />

@@ -25,9 +25,9 @@ export function PlanOverviewScreen({
   const today = useAtomValue(todayAtom);
   const occurrences = useAtomValue(occurrencesAtom);
   const nextDate = useAtomValue(nextPlannedOccurrenceAtom)?.date;
-  const lastDate = addCalendarDays(today, PLANNING_WINDOW_DAY_COUNT);
+  const lastDate = addCalendarDays(today, PLANNING_WINDOW_DAY_COUNT - 1);
   const days = Array.from(
-    { length: PLANNING_WINDOW_DAY_COUNT + 1 },
+    { length: PLANNING_WINDOW_DAY_COUNT },
     (_, dayIndex) => {
       const date = addCalendarDays(today, dayIndex);
       return {
