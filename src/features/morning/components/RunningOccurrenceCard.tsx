@@ -80,7 +80,7 @@ function UnconfirmedArrivalCard({
         </AppText>
         <IconButton
           icon="close"
-          label={t("common.close")}
+          label={t("outcome.question.dismiss")}
           onPress={() => dispatch({ type: "outcomeAcknowledged" })}
           style={styles.closeButton}
         />
