@@ -50,7 +50,13 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     url: url.href,
     runQuery: (text, values) => runQuery(url.href, text, values),
     async drop() {
-      await runQuery(serverUrl, `drop database ${name} with (force)`);
+      // `with (force)` fails for an ordinary role while autovacuum is connected.
+      await runQuery(
+        serverUrl,
+        "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user",
+        [name],
+      );
+      await runQuery(serverUrl, `drop database ${name}`);
     },
   };
 }

@@ -33,7 +33,7 @@ export const ownShareSchema = shareRegistrationSchema.extend({
 });
 export type OwnShare = z.infer<typeof ownShareSchema>;
 
-const tripDetailsSchema = z.object({
+export const tripDetailsSchema = z.object({
   title: titleSchema,
   shareMode: z.enum(["status", "liveMap"]),
   /** Recipients see the trip while it is `waking`, `ringing` or `underway`. */

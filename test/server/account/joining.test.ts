@@ -99,6 +99,37 @@ describeWithEachStore("joining a family", (scenario) => {
     expect(outcomes.sort()).toEqual(["invite_invalid", "ok"]);
   });
 
+  it("locks the birth year that the inviter is about to confirm", async () => {
+    const user = await scenario.createUser(profile);
+    await scenario.requestJoin(admin, user);
+
+    expect(
+      await user.getOutcome("updateProfile", {
+        body: { ...profile, birthYear: 2015 },
+      }),
+    ).toBe("birth_year_locked");
+  });
+
+  it("refuses a newcomer who is in another family", async () => {
+    const foreignAdmin = await scenario.createAdmin();
+    const join = scenario.buildJoin(await createInvite("member"));
+
+    expect(await foreignAdmin.getOutcome("joinFamily", join)).toBe(
+      "already_in_family",
+    );
+  });
+
+  it("refuses to confirm an invite that nobody has used", async () => {
+    const confirmation = scenario.buildConfirmation(
+      await createInvite("member"),
+      [],
+    );
+
+    expect(await admin.getOutcome("confirmJoin", confirmation)).toBe(
+      "not_found",
+    );
+  });
+
   it("expires an invite after 24 hours", async () => {
     const invite = await createInvite("member");
     const user = await scenario.createUser();

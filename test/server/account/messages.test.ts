@@ -180,6 +180,12 @@ describeWithEachStore("family messages", (scenario) => {
       expect(await getRequests(parent)).toMatchObject([{ reason: "Fieber" }]);
     });
 
+    it("lets the child withdraw a pending request", async () => {
+      await child.call("withdrawCantGoRequest", { params });
+
+      expect(await getRequests(parent)).toEqual([]);
+    });
+
     it("does not let the child erase an answer", async () => {
       await answer(parent, { answer: "goNow" });
 

@@ -125,31 +125,8 @@ export function requireOtherMember(
 }
 
 export function toMemberResponse(member: FamilyMember): Member {
-  const {
-    id,
-    displayName,
-    birthYear,
-    role,
-    isAdult,
-    isChild,
-    hasEmail,
-    publicKey,
-    consentGivenById,
-    consentGivenAt,
-  } = member;
+  const { consentGivenById: givenById, consentGivenAt: givenAt } = member;
   const consent =
-    consentGivenById && consentGivenAt
-      ? { givenById: consentGivenById, givenAt: consentGivenAt.toISOString() }
-      : null;
-  return {
-    id,
-    displayName,
-    birthYear,
-    role,
-    isAdult,
-    isChild,
-    hasEmail,
-    publicKey,
-    consent,
-  };
+    givenById && givenAt ? { givenById, givenAt: givenAt.toISOString() } : null;
+  return { ...member, consent };
 }

@@ -45,6 +45,7 @@ function buildRouteSchema(
     ...(route.method !== "GET" && { headers: headersSchema }),
     ...(params && { params }),
     ...(body && { body }),
+    // The serializer drops every field that the response schema does not list.
     response: { 200: response, default: errorResponseSchema },
   };
 }

@@ -1,4 +1,8 @@
-import type { Notice, StatusReport } from "@startklar/api-schema/account";
+import {
+  type Notice,
+  type StatusReport,
+  tripDetailsSchema,
+} from "@startklar/api-schema/account";
 import { addHours } from "date-fns/addHours";
 import { addMinutes } from "date-fns/addMinutes";
 import { min } from "date-fns/min";
@@ -64,15 +68,7 @@ async function saveTrip(
   if (!previous) {
     await requirePlus(context, share.memberId);
   }
-  const {
-    title,
-    shareMode,
-    status,
-    bufferLevel,
-    leaveAt,
-    estimatedArrivalAt,
-    reportedAt,
-  } = report;
+  const { shareMode, status } = report;
   const isLiveMap = shareMode === "liveMap";
   const acceptsLocations = isLiveMap && status === "underway";
   const routeEnvelopes = isLiveMap
@@ -81,15 +77,7 @@ async function saveTrip(
   await db.trips.save({
     id: share.id,
     memberId: share.memberId,
-    details: {
-      title,
-      shareMode,
-      status,
-      bufferLevel,
-      leaveAt,
-      estimatedArrivalAt,
-      reportedAt,
-    },
+    details: tripDetailsSchema.parse(report),
     acceptsLocations,
     routeEnvelopes: routeEnvelopes.filter(({ recipientId }) =>
       share.recipientIds.includes(recipientId),

@@ -109,7 +109,7 @@ export interface ShareRecord extends StoredRecord {
 }
 
 /** What the recipients of a share see. It has the share's `id`, and exists only while sharing lasts. */
-export interface TripRecord extends StoredRecord {
+interface TripRecord extends StoredRecord {
   memberId: string;
   details: Omit<StatusReport, "missedConnectionCount" | "routeEnvelopes">;
   acceptsLocations: boolean;

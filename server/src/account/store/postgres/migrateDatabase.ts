@@ -1,10 +1,12 @@
 import { type Kysely, type Migration, Migrator } from "kysely";
 
 import { createInitialTables } from "./migrations/001_createTables";
+import { createTransactionLock } from "./migrations/002_createTransactionLock";
 
 /** Listed rather than read from the directory, so that a bundled server has them too. */
 const MIGRATIONS: Record<string, Migration> = {
   "001_createTables": { up: createInitialTables },
+  "002_createTransactionLock": { up: createTransactionLock },
 };
 
 /** Kysely holds a lock meanwhile, so replicas can start at the same time. */

@@ -14,7 +14,7 @@ import { type JobQueue, startJobQueue } from "./jobQueue";
 import { migrateDatabase } from "./migrateDatabase";
 import { createPostgresTable, type Schema } from "./postgresTable";
 import { createPreparedQueries } from "./preparedQueries";
-import { retryOnConflict } from "./retryOnConflict";
+import { runSerializable } from "./runSerializable";
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
@@ -89,13 +89,8 @@ export async function openPostgresStore(
   return {
     ...createDatabase(db, jobQueue, clock),
     runTransaction: (work) =>
-      retryOnConflict(() =>
-        db
-          .transaction()
-          .setIsolationLevel("serializable")
-          .execute((transaction) =>
-            work(createDatabase(transaction, jobQueue, clock)),
-          ),
+      runSerializable(db, (transaction) =>
+        work(createDatabase(transaction, jobQueue, clock)),
       ),
     readSnapshot: (work) =>
       db
