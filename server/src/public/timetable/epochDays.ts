@@ -7,16 +7,14 @@ export function formatIsoDate(epochDay: number): string {
   return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** Parses `YYYYMMDD`; returns null if `text` is no calendar date. */
-export function parseCompactDate(text: string): number | null {
-  if (!/^\d{8}$/.test(text)) {
-    return null;
-  }
-  const monthIndex = Number(text.slice(4, 6)) - 1;
-  const date = new Date(
-    Date.UTC(Number(text.slice(0, 4)), monthIndex, Number(text.slice(6))),
-  );
-  return date.getUTCMonth() === monthIndex ? date.getTime() / MS_PER_DAY : null;
+/** Converts the number `YYYYMMDD`; returns null if it is no calendar date. */
+export function toEpochDay(compactDate: number): number | null {
+  const year = Math.floor(compactDate / 10_000);
+  const monthIndex = (Math.floor(compactDate / 100) % 100) - 1;
+  const date = new Date(Date.UTC(year, monthIndex, compactDate % 100));
+  const isValid =
+    year >= 1000 && year <= 9999 && date.getUTCMonth() === monthIndex;
+  return isValid ? date.getTime() / MS_PER_DAY : null;
 }
 
 /** Bit 0 is Monday. */

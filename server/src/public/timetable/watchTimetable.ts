@@ -11,7 +11,7 @@ interface WatchOptions {
   pollIntervalMs?: number;
 }
 
-export interface TimetableWatcher {
+interface TimetableWatcher {
   getTimetable(): Timetable;
   close(): void;
 }

@@ -1,7 +1,7 @@
 type Elements = Uint8Array | Int32Array;
 
 /** Entry `i` is `elements[offsets[i]]` up to `elements[offsets[i + 1]]`, exclusive. */
-export interface PoolArrays<T extends Elements> {
+interface PoolArrays<T extends Elements> {
   elements: T;
   offsets: Int32Array;
   /** Hash table with linear probing. A slot holds an entry's index, or `NOT_FOUND`. */

@@ -1,5 +1,5 @@
 /** Group `g` is `members[offsets[g]]` up to `members[offsets[g + 1]]`, exclusive. */
-export interface IndexGroups {
+interface IndexGroups {
   offsets: Int32Array;
   members: Int32Array;
 }

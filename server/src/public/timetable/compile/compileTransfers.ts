@@ -12,7 +12,7 @@ const MAX_LINK_DISTANCE_METERS = 300;
 /** A longer transfer is useless, and would not fit 16 bits. */
 const MAX_TRANSFER_SEC = 12 * 3600;
 
-/** The compiled stations of each feed stop that is a served platform or the parent of one. */
+/** The compiled station of each feed stop that is a served platform or the parent of one. */
 function indexStationsByFeedStop(
   feed: Feed,
   { arrays }: CompiledStops,

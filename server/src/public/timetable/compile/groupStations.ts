@@ -9,7 +9,7 @@ import { SpatialIndex } from "../collections/SpatialIndex";
 import { FeedError } from "../gtfs/FeedError";
 import type { FeedStop, FeedStops } from "../gtfs/readStops";
 
-export interface StopGroup extends Coordinate {
+interface StopGroup extends Coordinate {
   name: string;
   /** Indexes into the list of served stops. */
   members: number[];

@@ -1,7 +1,7 @@
 import { isUtf8 } from "node:buffer";
 
 import { NOT_FOUND, type TextPool } from "../collections/InternPool";
-import { parseCompactDate } from "../epochDays";
+import { toEpochDay } from "../epochDays";
 import type { CsvTokenizer } from "./CsvTokenizer";
 import { FeedError, type FeedLocation } from "./FeedError";
 
@@ -74,7 +74,15 @@ export class CsvRow {
     ) {
       throw this.createError(columnName, "UTF-8 text");
     }
-    return text.normalize();
+    return text;
+  }
+
+  /** Text that users see: composed, and with single spaces for any blanks or control characters. */
+  getLabel(columnName: string): string {
+    return this.getText(columnName)
+      .normalize()
+      .replace(/[\s\p{Cc}]+/gu, " ")
+      .trim();
   }
 
   /** Returns the index of the value in `pool`, or `NOT_FOUND`. */
@@ -88,12 +96,12 @@ export class CsvRow {
     return pool.internRange(this.tokenizer.buffer, this.start, this.end);
   }
 
-  /** Like `pool.internText(getText(columnName))`, but decodes a repeated value only once. */
-  internText(columnName: string, pool: TextPool): number {
+  /** Like `pool.internText(getLabel(columnName))`, but decodes a repeated value only once. */
+  internLabel(columnName: string, pool: TextPool): number {
     this.selectField(columnName);
     const index = pool.findRange(this.tokenizer.buffer, this.start, this.end);
     return index === NOT_FOUND
-      ? pool.internText(this.getText(columnName))
+      ? pool.internText(this.getLabel(columnName))
       : index;
   }
 
@@ -134,7 +142,10 @@ export class CsvRow {
   }
 
   getEpochDay(columnName: string): number {
-    const epochDay = parseCompactDate(this.getText(columnName));
+    this.selectField(columnName);
+    const epochDay = toEpochDay(
+      parseDigits(this.tokenizer.buffer, this.start, this.end),
+    );
     if (epochDay === null) {
       throw this.createError(columnName, "a date as YYYYMMDD");
     }

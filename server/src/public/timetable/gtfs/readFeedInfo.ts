@@ -43,7 +43,7 @@ export async function readFeedInfo(
         usedAgencyIds.has("") ||
         usedAgencyIds.has(row.getText("agency_id"))
       ) {
-        agencyNames.push(row.getText("agency_name"));
+        agencyNames.push(row.getLabel("agency_name"));
       }
     },
   );
@@ -55,7 +55,7 @@ export async function readFeedInfo(
     { fileName: "feed_info.txt", requiredColumns: ["feed_publisher_name"] },
     (row) => {
       if (row.hasValue("feed_publisher_name")) {
-        publisherNames = [row.getText("feed_publisher_name")];
+        publisherNames = [row.getLabel("feed_publisher_name")];
       }
       if (row.hasValue("feed_start_date")) {
         startDay = row.getEpochDay("feed_start_date");
@@ -69,7 +69,7 @@ export async function readFeedInfo(
   const creditedNames = new Set(publisherNames);
   await reader.readOptionalTable(
     { fileName: "attributions.txt", requiredColumns: ["organization_name"] },
-    (row) => creditedNames.add(row.getText("organization_name")),
+    (row) => creditedNames.add(row.getLabel("organization_name")),
   );
   const credit = [...creditedNames].filter(Boolean).join("; ");
   return { timeZone, credit, startDay, endDay };

@@ -75,7 +75,7 @@ export async function readRoutes(reader: FeedReader): Promise<FeedRoutes> {
         return;
       }
       const name =
-        row.getText("route_short_name") || row.getText("route_long_name");
+        row.getLabel("route_short_name") || row.getLabel("route_long_name");
       const [, , mode] = range;
       const color = /^#?([0-9a-f]{6})$/i.exec(row.getText("route_color"));
       routes.push({

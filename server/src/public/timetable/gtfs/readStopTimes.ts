@@ -66,7 +66,7 @@ export async function readStopTimes(
       values[ARRIVAL_SEC] = arrivalSec === NO_TIME ? departureSec : arrivalSec;
       values[DEPARTURE_SEC] = departureSec;
       values[STOP_SEQUENCE] = row.getInteger("stop_sequence");
-      values[STOP_HEADSIGN] = row.internText("stop_headsign", texts);
+      values[STOP_HEADSIGN] = row.internLabel("stop_headsign", texts);
       const flags =
         (isServed(row, "pickup_type") ? CAN_BOARD : 0) |
         (isServed(row, "drop_off_type") ? CAN_ALIGHT : 0);

@@ -23,7 +23,7 @@ const MAX_LOCATION_TYPE = 4;
 export async function readStops(reader: FeedReader): Promise<FeedStops> {
   const stopIds = new TextPool();
   const stops: FeedStop[] = [];
-  await reader.readRequiredTable(
+  const rowCount = await reader.readRequiredTable(
     {
       fileName: "stops.txt",
       requiredColumns: ["stop_id", "stop_name", "stop_lat", "stop_lon"],
@@ -38,17 +38,23 @@ export async function readStops(reader: FeedReader): Promise<FeedStops> {
       if (lat === 0 && lon === 0) {
         const location = row.getLocation("stop_lat");
         reader.skipLog.recordSkip(location, "placeholder coordinate 0,0");
+      } else if (
+        !row.hasValue("stop_name") &&
+        !row.hasValue("parent_station")
+      ) {
+        reader.skipLog.recordSkip(row.getLocation("stop_name"), "missing name");
       } else if (reader.defineId(row, "stop_id", stopIds)) {
         stops.push({
           id: row.getText("stop_id"),
-          name: row.getText("stop_name"),
+          name: row.getLabel("stop_name"),
           parentId: row.getText("parent_station"),
-          platform: row.getText("platform_code"),
+          platform: row.getLabel("platform_code"),
           lat,
           lon,
         });
       }
     },
   );
+  reader.skipLog.checkSkippedShare("stops.txt", rowCount);
   return { stopIds, stops };
 }

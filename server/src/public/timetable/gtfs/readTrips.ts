@@ -1,7 +1,7 @@
 import { NOT_FOUND, TextPool } from "../collections/InternPool";
 import type { FeedReader } from "./FeedReader";
 
-export interface FeedTrip {
+interface FeedTrip {
   lineNumber: number;
   /** Indexes into the feed's ID pools. `NOT_FOUND` as `route` or `service` marks a skipped trip. */
   route: number;
@@ -53,7 +53,7 @@ export async function readTrips(
         shape: row.hasValue("shape_id")
           ? row.internId("shape_id", shapeIds)
           : NOT_FOUND,
-        headsign: row.internText("trip_headsign", texts),
+        headsign: row.internLabel("trip_headsign", texts),
       });
     },
   );

@@ -51,11 +51,7 @@ export class TripTimes {
     // Bisecting the start times reads one array, not three. The loops below correct the estimate.
     const estimatedStartSec =
       earliestDaySec - (lastDepartureSec - startsSec[endTrip - 1]);
-    let trip = firstTrip;
-    for (let count = endTrip - firstTrip; count > 1; count -= count >> 1) {
-      trip +=
-        startsSec[trip + (count >> 1)] < estimatedStartSec ? count >> 1 : 0;
-    }
+    let trip = this.bisectStarts(firstTrip, endTrip, estimatedStartSec);
     while (
       trip > firstTrip &&
       this.getDepartureSec(trip - 1, position) >= earliestDaySec
@@ -75,5 +71,24 @@ export class TripTimes {
       }
     }
     return null;
+  }
+
+  /** The first trip of the range that starts at or after `startSec`, or `endTrip`. */
+  private bisectStarts(
+    firstTrip: number,
+    endTrip: number,
+    startSec: number,
+  ): number {
+    let low = firstTrip;
+    let high = endTrip;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.startsSec[middle] < startSec) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
   }
 }

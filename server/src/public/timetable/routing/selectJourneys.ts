@@ -2,10 +2,7 @@ import { ceilToMinute, floorToMinute, type Journey } from "./Journey";
 import type { Router } from "./Router";
 import type { SearchRequest } from "./SearchScope";
 
-export type JourneyRequest = Omit<
-  SearchRequest,
-  "startEpochSec" | "durationSec"
->;
+type JourneyRequest = Omit<SearchRequest, "startEpochSec" | "durationSec">;
 
 const WINDOW_SEC = 6 * 3600;
 /** The latest on-time journey and three before it. */

@@ -216,12 +216,15 @@ describe("skipped rows", () => {
     expect(summary.skippedRows).toMatchObject([{ reason: "duplicate ID" }]);
   });
 
-  it("skips a stop at 0,0", async () => {
+  it.each([
+    ["placeholder coordinate 0,0", { stop_lat: 0, stop_lon: 0 }],
+    ["missing name", { stop_name: "" }],
+  ])("skips a stop with a %s", async (reason, columns) => {
     const { summary } = await importFiles(
       buildFeed({
         stops: {
           A: 0,
-          B: { northMeters: 0, stop_lat: 0, stop_lon: 0 },
+          B: { northMeters: 2000, ...columns },
           C: 4000,
         },
         trips: { T1: "A 07:00, B 07:10, C 07:20" },
@@ -229,6 +232,6 @@ describe("skipped rows", () => {
     );
 
     expect(summary.stationCount).toBe(2);
-    expect(summary.skippedRows[0].reason).toBe("placeholder coordinate 0,0");
+    expect(summary.skippedRows[0].reason).toBe(reason);
   });
 });

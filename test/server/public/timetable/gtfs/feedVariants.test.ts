@@ -10,7 +10,7 @@ import {
 } from "../../../../fixtures/gtfsFeed";
 
 const FILES = buildFeed({
-  stops: { A: { northMeters: 0, stop_name: "Mühle" }, B: 2000, C: 4000 },
+  stops: { A: { northMeters: 0, stop_name: "Alte Mühle" }, B: 2000, C: 4000 },
   trips: { T1: "A 07:00, B 07:10, C 07:20", T2: "C 08:00, A 08:20" },
 });
 
@@ -56,6 +56,14 @@ describe("gives the clean result for files with", () => {
     [
       "an upper-case header",
       (text) => text.replace(/.+/, (header) => header.toUpperCase()),
+    ],
+    [
+      "a no-break space in a name",
+      (text) => text.replace("Alte ", "Alte\u00A0"),
+    ],
+    [
+      "a line break in a name",
+      (text) => text.replace("Alte Mühle", '"Alte\r\nMühle"'),
     ],
     ["decomposed umlauts", (text) => text.normalize("NFD")],
     ["integers as decimals", (text) => text.replace(/,(10|20|30)$/gm, ",$1.0")],
