@@ -15,11 +15,13 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
   const delivered: LocalNotification[] = [];
   let scheduled: ScheduledNotification[] = [];
 
-  clock.onTick(() => {
+  function deliverDueNotifications(): void {
     const nowMs = clock.getNowMs();
     delivered.push(...scheduled.filter(({ atMs }) => atMs <= nowMs));
     scheduled = scheduled.filter(({ atMs }) => atMs > nowMs);
-  });
+  }
+
+  clock.onTick(deliverDueNotifications);
 
   return {
     delivered,
@@ -28,6 +30,8 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       delivered.push(notification);
     },
     async setScheduledNotifications(notifications) {
+      // The device adapter cancels no notification that is already due.
+      deliverDueNotifications();
       scheduled = notifications;
     },
   };

@@ -14,6 +14,8 @@ import {
   buildSchoolPlan,
 } from "../../fixtures/planningFixtures";
 
+const WALKING_SPEED = { speedMetersPerSec: 1.3 };
+
 /** Each point is `[time, meters from home, activity, fix overrides]`. Returns "status volume" after each. */
 function playTrace(points, morning = createMorning()) {
   return points.map(([time, distanceMeters, activity, overrides]) => {
@@ -112,10 +114,19 @@ describe("the alarm keeps ringing at full volume", () => {
   });
 });
 
+test("a first fix without a speed needs a second one that has moved", () => {
+  expect(
+    playTrace([
+      ["06:55", 400, "walking"],
+      ["06:55:15", 420, "walking"],
+    ]),
+  ).toEqual(["ringing full", "underway silent"]);
+});
+
 test("the volume returns when the user comes back from 70 m out", () => {
   expect(
     playTrace([
-      ["06:54", 70, "walking"],
+      ["06:54", 70, "walking", WALKING_SPEED],
       ["06:55", 10, "walking"],
     ]),
   ).toEqual(["ringing low", "ringing full"]);
@@ -135,6 +146,8 @@ describe("without activity recognition", () => {
     "%d steps on the watch make the status %s",
     (stepCount, expectedStatus) => {
       const morning = createMorning()
+        .setTime("06:53")
+        .reportFix(buildHome(), null)
         .setTime("06:55")
         .reportFix(westOfHome(200), null);
 
@@ -178,7 +191,7 @@ test("at a stop 80 m from the door the alarm is quiet, ends on the bus, and the 
 describe("leaving early", () => {
   test("suppresses the leave alarm, and returning in time restores it", () => {
     const trace = [
-      ["06:30", 200, "walking"],
+      ["06:30", 200, "walking", WALKING_SPEED],
       ["06:45", 10, "walking"],
       ["06:53", 0, "still"],
     ];
@@ -204,13 +217,15 @@ describe("leaving early", () => {
     ["passing home on an earlier bus", ["06:45", 10, "vehicle"]],
     ["coming back after the leave time", ["06:54", 10, "walking"]],
   ])("stays a departure when %s", (_, point) => {
-    expect(playTrace([["06:30", 200, "walking"], point]).at(-1)).toBe(
-      "underway silent",
-    );
+    expect(
+      playTrace([["06:30", 200, "walking", WALKING_SPEED], point]).at(-1),
+    ).toBe("underway silent");
   });
 
   test("is not watched before the wake time", () => {
-    expect(playTrace([["06:10", 200, "walking"]])).toEqual(["planned full"]);
+    expect(playTrace([["06:10", 200, "walking", WALKING_SPEED]])).toEqual([
+      "planned full",
+    ]);
   });
 });
 

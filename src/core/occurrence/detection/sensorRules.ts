@@ -5,7 +5,7 @@ import {
 
 import type { LocationFix, MotionActivity } from "../../../models/DeviceEvent";
 import type { Sensors } from "../../../models/MorningState";
-import { MINUTE_MS, SECOND_MS } from "../../time/units";
+import { MINUTE_MS } from "../../time/units";
 
 /** Departure lies outside this radius around the origin, arrival inside it around the destination. */
 export const GEOFENCE_RADIUS_METERS = 150;
@@ -18,15 +18,8 @@ const MAX_MOVEMENT_AGE_MS = 2 * MINUTE_MS;
 const MIN_WALKING_SPEED_METERS_PER_SEC = 0.7;
 const MIN_VEHICLE_SPEED_METERS_PER_SEC = 7;
 const MIN_DISPLACEMENT_METERS = 10;
-/** How far two fixes may lie apart beyond what the activity's top speed explains. */
-const JUMP_TOLERANCE_METERS = 250;
-const MAX_SPEEDS_METERS_PER_SEC: Record<MotionActivity, number> = {
-  still: 2.5,
-  unknown: 2.5,
-  walking: 2.5,
-  cycling: 10,
-  vehicle: 60,
-};
+/** On foot, two fixes that lie further apart than this show a jump of the position. */
+const MAX_WALKED_DISPLACEMENT_METERS = 250;
 
 /** Sensors that hold a fix. */
 export type Observation = Sensors & { latestFix: LocationFix };
@@ -101,17 +94,19 @@ function isMovingByActivity(observation: Observation): boolean {
 /** An indoor position has no speed, jumps to a wrong spot and then stays there. */
 function isMovingByFixes(observation: Observation): boolean {
   const { latestFix, previousFix } = observation;
-  if (!previousFix || hasWalkingSpeed(latestFix)) {
-    return true;
-  }
-  const displacementMeters = getDistanceMeters(previousFix, latestFix);
-  const elapsedSec = Math.abs(latestFix.atMs - previousFix.atMs) / SECOND_MS;
+  const displacementMeters = previousFix
+    ? getDistanceMeters(previousFix, latestFix)
+    : 0;
+  const activity = getActivity(observation);
+  const isPlausible =
+    displacementMeters <= MAX_WALKED_DISPLACEMENT_METERS ||
+    activity === "cycling" ||
+    activity === "vehicle";
   return (
-    displacementMeters >=
-      Math.max(MIN_DISPLACEMENT_METERS, latestFix.accuracyMeters / 2) &&
-    displacementMeters <=
-      JUMP_TOLERANCE_METERS +
-        MAX_SPEEDS_METERS_PER_SEC[getActivity(observation)] * elapsedSec
+    hasWalkingSpeed(latestFix) ||
+    (isPlausible &&
+      displacementMeters >=
+        Math.max(MIN_DISPLACEMENT_METERS, latestFix.accuracyMeters / 2))
   );
 }
 
