@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { Page } from "playwright-core";
 
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
@@ -64,7 +65,7 @@ export const entries: CatalogueEntry[] = [
   { name: "tab-notice", setUp: changeTimetableOvernight },
   {
     name: "tab-offline",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveSchoolExample(phone.runtime);
       phone.device.network.setOnline(false);
     },
@@ -80,14 +81,14 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "tab-unreachable",
-    setUp: async ({ device, runtime }) => {
+    setUp: async ({ device, runtime }: Phone): Promise<void> => {
       device.network.setOnline(false);
       await saveSchoolExample(runtime);
     },
   },
   {
     name: "tab-locked",
-    setUp: async ({ runtime }) => {
+    setUp: async ({ runtime }: Phone): Promise<void> => {
       await saveSchoolExample(runtime);
       await saveTrainingExample(runtime);
     },
@@ -96,14 +97,14 @@ export const entries: CatalogueEntry[] = [
   {
     name: "detail-map",
     setUp: openPlan,
-    interact: async (page, t) => {
+    interact: async (page: Page, t: TFunction): Promise<void> => {
       await pressButton(page, t("routeMap.load"));
       await pressButton(page, /^\d+ (Halte|stops)/);
     },
   },
   {
     name: "detail-transfer",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveTwoAppointments(phone);
       await phone.navigate("PlanDetail", {
         occurrenceId: "training:2027-01-12",
@@ -112,7 +113,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-moved",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await changeTimetableOvernight(phone);
       await phone.navigate("PlanDetail", {
         occurrenceId: "lessons:2027-01-12",
@@ -120,8 +121,17 @@ export const entries: CatalogueEntry[] = [
     },
   },
   {
+    name: "detail-delayed",
+    setUp: async (phone: Phone): Promise<void> => {
+      await grantPhonePlus(phone);
+      await phone.sendControl("/realtime", { disruptions: [{ delayMin: 3 }] });
+      await openPlan(phone);
+      await phone.setTime("06:00", "2027-01-12");
+    },
+  },
+  {
     name: "detail-late",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveFromOtherHome(phone, SAMPLE_PLACES.farmHome, {
         arriveAt: "07:10",
       });
@@ -132,7 +142,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-unconfirmed",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveFromOtherHome(phone, SAMPLE_PLACES.villageHome, {
         weekdays: [5, 6],
         arriveAt: "08:30",
@@ -176,7 +186,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "detail-locked",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveSchoolExample(phone.runtime);
       await saveTrainingExample(phone.runtime);
       await phone.navigate("PlanDetail", {
@@ -202,7 +212,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "overview",
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveTwoAppointments(phone);
       const pause = { startDate: "2027-01-14", endDate: "2027-01-15" };
       await phone.runtime.dispatcher.dispatch({
@@ -216,7 +226,7 @@ export const entries: CatalogueEntry[] = [
   {
     name: "overview-holidays",
     nowMs: BEFORE_GOOD_FRIDAY_MS,
-    setUp: async (phone) => {
+    setUp: async (phone: Phone): Promise<void> => {
       await saveSchoolExample(phone.runtime, {
         pauses: [{ startDate: "2027-03-30", endDate: "2027-04-16" }],
       });

@@ -2,12 +2,14 @@ import {
   saveSchoolExample,
   saveTrainingExample,
 } from "../../../dev/examples/schoolExample";
+import { grantPlus } from "../../../dev/family/sampleFamily";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
 import {
   getBerlinTime,
   toBerlinInstant,
 } from "../../../src/core/time/berlinTime";
 import { buildHome } from "../../fixtures/planningFixtures";
+import { createFamilyWorld } from "../../support/createFamilyWorld";
 import { renderApp } from "../../support/renderApp";
 
 async function openPlan(overrides = {}, options = {}) {
@@ -66,6 +68,20 @@ describe("timeline", () => {
     await app.press(/Morgen · Training/);
 
     expect(app.screen.getByText("5 Min. zum Umsteigen")).toBeOnTheScreen();
+  });
+
+  test("with Plus, shows a delay and the platform, and keeps the leave time", async () => {
+    const family = await createFamilyWorld();
+    const app = await family.renderApp({ setUp: saveSchoolExample });
+    await app.world.settle(() => grantPlus(app.runtime, family.readCode));
+    app.world.publicServer.setRealtime({ disruptions: [{ delayMin: 3 }] });
+    await app.world.setTime("06:00", "2027-01-12");
+
+    await app.press(/Heute · Schule/);
+
+    expect(app.screen.getByLabelText("3 Min. Verspätung")).toBeOnTheScreen();
+    expect(app.screen.getByText("Steig B")).toBeOnTheScreen();
+    expect(listLeaveTimes(app)[0]).toBe("06:53");
   });
 
   test("a bike ride has no connection to change", async () => {

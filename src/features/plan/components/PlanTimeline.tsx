@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { TimelineRow } from "../../../components/TimelineRow";
 import { formatDuration } from "../../../core/i18n/format";
+import { getExpectedRides } from "../../../core/occurrence/trip/tripSelectors";
 import { isSelfPaced } from "../../../core/planning/connections";
 import { BOARDING_MARGIN_MIN } from "../../../core/planning/planFormulas";
 import { MINUTE_MS } from "../../../core/time/units";
@@ -28,6 +29,7 @@ export function PlanTimeline({
   const { arriveByMs, destination, plan, steps, wakeMode } = occurrence;
   const { legs } = plan.connection;
   const rides = legs.filter((leg) => !isSelfPaced(leg));
+  const expectedRides = getExpectedRides(occurrence);
   const formatSpan = (startMs: number, endMs: number) =>
     formatDuration(t, Math.round((endMs - startMs) / MINUTE_MS));
   const firstWalk =
@@ -80,6 +82,7 @@ export function PlanTimeline({
           <RideRows
             key={index}
             leg={ride}
+            expectedRide={expectedRides.find(({ leg }) => leg === ride)}
             previousDepartureAtMs={
               index === 0 ? previousTimes?.departureAtMs : undefined
             }

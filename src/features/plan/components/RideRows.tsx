@@ -12,12 +12,16 @@ import { StopList } from "../../../components/StopList";
 import { TimelineRow } from "../../../components/TimelineRow";
 import { Touchable } from "../../../components/Touchable";
 import { formatDuration } from "../../../core/i18n/format";
+import type { ExpectedLeg } from "../../../core/occurrence/trip/tripSelectors";
 import { getLastStop } from "../../../core/planning/connections";
 import { MINUTE_MS } from "../../../core/time/units";
 import type { Leg } from "../../../models/Connection";
+import { RealtimeChips } from "../../trip/components/RealtimeChips";
 
 interface RideRowsProps {
   leg: Leg;
+  /** Supplies delay, cancellation and platform, which Plus has from 90 minutes before leaving. */
+  expectedRide?: ExpectedLeg;
   previousDepartureAtMs?: number;
   /** What follows after getting off. */
   alightDescription: string;
@@ -26,6 +30,7 @@ interface RideRowsProps {
 /** The two timeline rows of one vehicle: boarding, with its stops on request, and getting off. */
 export function RideRows({
   leg,
+  expectedRide,
   previousDepartureAtMs,
   alightDescription,
 }: RideRowsProps): ReactElement {
@@ -56,6 +61,9 @@ export function RideRows({
               ? t("plan.direction", { headsign: leg.headsign })
               : duration}
           </AppText>
+          {expectedRide && (
+            <RealtimeChips ride={expectedRide} event="boarding" />
+          )}
         </View>
         {intermediateStops.length > 0 && (
           <Touchable
