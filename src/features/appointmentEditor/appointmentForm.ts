@@ -1,0 +1,135 @@
+import { titleSchema } from "@startklar/api-schema/account";
+import type { ParseKeys } from "i18next";
+import { z } from "zod";
+
+import { findPlace } from "../../core/places/placeSelectors";
+import { isSameLocation } from "../../core/planning/chooseRoute";
+import { toBerlinInstant } from "../../core/time/berlinTime";
+import {
+  type Appointment,
+  APPOINTMENT_DEFAULTS,
+  appointmentSchema,
+} from "../../models/Appointment";
+import type { Place } from "../../models/Place";
+import { isPlausibleRide } from "./manualRoutes";
+
+/** Counts only where the steps take less. */
+export const DEFAULT_WAKE_OFFSET_MIN = 10;
+
+const { wakeMode, steps, skipSchoolHolidays } = appointmentSchema.shape;
+
+/** An empty title and the three nullable fields follow the proposal until the user sets them. */
+const fieldsSchema = appointmentSchema
+  .omit({
+    id: true,
+    createdAtMs: true,
+    dateChanges: true,
+    pauses: true,
+    preferredDepartures: true,
+  })
+  .extend({
+    title: z.string(),
+    wakeMode: wakeMode.nullable(),
+    steps: steps.nullable(),
+    skipSchoolHolidays: skipSchoolHolidays.nullable(),
+  });
+
+export type AppointmentFormValues = z.infer<typeof fieldsSchema>;
+
+export interface FormProblem {
+  field: keyof AppointmentFormValues;
+  messageKey: ParseKeys;
+}
+
+/** The rules of the form. The preview shows the first problem, and saving marks them all. */
+export function listFormProblems(
+  values: AppointmentFormValues,
+  places: Place[],
+  nowMs: number,
+): FormProblem[] {
+  const { title, arriveAt, weekdays, oneOffDate, routes, destinationPlaceId } =
+    values;
+  const origin = findPlace(places, values.originPlaceId);
+  const destination = findPlace(places, destinationPlaceId);
+  const rides = routes.flatMap((route) =>
+    route.mode === "manual" && route.destinationPlaceId === destinationPlaceId
+      ? route.rides
+      : [],
+  );
+  const rules: [isBroken: boolean, FormProblem["field"], ParseKeys][] = [
+    [!destination, "destinationPlaceId", "editor.error.destination"],
+    [!origin, "originPlaceId", "editor.error.origin"],
+    [
+      Boolean(origin && destination && isSameLocation(origin, destination)),
+      "originPlaceId",
+      "editor.error.sameLocation",
+    ],
+    [
+      oneOffDate === null && weekdays.length === 0,
+      "weekdays",
+      "editor.error.weekdays",
+    ],
+    [
+      oneOffDate !== null && toBerlinInstant(oneOffDate, arriveAt) <= nowMs,
+      "oneOffDate",
+      "editor.error.date",
+    ],
+    [!rides.every(isPlausibleRide), "routes", "editor.error.ride"],
+    [
+      title.trim() !== "" && !titleSchema.safeParse(title).success,
+      "title",
+      "editor.error.title",
+    ],
+  ];
+  return rules
+    .filter(([isBroken]) => isBroken)
+    .map(([, field, messageKey]) => ({ field, messageKey }));
+}
+
+/** The messages are translation keys. */
+export function buildAppointmentFormSchema(
+  places: Place[],
+  nowMs: number,
+): z.ZodType<AppointmentFormValues, AppointmentFormValues> {
+  return fieldsSchema.superRefine((values, context) => {
+    for (const { field, messageKey } of listFormProblems(
+      values,
+      places,
+      nowMs,
+    )) {
+      context.addIssue({ code: "custom", path: [field], message: messageKey });
+    }
+  });
+}
+
+export function toAppointmentFormValues(
+  appointment: Appointment,
+  places: Place[],
+): AppointmentFormValues {
+  const isDefaultTitle =
+    appointment.title ===
+    findPlace(places, appointment.destinationPlaceId)?.name;
+  return fieldsSchema.parse({
+    ...appointment,
+    title: isDefaultTitle ? "" : appointment.title,
+  });
+}
+
+/** 07:30 on weekdays, to the first place that is no home. */
+export function buildNewAppointmentFormValues(
+  home: Place,
+  places: Place[],
+): AppointmentFormValues {
+  return fieldsSchema.parse({
+    ...APPOINTMENT_DEFAULTS,
+    title: "",
+    originPlaceId: home.id,
+    destinationPlaceId: places.find(({ kind }) => kind !== "home")?.id ?? "",
+    arriveAt: "07:30",
+    weekdays: [1, 2, 3, 4, 5],
+    wakeOffsetMin: DEFAULT_WAKE_OFFSET_MIN,
+    wakeMode: null,
+    steps: null,
+    skipSchoolHolidays: null,
+  });
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useAtomValue } from "jotai";
+import { useCallback } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { placesAtom } from "../../../atoms/stateAtoms";
+import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
+import type { Appointment } from "../../../models/Appointment";
+import { type AppointmentBase, buildDraft } from "../appointmentDraft";
+import {
+  type AppointmentFormValues,
+  buildAppointmentFormSchema,
+  type FormProblem,
+  listFormProblems,
+} from "../appointmentForm";
+
+/** What every part of the editor shows, and how it edits. */
+export interface DraftProps {
+  draft: Appointment;
+  onChange: (changes: Partial<AppointmentFormValues>) => void;
+}
+
+interface AppointmentForm extends DraftProps {
+  form: UseFormReturn<AppointmentFormValues>;
+  firstProblem: FormProblem | undefined;
+  /** The message of a field that is still wrong after an attempt to save. */
+  getErrorMessage: (field: FormProblem["field"]) => string | undefined;
+}
+
+export function useAppointmentForm(
+  base: AppointmentBase,
+  defaultValues: AppointmentFormValues,
+): AppointmentForm {
+  const { t } = useTranslation();
+  const places = useAtomValue(placesAtom);
+  const nowMs = useAtomValue(currentMinuteMsAtom);
+  const form = useForm({
+    resolver: zodResolver(buildAppointmentFormSchema(places, nowMs)),
+    defaultValues,
+  });
+  const { setValue } = form;
+  const { isSubmitted } = form.formState;
+  const values = form.watch();
+  const problems = listFormProblems(values, places, nowMs);
+
+  const onChange = useCallback<DraftProps["onChange"]>(
+    (changes) => {
+      for (const [field, value] of Object.entries(changes)) {
+        setValue(field as keyof AppointmentFormValues, value, {
+          shouldDirty: true,
+        });
+      }
+    },
+    [setValue],
+  );
+
+  function getErrorMessage(field: FormProblem["field"]): string | undefined {
+    const problem = problems.find((candidate) => candidate.field === field);
+    return isSubmitted && problem ? t(problem.messageKey) : undefined;
+  }
+
+  return {
+    form,
+    draft: buildDraft(t, base, values, places),
+    onChange,
+    firstProblem: problems[0],
+    getErrorMessage,
+  };
+}

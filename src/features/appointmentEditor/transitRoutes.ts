@@ -1,0 +1,63 @@
+import { findPlace } from "../../core/places/placeSelectors";
+import { findRouteStops } from "../../core/planning/chooseRoute";
+import { previewAppointment } from "../../core/planning/previewAppointment";
+import { resolveOrNull } from "../../core/planning/resolveOrNull";
+import type { AppContext } from "../../core/state/Reconciler";
+import type { Appointment } from "../../models/Appointment";
+import type { RouteStop, TransitRoute } from "../../models/Route";
+
+const MAX_OFFERED_STOP_COUNT = 8;
+/** A date without an on-time ride costs one request per pair of stops that the route keeps. */
+const MAX_KEPT_STOP_COUNT = 3;
+
+type RouteStops = TransitRoute["originStops"];
+
+/** Nearest first. Rejects as `requestJson` does. */
+export async function listOfferedStops(
+  { dependencies, dispatcher }: AppContext,
+  placeId: string,
+): Promise<RouteStop[]> {
+  const place = findPlace(dispatcher.getState().places, placeId);
+  const stops = place
+    ? await findRouteStops(dependencies.publicApi, place)
+    : [];
+  return stops.slice(0, MAX_OFFERED_STOP_COUNT);
+}
+
+/** Makes `stop` the chosen one, and keeps the first of `stops` as fallbacks. */
+export function chooseStop(stops: RouteStop[], stop: RouteStop): RouteStops {
+  const otherStops = stops.filter(({ id }) => id !== stop.id);
+  return [stop, ...otherStops.slice(0, MAX_KEPT_STOP_COUNT - 1)];
+}
+
+/**
+ * The best pair of stops, or the nearest pair where the planner would walk or finds no ride. Null
+ * if the stops are unknown.
+ */
+export async function findTransitRoute(
+  context: AppContext,
+  draft: Appointment,
+): Promise<TransitRoute | null> {
+  const preview = await previewAppointment(context, { ...draft, routes: [] });
+  if ("route" in preview && preview.route.mode === "transit") {
+    return preview.route;
+  }
+  if (preview.outcome === "unreachable") {
+    return null;
+  }
+  const { originPlaceId, destinationPlaceId } = draft;
+  const [originStops, destinationStops] = await Promise.all([
+    resolveOrNull(listOfferedStops(context, originPlaceId)),
+    resolveOrNull(listOfferedStops(context, destinationPlaceId)),
+  ]);
+  if (!originStops?.[0] || !destinationStops?.[0]) {
+    return null;
+  }
+  return {
+    mode: "transit",
+    originPlaceId,
+    destinationPlaceId,
+    originStops: chooseStop(originStops, originStops[0]),
+    destinationStops: chooseStop(destinationStops, destinationStops[0]),
+  };
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../../app/spacing";
+import { Banner } from "../../../components/Banner";
+import { PLACE_KIND_ICONS } from "../../../components/icons";
+import { IconTile } from "../../../components/IconTile";
+import { Row } from "../../../components/Row";
+import { RowGroup } from "../../../components/RowGroup";
+import { findHome } from "../../../core/places/placeSelectors";
+import type { Place } from "../../../models/Place";
+
+const FLOATING_ACTION_CLEARANCE = 88;
+
+interface PlaceListProps {
+  places: Place[];
+}
+
+export function PlaceList({ places }: PlaceListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <FlashList
+      data={places}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        findHome(places) ? null : (
+          <View style={styles.item}>
+            <Banner
+              tone="info"
+              icon="home"
+              title={t("places.addHomeTitle")}
+              message={t("places.addHomeMessage")}
+              action={{
+                label: t("places.addHome"),
+                onPress: () =>
+                  navigation.navigate("PlaceEditor", { kind: "home" }),
+              }}
+            />
+          </View>
+        )
+      }
+      renderItem={({ item: { id, kind, name, address } }) => (
+        <View style={styles.item}>
+          <RowGroup>
+            <Row
+              leading={<IconTile icon={PLACE_KIND_ICONS[kind]} />}
+              label={name}
+              description={address}
+              onPress={() =>
+                navigation.navigate("PlaceEditor", { placeId: id })
+              }
+            />
+          </RowGroup>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: FLOATING_ACTION_CLEARANCE,
+  },
+  item: { paddingBottom: spacing.md },
+});
