@@ -33,7 +33,7 @@ export function buildReleaseBundle(platform: "android" | "ios"): ReleaseBundle {
   ]);
   execFileSync("npx", ["react-native", "bundle", ...optionArguments], {
     cwd: PROJECT_DIRECTORY,
-    stdio: ["ignore", "ignore", "inherit"],
+    stdio: "inherit",
   });
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(sourceMapPath, "utf8"),

@@ -29,6 +29,9 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     async showNotification(notification) {
       delivered.push(notification);
     },
+    async removeDeliveredNotifications() {
+      delivered.length = 0;
+    },
     async setScheduledNotifications(notifications) {
       // The device adapter cancels no notification that is already due.
       deliverDueNotifications();

@@ -37,6 +37,7 @@ export interface ScheduledNotification extends LocalNotification {
 
 export interface Notifications {
   showNotification(notification: LocalNotification): Promise<void>;
+  removeDeliveredNotifications(): Promise<void>;
   /** Replaces all pending notifications. Idempotent. */
   setScheduledNotifications(
     notifications: ScheduledNotification[],

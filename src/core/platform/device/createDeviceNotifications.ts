@@ -162,6 +162,7 @@ export function createDeviceNotifications(
         ),
       );
     },
+    removeDeliveredNotifications: () => notifee.cancelDisplayedNotifications(),
     async setScheduledNotifications(notifications) {
       const settings = await prepareSystem(notifications);
       const previousTriggers = createdTriggers;
