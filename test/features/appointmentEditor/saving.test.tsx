@@ -1,0 +1,157 @@
+import {
+  saveSchoolExample,
+  saveTrainingExample,
+} from "../../../dev/examples/schoolExample";
+import { openNewAppointment, openSavedAppointment } from "./openEditor";
+
+test("a missing destination is explained", async () => {
+  const app = await openNewAppointment(({ dispatcher }) =>
+    dispatcher.dispatch({ type: "placeDeleted", placeId: "school" }),
+  );
+
+  expect(await app.saveAppointment()).toBeUndefined();
+  expect(app.screen.getByRole("alert")).toHaveTextContent(
+    "Wähl aus, wo du sein musst.",
+  );
+});
+
+test("a missing weekday is explained, the title is kept, and the fix can be saved", async () => {
+  const app = await openSavedAppointment({ weekdays: [1] });
+  await app.typeText("Name des Termins", "Mathe-AG");
+  await app.press("Montag", "checkbox");
+
+  await app.saveAppointment();
+  expect(app.screen.getByRole("alert")).toHaveTextContent(
+    "Wähl mindestens einen Tag.",
+  );
+  await app.press("Freitag", "checkbox");
+
+  expect(await app.saveAppointment()).toMatchObject({
+    title: "Mathe-AG",
+    weekdays: [5],
+  });
+});
+
+test("a one-off appointment has a date and no weekdays", async () => {
+  const app = await openNewAppointment();
+
+  await app.press("Nur einmal");
+
+  expect(await app.saveAppointment()).toMatchObject({
+    oneOffDate: "2027-01-12",
+    weekdays: [],
+  });
+  expect(app.getState().occurrences).toHaveLength(1);
+});
+
+test("a one-off appointment in the past is refused", async () => {
+  const app = await openSavedAppointment({
+    weekdays: [],
+    oneOffDate: "2027-01-11",
+  });
+
+  await app.saveAppointment();
+
+  expect(app.screen.getByRole("alert")).toHaveTextContent(/schon vorbei/);
+});
+
+test("saving without a change keeps the appointment, with a pause that was added meanwhile", async () => {
+  const app = await openSavedAppointment();
+  await app.dispatch({
+    type: "pauseAdded",
+    appointmentIds: ["lessons"],
+    pause: { startDate: "2027-02-01", endDate: "2027-02-05" },
+  });
+  const [expected] = app.getState().appointments;
+
+  expect(await app.saveAppointment()).toEqual(expected);
+  expect(app.getRouteName()).toBe("Appointments");
+});
+
+test("a place that is added while editing becomes the destination, with its title and route", async () => {
+  const app = await openSavedAppointment({
+    preferredDepartures: [
+      { originPlaceId: "home", arriveAt: "07:30", departAt: "06:41" },
+    ],
+  });
+
+  await app.press("Neuer Ort");
+  await app.typeText("Adresse, Schule, Haltestelle", "Sportplatz");
+  await app.press(/^Sportplatz TSV/);
+  await app.press("Speichern");
+  const appointment = await app.saveAppointment();
+
+  const destinationPlaceId = app.getState().places.at(-1).id;
+  expect(appointment).toMatchObject({
+    id: "lessons",
+    title: "Sportplatz TSV Erlenbrück",
+    destinationPlaceId,
+    routes: [{ destinationPlaceId }],
+    preferredDepartures: [],
+  });
+});
+
+test("an untouched editor closes without a question", async () => {
+  const app = await openNewAppointment();
+
+  await app.press("Schließen");
+
+  expect(app.getRouteName()).toBe("Appointments");
+});
+
+test("a change in a sheet is discarded only after a question", async () => {
+  const app = await openSavedAppointment();
+  await app.press(/^Schritte/);
+  await app.press("Nach unten: Waschen");
+  await app.press("Fertig");
+
+  await app.press("Schließen");
+  await app.press("Verwerfen");
+
+  expect(app.getRouteName()).toBe("Appointments");
+  expect(app.getState().appointments[0].steps[0].label).toBe("Waschen");
+});
+
+test("a failed save is shown, and the editor keeps its values", async () => {
+  const app = await openNewAppointment();
+  await app.typeText("Name des Termins", "Unterricht");
+  app.device.storage.rejectsWrites = true;
+
+  await app.saveAppointment();
+
+  expect(app.screen.getByText(/konnte nicht gespeichert werden/)).toBeTruthy();
+  expect(app.screen.getByDisplayValue("Unterricht")).toBeTruthy();
+});
+
+test("deleting removes the appointment and its occurrences", async () => {
+  const app = await openSavedAppointment();
+
+  await app.press("Termin löschen");
+  await app.press("Löschen");
+
+  expect(app.getRouteName()).toBe("Appointments");
+  expect(app.getState()).toMatchObject({ appointments: [], occurrences: [] });
+});
+
+test("a free user's second appointment leads to the paywall, and is not saved", async () => {
+  const app = await openNewAppointment(saveSchoolExample);
+
+  await app.saveAppointment();
+
+  expect(app.getRouteName()).toBe("Paywall");
+  expect(app.getState().appointments).toHaveLength(1);
+});
+
+test("a free user cannot revive a past one-off appointment beside another", async () => {
+  const app = await openSavedAppointment(
+    { weekdays: [], oneOffDate: "2027-01-04" },
+    saveTrainingExample,
+  );
+  await app.press("Jede Woche");
+  await app.press("Montag", "checkbox");
+
+  expect(await app.saveAppointment()).toMatchObject({
+    oneOffDate: "2027-01-04",
+  });
+  expect(app.getRouteName()).toBe("Paywall");
+});

@@ -1,0 +1,173 @@
+import { movePlace, saveSecondHome } from "../../../dev/examples/changePlace";
+import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import {
+  getLeaveTime,
+  openNewAppointment,
+  openSavedAppointment,
+} from "./openEditor";
+
+const TRAVEL_LINK = /^Haltestellen ändern/;
+const BY_BIKE = {
+  routes: [
+    {
+      mode: "bike",
+      originPlaceId: "home",
+      destinationPlaceId: "school",
+      durationMin: 20,
+    },
+  ],
+};
+
+async function finishAndSave(app) {
+  await app.press("Fertig");
+  return app.saveAppointment();
+}
+
+test("a longer walk to the stop moves the leave time", async () => {
+  const app = await openNewAppointment();
+
+  await app.press(TRAVEL_LINK);
+  await app.press("Zur Haltestelle: mehr");
+  await finishAndSave(app);
+
+  expect(getLeaveTime(app.getPlan("2027-01-12"))).toBe("06:52");
+});
+
+test("the plan boards at the stop that the user chose", async () => {
+  const app = await openNewAppointment();
+
+  await app.press(TRAVEL_LINK);
+  await app.press(/^Einsteigen/);
+  await app.press(/^Goethestraße/, "radio");
+  await finishAndSave(app);
+
+  expect(
+    app.getPlan("2027-01-12").connection.legs[0].stopTimes[0].stopName,
+  ).toBe("Goethestraße");
+});
+
+test("local transport only reaches the timetable search", async () => {
+  const app = await openNewAppointment();
+
+  await app.press(TRAVEL_LINK);
+  await app.press(/^Nur Nahverkehr/, "switch");
+
+  expect((await finishAndSave(app)).localOnly).toBe(true);
+  expect(
+    app.device.network.requests.findLast(({ path }) =>
+      path.startsWith("/connections"),
+    ).path,
+  ).toContain("localOnly=true");
+});
+
+test("the duration of a bike ride can be corrected", async () => {
+  const app = await openSavedAppointment(BY_BIKE);
+
+  await app.press(TRAVEL_LINK);
+  await app.press("Von Tür zu Tür: weniger");
+
+  expect((await finishAndSave(app)).routes).toMatchObject([
+    { mode: "bike", durationMin: 19 },
+  ]);
+});
+
+test("back from the bike, the best stops are chosen", async () => {
+  const app = await openSavedAppointment(BY_BIKE);
+
+  await app.press(TRAVEL_LINK);
+  await app.press("Bus und Bahn", "radio");
+  await finishAndSave(app);
+
+  expect(getLeaveTime(app.getPlan("2027-01-12"))).toBe("06:53");
+});
+
+test("back from the bike while offline, the stops are left to replanning", async () => {
+  const app = await openSavedAppointment(BY_BIKE);
+  await app.world.settle(() => app.device.network.setOnline(false));
+
+  await app.press(TRAVEL_LINK);
+  await app.press("Bus und Bahn", "radio");
+
+  expect((await finishAndSave(app)).routes).toEqual([]);
+});
+
+test("where walking is proposed, the user can still choose the bus", async () => {
+  const app = await openNewAppointment((runtime) =>
+    movePlace(runtime, "school", {
+      ...SAMPLE_PLACES.musicSchool,
+      lon: SAMPLE_PLACES.musicSchool.lon + 0.003,
+    }),
+  );
+  await app.press(TRAVEL_LINK);
+  expect(
+    app.screen.getByRole("radio", { name: "Zu Fuß", checked: true }),
+  ).toBeTruthy();
+
+  await app.press("Bus und Bahn", "radio");
+  await finishAndSave(app);
+
+  expect(app.getPlan("2027-01-12").connection.legs[0].routeName).toBe("62");
+});
+
+test("each origin has its own way to travel", async () => {
+  const app = await openSavedAppointment(
+    {
+      weekdayOverrides: [
+        { weekday: 3, arriveAt: null, originPlaceId: "secondHome" },
+      ],
+    },
+    saveSecondHome,
+  );
+
+  await app.press(TRAVEL_LINK);
+  await app.pressInDialog("Papa", "radio");
+  await app.press("Zu Fuß", "radio");
+  await finishAndSave(app);
+
+  const modes = ["2027-01-12", "2027-01-13"].map(
+    (date) => app.getPlan(date).connection.legs[0].mode,
+  );
+  expect(modes).toEqual(["bus", "walk"]);
+});
+
+describe("a connection typed in by hand", () => {
+  async function openManualRoute() {
+    const app = await openNewAppointment();
+    await app.press(TRAVEL_LINK);
+    await app.press("Selbst eintragen", "radio");
+    return app;
+  }
+
+  test("is planned like any other", async () => {
+    const app = await openManualRoute();
+
+    await app.changeTime("Abfahrt 07:00", "06:50");
+    await app.typeText(/^Linie/, "Schulbus");
+    await app.press("Zur Haltestelle: weniger");
+    await finishAndSave(app);
+
+    const plan = app.getPlan("2027-01-12");
+    expect(plan.connection.legs[0].routeName).toBe("Schulbus");
+    expect(getLeaveTime(plan)).toBe("06:44");
+  });
+
+  test("has rides that can be added and removed", async () => {
+    const app = await openManualRoute();
+
+    await app.press("Weitere Fahrt");
+    await app.press("Fahrt um 07:00 entfernen");
+
+    expect((await finishAndSave(app)).routes[0].rides).toEqual([
+      { departAt: "08:00", arriveAt: "08:20" },
+    ]);
+  });
+
+  test("cannot arrive before it departs", async () => {
+    const app = await openManualRoute();
+
+    await app.changeTime("Ankunft 07:20", "06:55");
+
+    expect(await finishAndSave(app)).toBeUndefined();
+    expect(app.screen.getByRole("alert")).toHaveTextContent(/nach der Abfahrt/);
+  });
+});
