@@ -56,4 +56,3 @@ export type AccountCall = {
 export const refusalSchema = outboxEntrySchema
   .pick({ id: true, name: true, subjectId: true })
   .extend({ code: z.string() });
-export type Refusal = z.infer<typeof refusalSchema>;

@@ -1,3 +1,6 @@
+import type { TFunction } from "i18next";
+import type { Page } from "playwright-core";
+
 import {
   requestSignInCode,
   signIn,
@@ -31,7 +34,7 @@ export const entries: CatalogueEntry[] = [
   { name: "paywall-trial", setUp: openPaywall },
   {
     name: "paywall-refused",
-    setUp(phone) {
+    setUp: (phone: Phone): Promise<void> => {
       phone.device.billing.purchaseOutcome = "refused";
       return openPaywall(phone);
     },
@@ -40,7 +43,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "paywall-unsupported",
-    setUp(phone) {
+    setUp: (phone: Phone): Promise<void> => {
       phone.device.billing.isSupported = false;
       return phone.navigate("Paywall");
     },
@@ -55,7 +58,7 @@ export const entries: CatalogueEntry[] = [
   {
     name: "sign-in-wrong-code",
     setUp: (phone) => phone.navigate("SignIn"),
-    async interact(page, t) {
+    interact: async (page: Page, t: TFunction): Promise<void> => {
       await page
         .getByLabel(t("signIn.email.label"))
         .fill(`mama.${crypto.randomUUID().slice(0, 4)}@example.org`);
@@ -70,7 +73,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "sign-in-profile",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       const email = `${crypto.randomUUID()}@example.org`;
       await requestSignInCode(phone.runtime, email);
       await signIn(phone.runtime, email, await createInboxReader(phone)(email));
@@ -80,28 +83,28 @@ export const entries: CatalogueEntry[] = [
   { name: "signed-out", setUp: (phone) => phone.navigate("Account") },
   {
     name: "trial",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       await grantPlus(phone.runtime, createInboxReader(phone), "trial");
       await phone.navigate("Account");
     },
   },
   {
     name: "lapsed",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       await endPlus(phone);
       await phone.navigate("Account");
     },
   },
   {
     name: "free-appointment",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       await endPlus(phone);
       await phone.navigate("FreeAppointment");
     },
   },
   {
     name: "delete",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       await grantPhonePlus(phone);
       await phone.navigate("Account");
     },

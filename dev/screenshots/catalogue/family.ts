@@ -1,6 +1,11 @@
+import type { TFunction } from "i18next";
+import type { Page } from "playwright-core";
+
 import { createInvite } from "../../../src/core/account/inviteService";
 import { createFamily } from "../../../src/core/account/membershipService";
 import { createPushGateway } from "../../../src/core/account/PushGateway";
+import { startSession } from "../../../src/core/account/sessionService";
+import { deleteKeyring } from "../../../src/core/crypto/keyring";
 import {
   saveHomeAndSchool,
   saveSchoolExample,
@@ -60,6 +65,23 @@ function onInviteLink(kind: "child" | "member"): CatalogueEntry["setUp"] {
 async function openInvite(phone: Phone): Promise<void> {
   await startAsParent(phone);
   await phone.navigate("Invite");
+}
+
+function onEditor(hasConsent: boolean): CatalogueEntry["setUp"] {
+  return async (phone) => {
+    const parent = await startCompanionParent(phone);
+    await addChild(parent, phone.runtime, { hasConsent });
+    await saveSchoolExample(phone.runtime, {
+      shareWith: hasConsent ? [getMemberId(parent)] : [],
+    });
+    await phone.navigate("AppointmentEditor", { appointmentId: "lessons" });
+  };
+}
+
+function scrollToSharing(page: Page, t: TFunction): Promise<void> {
+  return page
+    .getByText(t("sharing.title"))
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 export const entries: CatalogueEntry[] = [
@@ -127,7 +149,27 @@ export const entries: CatalogueEntry[] = [
       await proposeTraining(phone.runtime, await addCompanionChild(phone));
     }),
   },
+  {
+    name: "new-phone",
+    setUp: onFamilyTab(async (phone) => {
+      await startAsParent(phone);
+      await deleteKeyring(phone.device.keychain);
+    }),
+  },
+  {
+    name: "load-failed",
+    setUp: onFamilyTab((phone) => {
+      phone.device.network.unreachableServers.add("account");
+      return startSession(phone.runtime, "token");
+    }),
+  },
   { name: "proposal-form", setUp: onChildScreen("Proposal") },
+  { name: "sharing-options", setUp: onEditor(true), interact: scrollToSharing },
+  {
+    name: "sharing-needs-consent",
+    setUp: onEditor(false),
+    interact: scrollToSharing,
+  },
   { name: "member", setUp: onChildScreen("Member") },
   { name: "consent", setUp: onChildScreen("Consent") },
   { name: "invite", setUp: openInvite },
@@ -158,7 +200,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "sharer-nudged",
-    async setUp(phone) {
+    setUp: async (phone: Phone): Promise<void> => {
       const parent = await startCompanionParent(phone);
       await addChild(parent, phone.runtime);
       await saveSchoolExample(phone.runtime, {

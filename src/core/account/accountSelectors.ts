@@ -40,7 +40,7 @@ export function mustAskAdminToCancel(
   return getOwnMember(account)?.isChild === true && hasPlus(account, nowMs);
 }
 
-export type SharingRestriction =
+type SharingRestriction =
   | "plusRequired"
   | "familyRequired"
   | "deviceNotEnrolled"

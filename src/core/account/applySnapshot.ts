@@ -1,12 +1,17 @@
+import type { Plus } from "@startklar/api-schema/account";
+
 import type {
   AccountSnapshot,
   AccountState,
   ShareRecord,
   VerifiedContent,
 } from "../../models/AccountState";
+import { DAY_MS } from "../time/units";
 import { getTripKey, isLiveTrip } from "./accountSelectors";
 import { hasQueuedCalls } from "./outbox";
 import { filterRecord } from "./records";
+
+const RENEWAL_LEEWAY_MS = 2 * DAY_MS;
 
 type Positions = VerifiedContent["positions"];
 
@@ -57,6 +62,14 @@ export function endPlus(
   return plusUntilMs === null ? null : Math.min(plusUntilMs, nowMs);
 }
 
+/** A renewing subscription lasts a little longer, until the phone has had the chance to hear of the renewal. */
+function getPlusUntilMs({ plusUntil, willRenew }: Plus, nowMs: number): number {
+  const paidUntilMs = Date.parse(plusUntil);
+  return willRenew && nowMs < paidUntilMs
+    ? paidUntilMs + RENEWAL_LEEWAY_MS
+    : paidUntilMs;
+}
+
 export function applySnapshot(
   account: AccountState,
   snapshot: AccountSnapshot,
@@ -75,7 +88,7 @@ export function applySnapshot(
       ),
     },
     plusUntilMs: snapshot.plus
-      ? Date.parse(snapshot.plus.plusUntil)
+      ? getPlusUntilMs(snapshot.plus, nowMs)
       : endPlus(account.plusUntilMs, nowMs),
     syncedAtMs: nowMs,
     isStale: false,

@@ -15,13 +15,13 @@ export function buildAccountNotifications(
   { t }: I18n,
   nowMs: number,
 ): ScheduledNotification[] {
-  const { plusUntilMs, snapshot } = account;
+  const { snapshot } = account;
   const isEnding = getPlusEndMs(account, nowMs) !== null;
   const isTrial = snapshot?.subscription?.status === "trial";
-  if (plusUntilMs === null || plusUntilMs <= nowMs || !(isEnding || isTrial)) {
+  if (!snapshot?.plus || !(isEnding || isTrial)) {
     return [];
   }
-  const endDate = getBerlinDate(plusUntilMs);
+  const endDate = getBerlinDate(Date.parse(snapshot.plus.plusUntil));
   const mustChoose = isEnding && appointments.length > 1;
   const endingKind = mustChoose ? "choose" : "ending";
   const kind = isEnding ? endingKind : "trial";

@@ -45,7 +45,11 @@ export async function callAccountApi<Name extends AccountRouteName>(
       accountRoutes[name].response as z.ZodType,
     )) as AccountRouteResponse<Name>;
   } catch (error) {
-    if (sessionId && isRefusal(error, "unauthorized")) {
+    if (
+      sessionId &&
+      error instanceof RequestRefusedError &&
+      error.code === "unauthorized"
+    ) {
       await dispatcher.dispatch({
         type: "sessionEnded",
         sessionId,
@@ -54,8 +58,4 @@ export async function callAccountApi<Name extends AccountRouteName>(
     }
     throw error;
   }
-}
-
-export function isRefusal(error: unknown, code: string): boolean {
-  return error instanceof RequestRefusedError && error.code === code;
 }

@@ -7,6 +7,7 @@ import { AccountActionError } from "./AccountActionError";
 import { getOwnMember } from "./accountSelectors";
 import { callAccountApi } from "./callAccountApi";
 import type { InviteTicket } from "./inviteLink";
+import { omitKey } from "./records";
 import { endSession, startSession } from "./sessionService";
 import { refreshAccount, submitCall, type SubmitOutcome } from "./syncService";
 
@@ -32,7 +33,7 @@ export async function joinFamily(
   }
   // The inviter is pinned first, so that a lost response cannot leave a member without keys.
   const { publicKey } = await updateKeyring(dependencies, (keyring) => {
-    const { [inviterId]: _previousPin, ...peers } = keyring.peers;
+    const peers = omitKey(keyring.peers, inviterId);
     return pinPublicKey({ ...keyring, peers }, inviterId, inviterPublicKey, 0);
   });
   const proof = computeMac(secret, [inviteId, publicKey]);

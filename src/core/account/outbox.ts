@@ -39,7 +39,9 @@ export function enqueueCall(
 ): AccountState {
   const lifetimeMs = LIFETIMES_MS[call.name] ?? IDEMPOTENCY_KEY_LIFETIME_MS;
   const entry: OutboxEntry = { ...call, id, expiresAtMs: nowMs + lifetimeMs };
-  const replaced = findQueuedCall(account, call.name, call.subjectId);
+  const replaced = account.outbox.find(
+    ({ name, subjectId }) => name === call.name && subjectId === call.subjectId,
+  );
   return {
     ...account,
     callCount: account.callCount + 1,
@@ -57,16 +59,6 @@ export function enqueueNumberedCall(
 ): AccountState {
   const id = `${account.sessionId}:${account.callCount}`;
   return enqueueCall(account, id, call, nowMs);
-}
-
-export function findQueuedCall(
-  { outbox }: AccountState,
-  name: QueuedRouteName,
-  subjectId: string,
-): OutboxEntry | undefined {
-  return outbox.find(
-    (entry) => entry.name === name && entry.subjectId === subjectId,
-  );
 }
 
 export function hasQueuedCalls(

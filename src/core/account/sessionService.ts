@@ -4,7 +4,7 @@ import { deleteKeyring } from "../crypto/keyring";
 import { createId } from "../platform/createId";
 import type { AppContext } from "../state/Reconciler";
 import { callAccountApi, SESSION_TOKEN_SECRET_NAME } from "./callAccountApi";
-import { refreshAccount } from "./syncService";
+import { refreshAccount, runExclusively } from "./syncService";
 
 export async function requestSignInCode(
   context: AppContext,
@@ -68,12 +68,17 @@ export async function endSession({
  */
 export async function signOut(context: AppContext): Promise<void> {
   await refreshAccount(context);
-  const { shares } = context.dispatcher.getState().account;
-  for (const occurrenceId of Object.keys(shares)) {
-    await callAccountApi(context, "deleteShare", { params: { occurrenceId } });
-  }
-  await callAccountApi(context, "signOut", {});
-  await endSession(context);
+  // No queued call may register a share between its deletion and the sign-out.
+  await runExclusively(context.dispatcher, async () => {
+    const { shares } = context.dispatcher.getState().account;
+    for (const occurrenceId of Object.keys(shares)) {
+      await callAccountApi(context, "deleteShare", {
+        params: { occurrenceId },
+      });
+    }
+    await callAccountApi(context, "signOut", {});
+    await endSession(context);
+  });
 }
 
 export async function deleteAccount(context: AppContext): Promise<void> {

@@ -7,14 +7,14 @@ import { fetchPositions, fetchSnapshot } from "./fetchAccount";
 import { flushOutbox } from "./flushOutbox";
 
 /** One exchange with the server at a time, so that no snapshot is older than a sent call. */
-const runSerially = createSerializer();
+export const runExclusively = createSerializer();
 
 /** Marks the data as stale instead of rejecting when the server is unreachable or refuses. */
 function runExchange(
   { dispatcher }: AppContext,
   exchange: () => Promise<void>,
 ): Promise<void> {
-  return runSerially(dispatcher, async () => {
+  return runExclusively(dispatcher, async () => {
     try {
       await exchange();
     } catch (error) {

@@ -11,7 +11,7 @@ export type BillingStatus =
   | { isAvailable: false }
   | { isAvailable: true; priceText: string; isTrialAvailable: boolean };
 
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: "purchased"; receipt: Receipt }
   | { outcome: "cancelled" | "refused" | "unavailable" };
 

@@ -13,7 +13,7 @@ import { createRuntime } from "../../../src/core/state/createRuntime";
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
 import { createFamilyBackend } from "../../support/createFamilyBackend";
 
-export const SCHOOL_DATE = "2027-01-12";
+const SCHOOL_DATE = "2027-01-12";
 export const OCCURRENCE_ID = `lessons:${SCHOOL_DATE}`;
 export const POSITION_ON_THE_WAY = {
   lat: SAMPLE_PLACES.home.lat + 0.002137,
@@ -145,7 +145,7 @@ export async function createHeadlessWorld(
   }
 
   /** Mama is the admin and pays, Papa is an adult member, Mia is a child with consent and a school appointment. */
-  async function startFamily({ shareMode = null } = {}) {
+  async function startMembers({ shareMode = null } = {}) {
     const [mother, father, child] = [
       await startPhone(),
       await startPhone(),
@@ -172,10 +172,15 @@ export async function createHeadlessWorld(
     backend,
     settle,
     startPhone,
-    startFamily,
+    startMembers,
     setTime: (timeOfDay, date = SCHOOL_DATE) =>
       setNowMs(toBerlinInstant(date, timeOfDay)),
     advanceSeconds: (durationSec) =>
       setNowMs(clock.getNowMs() + durationSec * 1000),
   };
+}
+
+export async function startFamily(options = {}) {
+  const world = await createHeadlessWorld();
+  return { world, ...(await world.startMembers(options)) };
 }

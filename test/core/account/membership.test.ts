@@ -20,17 +20,16 @@ import {
 } from "../../../src/core/account/sessionService";
 import { createKeyPair } from "../../../src/core/crypto/keyAgreement";
 import { readKeyring } from "../../../src/core/crypto/keyring";
-import { createHeadlessWorld, PROPOSAL_CONTENT } from "./createHeadlessWorld";
+import {
+  createHeadlessWorld,
+  PROPOSAL_CONTENT,
+  startFamily,
+} from "./createHeadlessWorld";
 
 const getPublicKey = async (phone) =>
   (await readKeyring(phone.device.keychain)).publicKey;
 const getPinnedKey = async (phone, memberId) =>
   (await readKeyring(phone.device.keychain)).peers[memberId]?.publicKey;
-
-async function startFamily() {
-  const world = await createHeadlessWorld();
-  return { world, ...(await world.startFamily()) };
-}
 
 describe("an invite link", () => {
   const ticket = {

@@ -11,10 +11,10 @@ import {
 } from "../../../src/core/account/proposalService";
 import { createPushGateway } from "../../../src/core/account/PushGateway";
 import {
-  createHeadlessWorld,
   OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
   PROPOSAL_CONTENT,
+  startFamily,
 } from "./createHeadlessWorld";
 
 const CANT_GO_EVENT = {
@@ -23,11 +23,6 @@ const CANT_GO_EVENT = {
   reason: "sick",
   note: "",
 };
-
-async function startFamily(options) {
-  const world = await createHeadlessWorld();
-  return { world, ...(await world.startFamily(options)) };
-}
 
 const getRequests = (phone) => phone.account.snapshot.cantGoRequests;
 

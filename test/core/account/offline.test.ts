@@ -7,6 +7,7 @@ import {
   OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
   PROPOSAL_CONTENT,
+  startFamily,
 } from "./createHeadlessWorld";
 
 const CANT_GO_EVENT = {
@@ -15,11 +16,6 @@ const CANT_GO_EVENT = {
   reason: "sick",
   note: "Bauchweh",
 };
-
-async function startFamily(options) {
-  const world = await createHeadlessWorld();
-  return { world, ...(await world.startFamily(options)) };
-}
 
 const sendNudge = (sender, recipient) =>
   createPushGateway(sender.runtime).sendMessage(recipient.id, {

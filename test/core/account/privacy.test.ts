@@ -35,7 +35,7 @@ test("a live trip and a proposal leave no coordinate or place name with the serv
     });
     return { store, logger };
   });
-  const { mother, child } = await world.startFamily({ shareMode: "liveMap" });
+  const { mother, child } = await world.startMembers({ shareMode: "liveMap" });
   await world.setTime("06:54");
   await child.moveTo(POSITION_ON_THE_WAY);
   await createProposal(mother.runtime, child.id, PROPOSAL_CONTENT);

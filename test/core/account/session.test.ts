@@ -68,7 +68,7 @@ describe("the session", () => {
 
   it("ends when the server revokes it, and the appointments stay", async () => {
     const world = await createHeadlessWorld();
-    const { mother, child } = await world.startFamily();
+    const { mother, child } = await world.startMembers();
     await removeMember(mother.runtime, child.id);
     await child.refresh();
 
@@ -94,7 +94,7 @@ describe("the session", () => {
 
   it("needs no new invite after signing in again on the same phone", async () => {
     const world = await createHeadlessWorld();
-    const { father } = await world.startFamily();
+    const { father } = await world.startMembers();
     const { email } = father.account.snapshot.account;
     await signOut(father.runtime);
     await requestSignInCode(father.runtime, email);
@@ -158,6 +158,17 @@ describe("Plus", () => {
       await getPlusToken(phone.runtime),
     );
     expect(phone.listRequests("/plus-token")).toHaveLength(1);
+  });
+
+  it("outlasts its renewal date while offline, and ends once the server says so", async () => {
+    const { world, phone, isPlusActive } = await startSignedIn();
+    await purchasePlus(phone.runtime);
+    await phone.setOnline(false);
+    await world.setTime("06:00", "2027-01-19");
+    expect(isPlusActive()).toBe(true);
+    await phone.setOnline(true);
+
+    expect(isPlusActive()).toBe(false);
   });
 
   it("reminds the payer three days before the trial becomes a subscription", async () => {

@@ -22,7 +22,7 @@ const LATER_POSITION = {
 
 async function startSharing(shareMode = "liveMap") {
   const world = await createHeadlessWorld();
-  return { world, ...(await world.startFamily({ shareMode })) };
+  return { world, ...(await world.startMembers({ shareMode })) };
 }
 
 async function startTrip(shareMode = "liveMap") {

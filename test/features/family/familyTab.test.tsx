@@ -2,6 +2,7 @@ import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { FakeMapView } from "../../../dev/fakes/FakeMapView";
 import { addAdult, getMemberId } from "../../../dev/family/sampleFamily";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { startSession } from "../../../src/core/account/sessionService";
 import { createFamilyWorld } from "../../support/createFamilyWorld";
 
 const getPositionOnTheWay = (latOffset) => ({
@@ -114,6 +115,29 @@ it("shows why a queued call was given up", async () => {
   expect(
     parent.screen.getByText("Dein Stupser wurde nicht gesendet"),
   ).toBeOnTheScreen();
+});
+
+it("offers a retry when the account cannot be loaded after sign-in", async () => {
+  const { world, parent } = await renderFamily();
+  parent.device.network.unreachableServers.add("account");
+  await world.settle(() =>
+    startSession(
+      parent.runtime,
+      parent.device.keychain.secrets.get("sessionToken"),
+    ),
+  );
+  parent.device.network.unreachableServers.clear();
+  await parent.press("Noch mal versuchen");
+
+  expect(parent.screen.getByText("Mitglieder · 2 von 6")).toBeOnTheScreen();
+});
+
+it("asks for an invite on a phone that lacks the member's keys", async () => {
+  const { world, parent } = await renderFamily();
+  parent.device.keychain.secrets.delete("keyring");
+  await world.advanceSeconds(15);
+
+  expect(parent.screen.getByText("Ein neues Handy?")).toBeOnTheScreen();
 });
 
 it("names what a proposal still lacks", async () => {

@@ -16,7 +16,7 @@ export function AccountPlaceholder(): ReactElement {
     <ErrorState
       icon="cloud-off-outline"
       message={t("account.loadFailed")}
-      onRetry={() => void runtime.synchronize("refresh")}
+      onRetry={() => runtime.synchronize("refresh")}
     />
   ) : (
     <Skeleton heights={[120, 72, 72]} />

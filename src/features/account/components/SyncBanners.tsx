@@ -49,7 +49,7 @@ function StaleBanner(): ReactElement {
       message={lines.join("\n")}
       action={{
         label: t("common.retry"),
-        onPress: () => void runtime.synchronize("refresh"),
+        onPress: () => runtime.synchronize("refresh"),
       }}
     />
   );

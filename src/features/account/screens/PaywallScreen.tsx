@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
 import { snapshotAtom } from "../../../atoms/accountAtoms";
@@ -20,6 +21,9 @@ import type { ScreenProps } from "../../../navigation/routeTypes";
 import { Footnote } from "../components/Footnote";
 import { PurchaseActions } from "../components/PurchaseActions";
 
+/** With larger text the offer would fill the screen, so it scrolls with the content. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
 const FEATURES = [
   { name: "appointments", icon: "calendar-multiple" },
   { name: "realtime", icon: "bus-clock" },
@@ -38,8 +42,9 @@ export function PaywallScreen({
   const { billing } = useRuntime().dependencies;
   const hasPlus = useAtomValue(hasPlusAtom);
   const snapshot = useAtomValue(snapshotAtom);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FOOTER_FONT_SCALE;
 
-  function renderFooter(): ReactElement {
+  function renderOffer(): ReactElement {
     if (!billing.isSupported) {
       return (
         <Banner
@@ -80,7 +85,11 @@ export function PaywallScreen({
     );
   }
   return (
-    <Screen title={t("paywall.title")} leading="close" footer={renderFooter()}>
+    <Screen
+      title={t("paywall.title")}
+      leading="close"
+      footer={!hasLargeText && renderOffer()}
+    >
       <Card isMain backgroundColor={colors.hero}>
         <Icon name="star-four-points" size={32} color={colors.accent} />
         <AppText role="heading" variant="headline" color={colors.onHero}>
@@ -99,6 +108,7 @@ export function PaywallScreen({
         ))}
       </RowGroup>
       <Footnote icon="check-circle-outline">{t("paywall.freeTier")}</Footnote>
+      {hasLargeText && renderOffer()}
     </Screen>
   );
 }

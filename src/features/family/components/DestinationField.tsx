@@ -1,10 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { getDistanceMeters } from "@startklar/api-schema/public";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { placesAtom } from "../../../atoms/stateAtoms";
-import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { RadioList } from "../../../components/RadioList";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -32,6 +33,7 @@ export function DestinationField({
   onChange,
 }: DestinationFieldProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const savedPlaces = useAtomValue(placesAtom).filter(
     (place) => !isSameLocation(place, proposed),
   );
@@ -40,12 +42,7 @@ export function DestinationField({
   return (
     <>
       <SectionLabel>{t("proposal.destination")}</SectionLabel>
-      {destinations.length === 0 ? (
-        <Banner
-          icon="map-marker-plus-outline"
-          message={t("proposal.noPlaces")}
-        />
-      ) : (
+      {destinations.length > 0 && (
         <RadioList
           label={t("proposal.destination")}
           options={destinations.map(({ name, address, kind }, index) => ({
@@ -60,6 +57,13 @@ export function DestinationField({
           onChange={(index) => onChange(destinations[index])}
         />
       )}
+      <Button
+        variant="text"
+        size="compact"
+        icon="map-marker-plus-outline"
+        label={t("proposal.addPlace")}
+        onPress={() => navigation.navigate("PlaceEditor", {})}
+      />
     </>
   );
 }

@@ -134,6 +134,10 @@ export function ProposalCard({ proposal }: ProposalCardProps): ReactElement {
           tone="warning"
           icon="home-outline"
           message={t("proposal.needsHome")}
+          action={{
+            label: t("proposal.addHome"),
+            onPress: () => navigation.navigate("PlaceEditor", { kind: "home" }),
+          }}
         />
       )}
       {renderButtons([
