@@ -14,7 +14,7 @@ const EXAMPLE_MODULE_URL = `/@fs${path.resolve(__dirname, "../../dev/examples/sc
 
 let database;
 
-const { openPhone } = setUpBrowserTests({
+const { openPhone, openWorkbench } = setUpBrowserTests({
   async getDatabaseUrl() {
     database = await createTemporaryDatabase();
     return database.url;
@@ -136,4 +136,19 @@ test("from sign-in by mail through invite and consent to a parent watching a chi
   expect(findSampleCoordinates(databaseText, SAMPLE_TOWN)).toEqual([]);
   expect(await database.runQuery("select id from trips")).toEqual([]);
   expect([...parent.errors, ...child.errors]).toEqual([]);
+});
+
+test("the preview's sample family shows the child on the first phone", async () => {
+  const page = await openWorkbench();
+  await page.getByRole("switch", { name: "Second phone" }).click();
+  await page.getByRole("button", { name: "Sample family" }).first().click();
+  const parent = page.frameLocator("iframe[title='Phone 1']");
+  await parent.getByText("Mitglieder · 2 von 6").waitFor();
+
+  await page.evaluate(
+    'workbench.setNowMs(Date.parse("2027-01-12T06:13:00+01:00"))',
+  );
+  await parent.getByText("Mia macht sich fertig").waitFor();
+
+  expect(await parent.getByText("Schule · Los um 06:53").count()).toBe(1);
 });
