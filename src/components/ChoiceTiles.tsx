@@ -103,11 +103,13 @@ const styles = StyleSheet.create({
     minHeight: 68,
     gap: 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.card,
   },
   iconTile: {
-    width: sizes.touchTarget + spacing.xs,
+    // Five to a line.
+    width: "17.5%",
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget + spacing.xs,
     borderRadius: radii.tile,
   },

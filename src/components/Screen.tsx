@@ -132,7 +132,11 @@ export function Screen({
           style={[
             styles.footer,
             { paddingBottom: Math.max(bottomInset, spacing.sm) + spacing.sm },
-            isFooterRaised && { backgroundColor: colors.surface },
+            isFooterRaised && {
+              backgroundColor: colors.surface,
+              // Sets it off from a card that scrolls beneath it.
+              boxShadow: `0 -1px 0 ${colors.outlineVariant}, 0 -4px 12px rgba(0, 0, 0, 0.06)`,
+            },
           ]}
         >
           {footer}

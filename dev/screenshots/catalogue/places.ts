@@ -66,7 +66,7 @@ export const entries: CatalogueEntry[] = [
       await saveHomeAndSchool(phone.runtime);
       await phone.navigate("PlaceEditor", {});
     },
-    interact: (page, t) => searchFor(page, t, "s e"),
+    interact: (page, t) => searchFor(page, t, "se"),
   },
   {
     name: "search-no-result",

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import { findPlace } from "../../core/places/placeSelectors";
-import { listOriginPlaceIds } from "../../core/planning/routes";
+import { findRoute, listOriginPlaceIds } from "../../core/planning/routes";
 import type { Appointment } from "../../models/Appointment";
 import type { Place } from "../../models/Place";
 import type { AppointmentFormValues } from "./appointmentForm";
@@ -48,7 +48,39 @@ export function changeWeekdayOverride(
     );
 }
 
-/** The appointment that the form describes: with the proposals, without rules that do not apply. */
+/** Leaves out the rules of unused weekdays, and those that would start at the destination. */
+function selectWeekRules(
+  values: AppointmentFormValues,
+): Pick<Appointment, "weekdays" | "weekdayOverrides" | "alternatingOrigin"> {
+  if (values.oneOffDate !== null) {
+    return { weekdays: [], weekdayOverrides: [], alternatingOrigin: null };
+  }
+  const { weekdays, alternatingOrigin, originPlaceId, destinationPlaceId } =
+    values;
+  const isAlternating =
+    alternatingOrigin &&
+    ![originPlaceId, destinationPlaceId].includes(alternatingOrigin.placeId);
+  return {
+    weekdays,
+    weekdayOverrides: values.weekdayOverrides
+      .filter(({ weekday }) => weekdays.includes(weekday))
+      .map((override) =>
+        override.originPlaceId === destinationPlaceId
+          ? { ...override, originPlaceId: null }
+          : override,
+      ),
+    alternatingOrigin: isAlternating ? alternatingOrigin : null,
+  };
+}
+
+function removeUnusedRoutes(draft: Appointment): Appointment {
+  const routes = listOriginPlaceIds(draft).flatMap(
+    (placeId) => findRoute(draft, placeId) ?? [],
+  );
+  return { ...draft, routes };
+}
+
+/** The appointment that the form describes, with a proposal for what the user has not set. */
 export function buildDraft(
   t: TFunction,
   base: AppointmentBase,
@@ -56,24 +88,16 @@ export function buildDraft(
   places: Place[],
 ): Appointment {
   const destination = findPlace(places, values.destinationPlaceId);
-  const isOneOff = values.oneOffDate !== null;
-  const weekdays = isOneOff ? [] : values.weekdays;
-  const weekdayOverrides = values.weekdayOverrides.filter(({ weekday }) =>
-    weekdays.includes(weekday),
-  );
-  const isMorning = [values, ...weekdayOverrides].some(
+  const weekRules = selectWeekRules(values);
+  const isMorning = [values, ...weekRules.weekdayOverrides].some(
     ({ arriveAt }) => arriveAt !== null && arriveAt < NOON,
   );
-  const isAlternating =
-    !isOneOff && values.alternatingOrigin?.placeId !== values.originPlaceId;
 
-  return {
+  return removeUnusedRoutes({
     ...base,
     ...values,
+    ...weekRules,
     title: values.title.trim() || (destination?.name ?? ""),
-    weekdays,
-    weekdayOverrides,
-    alternatingOrigin: isAlternating ? values.alternatingOrigin : null,
     wakeMode: values.wakeMode ?? (isMorning ? "alarm" : "notification"),
     steps:
       values.steps ??
@@ -82,16 +106,15 @@ export function buildDraft(
       ),
     skipSchoolHolidays:
       values.skipSchoolHolidays ?? destination?.kind === "school",
-  };
+  });
 }
 
-/** Names the unnamed steps, and drops what was chosen for a former origin or destination. */
+/** Names the unnamed steps, and drops the connections that were chosen for a former destination. */
 export function finalizeDraft(
   t: TFunction,
   draft: Appointment,
   saved: Appointment | undefined,
 ): Appointment {
-  const originPlaceIds = listOriginPlaceIds(draft);
   const hasNewDestination =
     draft.destinationPlaceId !== saved?.destinationPlaceId;
   return {
@@ -107,11 +130,6 @@ export function finalizeDraft(
       ...step,
       label: getStepLabel(t, step),
     })),
-    routes: draft.routes.filter(
-      ({ originPlaceId, destinationPlaceId }) =>
-        originPlaceIds.includes(originPlaceId) &&
-        destinationPlaceId === draft.destinationPlaceId,
-    ),
   };
 }
 

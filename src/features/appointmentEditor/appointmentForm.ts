@@ -11,7 +11,7 @@ import {
   appointmentSchema,
 } from "../../models/Appointment";
 import type { Place } from "../../models/Place";
-import { isPlausibleRide } from "./manualRoutes";
+import { hasImplausibleRide } from "./manualRoutes";
 
 /** Counts only where the steps take less. */
 export const DEFAULT_WAKE_OFFSET_MIN = 10;
@@ -43,19 +43,13 @@ export interface FormProblem {
 
 /** The rules of the form. The preview shows the first problem, and saving marks them all. */
 export function listFormProblems(
-  values: AppointmentFormValues,
+  draft: Appointment,
   places: Place[],
   nowMs: number,
 ): FormProblem[] {
-  const { title, arriveAt, weekdays, oneOffDate, routes, destinationPlaceId } =
-    values;
-  const origin = findPlace(places, values.originPlaceId);
-  const destination = findPlace(places, destinationPlaceId);
-  const rides = routes.flatMap((route) =>
-    route.mode === "manual" && route.destinationPlaceId === destinationPlaceId
-      ? route.rides
-      : [],
-  );
+  const { title, arriveAt, weekdays, oneOffDate, routes } = draft;
+  const origin = findPlace(places, draft.originPlaceId);
+  const destination = findPlace(places, draft.destinationPlaceId);
   const rules: [isBroken: boolean, FormProblem["field"], ParseKeys][] = [
     [!destination, "destinationPlaceId", "editor.error.destination"],
     [!origin, "originPlaceId", "editor.error.origin"],
@@ -74,9 +68,9 @@ export function listFormProblems(
       "oneOffDate",
       "editor.error.date",
     ],
-    [!rides.every(isPlausibleRide), "routes", "editor.error.ride"],
+    [routes.some(hasImplausibleRide), "routes", "editor.error.ride"],
     [
-      title.trim() !== "" && !titleSchema.safeParse(title).success,
+      title !== "" && !titleSchema.safeParse(title).success,
       "title",
       "editor.error.title",
     ],
@@ -88,15 +82,10 @@ export function listFormProblems(
 
 /** The messages are translation keys. */
 export function buildAppointmentFormSchema(
-  places: Place[],
-  nowMs: number,
+  listProblems: (values: AppointmentFormValues) => FormProblem[],
 ): z.ZodType<AppointmentFormValues, AppointmentFormValues> {
   return fieldsSchema.superRefine((values, context) => {
-    for (const { field, messageKey } of listFormProblems(
-      values,
-      places,
-      nowMs,
-    )) {
+    for (const { field, messageKey } of listProblems(values)) {
       context.addIssue({ code: "custom", path: [field], message: messageKey });
     }
   });

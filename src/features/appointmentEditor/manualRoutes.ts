@@ -1,7 +1,7 @@
 import { getBerlinTime, toBerlinInstant } from "../../core/time/berlinTime";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../core/time/units";
 import type { Appointment } from "../../models/Appointment";
-import type { ManualRoute } from "../../models/Route";
+import type { ManualRoute, Route } from "../../models/Route";
 
 /** Any date without a daylight saving change. */
 const REFERENCE_DATE = "2000-01-15";
@@ -18,12 +18,16 @@ function shiftTime(timeOfDay: string, offsetMin: number): string {
 }
 
 /** A ride may pass midnight, so swapped times show as a ride of almost a day. */
-export function isPlausibleRide({ departAt, arriveAt }: ManualRide): boolean {
+function isPlausibleRide({ departAt, arriveAt }: ManualRide): boolean {
   const differenceMs =
     toBerlinInstant(REFERENCE_DATE, arriveAt) -
     toBerlinInstant(REFERENCE_DATE, departAt);
   const durationMs = (differenceMs + DAY_MS) % DAY_MS;
   return durationMs > 0 && durationMs <= MAX_RIDE_DURATION_MS;
+}
+
+export function hasImplausibleRide(route: Route): boolean {
+  return route.mode === "manual" && !route.rides.every(isPlausibleRide);
 }
 
 /** The starting point for typing in a line: one ride of 20 minutes that is on time. */

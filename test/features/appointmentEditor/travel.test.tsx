@@ -46,6 +46,19 @@ test("the plan boards at the stop that the user chose", async () => {
   ).toBe("Goethestraße");
 });
 
+test("the best stops can be proposed again", async () => {
+  const app = await openNewAppointment();
+  await app.press(TRAVEL_LINK);
+  await app.press(/^Einsteigen/);
+  await app.press(/^Goethestraße/, "radio");
+
+  await app.press("Beste Haltestellen vorschlagen");
+
+  expect(
+    app.screen.getByRole("button", { name: "Einsteigen" }),
+  ).toHaveTextContent(/Lindenplatz/);
+});
+
 test("local transport only reaches the timetable search", async () => {
   const app = await openNewAppointment();
 
@@ -159,6 +172,18 @@ describe("a connection typed in by hand", () => {
 
     expect((await finishAndSave(app)).routes[0].rides).toEqual([
       { departAt: "08:00", arriveAt: "08:20" },
+    ]);
+  });
+
+  test("is kept while the user tries another way", async () => {
+    const app = await openManualRoute();
+    await app.typeText(/^Linie/, "Schulbus");
+
+    await app.press("Fahrrad", "radio");
+    await app.press("Selbst eintragen", "radio");
+
+    expect((await finishAndSave(app)).routes).toMatchObject([
+      { routeName: "Schulbus" },
     ]);
   });
 

@@ -106,6 +106,25 @@ test("every second week starts at the second home", async () => {
   ).toEqual(["Papa", "Zuhause", "Papa"]);
 });
 
+test("a second home that becomes the destination is no longer an origin", async () => {
+  const app = await openSavedAppointment(
+    {
+      alternatingOrigin: { placeId: "secondHome", referenceDate: "2027-01-18" },
+      weekdayOverrides: [
+        { weekday: 3, arriveAt: null, originPlaceId: "secondHome" },
+      ],
+    },
+    saveSecondHome,
+  );
+
+  await app.press("Papa", "radio");
+  await app.saveAppointment();
+
+  expect(
+    ["2027-01-13", "2027-01-19"].map((date) => getOriginName(app, date)),
+  ).toEqual(["Zuhause", "Zuhause"]);
+});
+
 test("with one home, the rules lead through adding the second", async () => {
   const app = await openOriginRules();
 

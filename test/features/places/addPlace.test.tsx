@@ -192,7 +192,7 @@ describe("map pin", () => {
     await app.press(/^Auf der Karte wählen/);
 
     await app.typeText("Stadt oder Gemeinde", "Weimar");
-    await app.press(/Weimar Thüringen$/);
+    await app.press("Thüringen");
     fireEvent(app.screen.getByLabelText("Karte"), "responderRelease", {
       nativeEvent: { locationX: 190, locationY: 90 },
     });

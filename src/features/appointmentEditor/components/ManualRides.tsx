@@ -12,7 +12,7 @@ import { SectionLabel } from "../../../components/SectionLabel";
 import type { ManualRoute } from "../../../models/Route";
 import {
   buildNextRide,
-  isPlausibleRide,
+  hasImplausibleRide,
   type ManualRide,
 } from "../manualRoutes";
 import { ControlRow } from "./ControlRow";
@@ -94,9 +94,7 @@ export function ManualRides({
         )}
       </RowGroup>
       <FieldError
-        message={
-          rides.every(isPlausibleRide) ? undefined : t("editor.error.ride")
-        }
+        message={hasImplausibleRide(route) ? t("editor.error.ride") : undefined}
       />
     </>
   );

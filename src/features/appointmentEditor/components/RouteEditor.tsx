@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChoiceTiles } from "../../../components/ChoiceTiles";
@@ -7,21 +7,12 @@ import { MinuteStepper } from "../../../components/MinuteStepper";
 import { RowGroup } from "../../../components/RowGroup";
 import { Skeleton } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
-import {
-  buildDirectRoute,
-  findRoute,
-  setRoute,
-} from "../../../core/planning/routes";
-import { useAsyncValue } from "../../../hooks/useAsyncValue";
-import type { Place } from "../../../models/Place";
 import type { Route } from "../../../models/Route";
-import type { DraftProps } from "../hooks/useAppointmentForm";
-import { usePlanPreview } from "../hooks/usePlanPreview";
-import { buildManualRoute, isPlausibleRide } from "../manualRoutes";
-import { findTransitRoute } from "../transitRoutes";
+import { type RouteChoiceProps, useRouteChoice } from "../hooks/useRouteChoice";
 import { ManualRouteFields } from "./ManualRouteFields";
 import { PreviewSummary } from "./PreviewSummary";
 import { StopFields } from "./StopFields";
+import { TextLink } from "./TextLink";
 
 const MODES: [Route["mode"], IconName][] = [
   ["transit", "bus"],
@@ -30,68 +21,12 @@ const MODES: [Route["mode"], IconName][] = [
   ["manual", "pencil-outline"],
 ];
 
-interface RouteEditorProps extends DraftProps {
-  origin: Place;
-  destination: Place;
-}
-
-/** Shows the proposed route until the user changes it. All dates of `draft` start at `origin`. */
-export function RouteEditor({
-  draft,
-  origin,
-  destination,
-  onChange,
-}: RouteEditorProps): ReactElement {
+export function RouteEditor(props: RouteChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const chosenRoute = findRoute(draft, origin.id);
-  const hasImplausibleRide =
-    chosenRoute?.mode === "manual" && !chosenRoute.rides.every(isPlausibleRide);
-  const [isFindingStops, setIsFindingStops] = useState(false);
-  const transitSearch = useAsyncValue(
-    findTransitRoute,
-    isFindingStops ? draft : null,
-  );
-  const preview = usePlanPreview(
-    hasImplausibleRide || isFindingStops ? null : draft,
-  );
-  const route = isFindingStops ? undefined : (chosenRoute ?? preview.route);
+  const { draft, origin, destination, onChange } = props;
+  const { route, isLoading, preview, changeRoute, changeMode, proposeStops } =
+    useRouteChoice(props);
   const mode = route?.mode ?? "transit";
-  const changeRoute = (changed: Route) =>
-    onChange({ routes: setRoute(draft, changed).routes });
-
-  useEffect(() => {
-    if (isFindingStops && !transitSearch.isLoading) {
-      // Without known stops the origin keeps no route, and replanning chooses one later.
-      const otherRoutes = draft.routes.filter(
-        ({ originPlaceId }) => originPlaceId !== origin.id,
-      );
-      onChange({
-        routes: transitSearch.value
-          ? [...otherRoutes, transitSearch.value]
-          : otherRoutes,
-      });
-      setIsFindingStops(false);
-    }
-  }, [
-    draft.routes,
-    isFindingStops,
-    onChange,
-    origin.id,
-    transitSearch.isLoading,
-    transitSearch.value,
-  ]);
-
-  function changeMode(nextMode: Route["mode"]): void {
-    if (nextMode === route?.mode) {
-      return;
-    }
-    setIsFindingStops(nextMode === "transit");
-    if (nextMode === "manual") {
-      changeRoute(buildManualRoute(draft));
-    } else if (nextMode !== "transit") {
-      changeRoute(buildDirectRoute(nextMode, origin, destination));
-    }
-  }
 
   return (
     <>
@@ -106,9 +41,7 @@ export function RouteEditor({
         value={mode}
         onChange={changeMode}
       />
-      {!route && (isFindingStops || preview.isLoading) && (
-        <Skeleton heights={[128, 128]} />
-      )}
+      {isLoading && <Skeleton heights={[128, 128]} />}
       {route?.mode === "transit" && (
         <>
           <StopFields
@@ -125,6 +58,12 @@ export function RouteEditor({
               changeRoute({ ...route, destinationStops })
             }
           />
+          {draft.routes.includes(route) && (
+            <TextLink
+              label={t("editor.travel.proposeStops")}
+              onPress={proposeStops}
+            />
+          )}
         </>
       )}
       {mode === "transit" && (
@@ -150,9 +89,7 @@ export function RouteEditor({
       {route?.mode === "manual" && (
         <ManualRouteFields route={route} onChange={changeRoute} />
       )}
-      {!hasImplausibleRide && !isFindingStops && (
-        <PreviewSummary draft={draft} preview={preview} />
-      )}
+      {preview && <PreviewSummary draft={draft} preview={preview} />}
     </>
   );
 }

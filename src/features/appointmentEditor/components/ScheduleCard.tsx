@@ -55,7 +55,7 @@ export function ScheduleCard({
           }
         />
       </View>
-      <Card>
+      <Card style={styles.card}>
         <TimeButton
           variant="main"
           label={t("editor.arriveAt")}
@@ -104,11 +104,12 @@ export function ScheduleCard({
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.xs },
   heading: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "baseline",
     justifyContent: "space-between",
-    marginVertical: -spacing.xs,
+    marginVertical: -6,
     paddingRight: spacing.sm,
   },
 });

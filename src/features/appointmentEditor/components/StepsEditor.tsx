@@ -1,11 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { formatDuration } from "../../../core/i18n/format";
+import { sumStepDurationsMin } from "../../../core/planning/planFormulas";
 import { createId } from "../../../core/platform/createId";
 import { type StepKind, stepKindSchema } from "../../../models/Step";
 import type { SectionProps } from "../SectionProps";
@@ -69,20 +74,27 @@ export function StepsEditor({
       {steps.length === 0 ? (
         <Banner icon="format-list-checks" message={t("editor.steps.empty")} />
       ) : (
-        <RowGroup>
-          {steps.map((step, index) => (
-            <StepListRow
-              key={step.id}
-              step={step}
-              index={index}
-              stepCount={steps.length}
-              onEdit={() => setEditedStepId(step.id)}
-              onMove={(toIndex) =>
-                onChange({ steps: moveStep(steps, step, toIndex) })
-              }
-            />
-          ))}
-        </RowGroup>
+        <>
+          <AppText variant="caption" isMuted style={styles.summary}>
+            {t("editor.steps.total", {
+              duration: formatDuration(t, sumStepDurationsMin(steps)),
+            })}
+          </AppText>
+          <RowGroup>
+            {steps.map((step, index) => (
+              <StepListRow
+                key={step.id}
+                step={step}
+                index={index}
+                stepCount={steps.length}
+                onEdit={() => setEditedStepId(step.id)}
+                onMove={(toIndex) =>
+                  onChange({ steps: moveStep(steps, step, toIndex) })
+                }
+              />
+            ))}
+          </RowGroup>
+        </>
       )}
       {steps.length < MAX_STEP_COUNT ? (
         <>
@@ -99,3 +111,7 @@ export function StepsEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginTop: -spacing.sm, marginHorizontal: spacing.sm },
+});

@@ -6,6 +6,7 @@ import { MinuteStepper } from "../../../components/MinuteStepper";
 import { RadioList } from "../../../components/RadioList";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
+import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
 import { formatDuration } from "../../../core/i18n/format";
 import { useAsyncValue } from "../../../hooks/useAsyncValue";
@@ -54,6 +55,7 @@ export function StopFields({
   if (isChoosing) {
     return (
       <>
+        <SectionLabel>{t(`editor.travel.${end}.stop`)}</SectionLabel>
         <RadioList
           label={t(`editor.travel.${end}.stop`)}
           options={offeredStops.map(({ id, name, walkMin }) => ({

@@ -35,14 +35,17 @@ export function useAppointmentForm(
   const { t } = useTranslation();
   const places = useAtomValue(placesAtom);
   const nowMs = useAtomValue(currentMinuteMsAtom);
+  const schema = buildAppointmentFormSchema((values) =>
+    listFormProblems(buildDraft(t, base, values, places), places, nowMs),
+  );
   const form = useForm({
-    resolver: zodResolver(buildAppointmentFormSchema(places, nowMs)),
+    resolver: zodResolver(schema),
     defaultValues,
   });
   const { setValue } = form;
   const { isSubmitted } = form.formState;
-  const values = form.watch();
-  const problems = listFormProblems(values, places, nowMs);
+  const draft = buildDraft(t, base, form.watch(), places);
+  const problems = listFormProblems(draft, places, nowMs);
 
   const onChange = useCallback<DraftProps["onChange"]>(
     (changes) => {
@@ -62,7 +65,7 @@ export function useAppointmentForm(
 
   return {
     form,
-    draft: buildDraft(t, base, values, places),
+    draft,
     onChange,
     firstProblem: problems[0],
     getErrorMessage,

@@ -48,10 +48,10 @@ export function SearchResults({
 
   function describeResult(result: PlaceSearchResult): string {
     return [
+      near && formatDistance(t, getDistanceMeters(near, result)),
       result.kind === "stop" && t("placeSearch.stop"),
       result.detail ||
         (result.federalState && t(`federalState.${result.federalState}`)),
-      near && formatDistance(t, getDistanceMeters(near, result)),
     ]
       .filter(Boolean)
       .join(" · ");

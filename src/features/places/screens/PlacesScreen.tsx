@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { appointmentsAtom, placesAtom } from "../../../atoms/stateAtoms";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import type { IconAction } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
@@ -25,6 +24,11 @@ export function PlacesScreen(): ReactElement {
       onPress: () => navigation.navigate("Settings"),
     },
   ];
+  const addPlaceAction: IconAction = {
+    icon: "plus",
+    label: t("places.add"),
+    onPress: () => navigation.navigate("PlaceEditor", {}),
+  };
 
   if (places.length === 0) {
     return (
@@ -38,17 +42,11 @@ export function PlacesScreen(): ReactElement {
       title={t("tabs.places")}
       actions={actions}
       isScrollable={false}
-      floatingAction={{
-        icon: "plus",
-        label: t("places.add"),
-        onPress: () => navigation.navigate("PlaceEditor", {}),
-      }}
+      floatingAction={hasAppointments ? addPlaceAction : undefined}
       footer={
         !hasAppointments && (
           <>
-            <AppText isMuted isCentered>
-              {t("places.nextStep")}
-            </AppText>
+            <Button {...addPlaceAction} variant="text" size="compact" />
             <Button
               label={t("appointments.emptyAction")}
               onPress={addAppointment}
