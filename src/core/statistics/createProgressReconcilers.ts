@@ -1,7 +1,8 @@
 import type { AppContext, Reconciler } from "../state/Reconciler";
+import { createArchiveReconciler } from "./createArchiveReconciler";
 
 export function createProgressReconcilers(
-  _context: AppContext,
+  context: AppContext,
 ): Record<string, Reconciler> {
-  return {};
+  return { archive: createArchiveReconciler(context) };
 }

@@ -1,0 +1,148 @@
+import type { Appointment } from "../../models/Appointment";
+import type { Measurement } from "../../models/HistoryRecord";
+import type { Occurrence } from "../../models/Occurrence";
+import type { Route, RouteStop, TransitRoute } from "../../models/Route";
+import type { StepKind } from "../../models/Step";
+import { getMeasuredSteps } from "../occurrence/routine/routineSelectors";
+import { DAY_MS, SECOND_MS } from "../time/units";
+
+const WALK_KINDS = ["walkToStop", "walkFromStop"] as const;
+type WalkKind = (typeof WALK_KINDS)[number];
+
+/** A duration of an appointment that the app measures. `label` names the step or the stop. */
+export type LearningTarget = {
+  key: string;
+  label: string;
+  currentMin: number;
+} & ({ kind: "step"; stepKind: StepKind } | { kind: WalkKind });
+
+function getStepKey(stepId: string): string {
+  return `step:${stepId}`;
+}
+
+function getWalkKey(kind: WalkKind, placeId: string, stopId: string): string {
+  return `${kind}:${placeId}:${stopId}`;
+}
+
+function getRouteWalkKey(
+  route: TransitRoute,
+  kind: WalkKind,
+  stop: RouteStop,
+): string {
+  const placeId =
+    kind === "walkToStop" ? route.originPlaceId : route.destinationPlaceId;
+  return getWalkKey(kind, placeId, stop.id);
+}
+
+function getStops(
+  route: TransitRoute,
+  kind: WalkKind,
+): TransitRoute["originStops"] {
+  return kind === "walkToStop" ? route.originStops : route.destinationStops;
+}
+
+/** Empty without a plan. */
+export function getOccurrenceWalkKey(
+  { plan, origin, destination }: Occurrence,
+  kind: WalkKind,
+): string {
+  if (!plan) {
+    return "";
+  }
+  return kind === "walkToStop"
+    ? getWalkKey(kind, origin.id, plan.connection.fromStopId)
+    : getWalkKey(kind, destination.id, plan.connection.toStopId);
+}
+
+export function listMeasurements(occurrence: Occurrence): Measurement[] {
+  const { measuredWalkToStopMs, measuredWalkFromStopMs } = occurrence.trip;
+  const durations: [targetKey: string, durationMs: number | null][] = [
+    ...getMeasuredSteps(occurrence).map(
+      ({ stepId, durationMs }): [string, number] => [
+        getStepKey(stepId),
+        durationMs,
+      ],
+    ),
+    [getOccurrenceWalkKey(occurrence, "walkToStop"), measuredWalkToStopMs],
+    [getOccurrenceWalkKey(occurrence, "walkFromStop"), measuredWalkFromStopMs],
+  ];
+  // A change of the clock can yield any duration.
+  return durations.flatMap(([targetKey, durationMs]) =>
+    durationMs !== null && durationMs > 0 && durationMs < DAY_MS
+      ? { targetKey, durationSec: Math.round(durationMs / SECOND_MS) }
+      : [],
+  );
+}
+
+function listWalkTargets(route: Route): LearningTarget[] {
+  if (route.mode !== "transit") {
+    return [];
+  }
+  return WALK_KINDS.flatMap((kind) =>
+    getStops(route, kind).map((stop) => ({
+      kind,
+      key: getRouteWalkKey(route, kind, stop),
+      label: stop.name,
+      currentMin: stop.walkMin,
+    })),
+  );
+}
+
+export function listLearningTargets({
+  steps,
+  routes,
+}: Appointment): LearningTarget[] {
+  // The routes from two origins can share the walk to the destination.
+  const walkTargets = new Map(
+    routes.flatMap(listWalkTargets).map((target) => [target.key, target]),
+  );
+  return [
+    ...steps.map(({ id, kind, label, durationMin }): LearningTarget => ({
+      kind: "step",
+      stepKind: kind,
+      key: getStepKey(id),
+      label,
+      currentMin: durationMin,
+    })),
+    ...walkTargets.values(),
+  ];
+}
+
+function setWalkDuration(
+  route: TransitRoute,
+  targetKey: string,
+  walkMin: number,
+): TransitRoute {
+  function updateStops(kind: WalkKind): TransitRoute["originStops"] {
+    const updateStop = (stop: RouteStop) =>
+      getRouteWalkKey(route, kind, stop) === targetKey
+        ? { ...stop, walkMin }
+        : stop;
+    const [chosenStop, ...otherStops] = getStops(route, kind);
+    return [updateStop(chosenStop), ...otherStops.map(updateStop)];
+  }
+
+  return {
+    ...route,
+    originStops: updateStops("walkToStop"),
+    destinationStops: updateStops("walkFromStop"),
+  };
+}
+
+export function setTargetDuration(
+  appointment: Appointment,
+  targetKey: string,
+  durationMin: number,
+): Appointment {
+  return {
+    ...appointment,
+    steps: appointment.steps.map((step) =>
+      getStepKey(step.id) === targetKey ? { ...step, durationMin } : step,
+    ),
+    routes: appointment.routes.map((route) =>
+      route.mode === "transit"
+        ? setWalkDuration(route, targetKey, durationMin)
+        : route,
+    ),
+  };
+}
