@@ -1,15 +1,19 @@
-/** Synthesizes the alarm sounds into assets/sounds/. Usage: npx tsx scripts/generateAlarmSounds.ts */
+/** Synthesizes the alarm sounds, and the variants that only iOS needs. Usage: npm run sounds */
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+
+import { createMp3Encoder } from "wasm-media-encoders";
 
 import type { AlarmSound } from "../src/models/AlarmSchedule";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/sounds");
+const IOS_OUTPUT_DIRECTORY = path.join(__dirname, "../ios/Startklar/Sounds");
 const SAMPLE_RATE_HZ = 22_050;
 const LOOP_DURATION_SEC = 8;
 const SAMPLE_COUNT = SAMPLE_RATE_HZ * LOOP_DURATION_SEC;
 const ATTACK_SEC = 0.006;
 const PEAK_AMPLITUDE = 0.9;
+const LOW_PEAK_AMPLITUDE = 0.2;
 const BYTES_PER_SAMPLE = 2;
 
 interface Note {
@@ -116,16 +120,19 @@ function synthesizeLoop({ notes, overtones }: Composition): Float64Array {
   return samples;
 }
 
-/** 16-bit mono PCM, which both Android and iOS notifications play. */
-function encodeWav(samples: Float64Array): Buffer {
+function scaleToPeak(samples: Float64Array, amplitude: number): Float64Array {
   const peak = samples.reduce(
     (max, value) => Math.max(max, Math.abs(value)),
     0,
   );
+  return samples.map((value) => (value / peak) * amplitude);
+}
+
+/** 16-bit mono PCM, which both Android and iOS notifications play. */
+function encodeWav(samples: Float64Array): Buffer {
   const data = Buffer.alloc(samples.length * BYTES_PER_SAMPLE);
   samples.forEach((value, index) => {
-    const level = Math.round((value / peak) * PEAK_AMPLITUDE * 0x7fff);
-    data.writeInt16LE(level, index * BYTES_PER_SAMPLE);
+    data.writeInt16LE(Math.round(value * 0x7fff), index * BYTES_PER_SAMPLE);
   });
 
   const header = Buffer.alloc(44);
@@ -144,10 +151,38 @@ function encodeWav(samples: Float64Array): Buffer {
   return Buffer.concat([header, data]);
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const [name, composition] of Object.entries(COMPOSITIONS)) {
-  writeFileSync(
-    path.join(OUTPUT_DIRECTORY, `alarm_${name}.wav`),
-    encodeWav(synthesizeLoop(composition)),
-  );
+async function encodeMp3(samples: Float64Array): Promise<Buffer> {
+  const encoder = await createMp3Encoder();
+  encoder.configure({ sampleRate: SAMPLE_RATE_HZ, channels: 1, bitrate: 64 });
+  // The encoder reuses its output buffer, so the frames are copied before the next call.
+  const frames = Buffer.from(encoder.encode([Float32Array.from(samples)]));
+  return Buffer.concat([frames, encoder.finalize()]);
 }
+
+function writeSound(directory: string, fileName: string, data: Buffer): void {
+  mkdirSync(directory, { recursive: true });
+  writeFileSync(path.join(directory, fileName), data);
+}
+
+async function writeSounds(): Promise<void> {
+  for (const [name, composition] of Object.entries(COMPOSITIONS)) {
+    const samples = scaleToPeak(synthesizeLoop(composition), PEAK_AMPLITUDE);
+    writeSound(OUTPUT_DIRECTORY, `alarm_${name}.wav`, encodeWav(samples));
+  }
+
+  const sunrise = synthesizeLoop(COMPOSITIONS.sunrise);
+  const iosSounds = {
+    // AlarmKit has no volume parameter.
+    "volume_low.wav": encodeWav(scaleToPeak(sunrise, LOW_PEAK_AMPLITUDE)),
+    "volume_silent.wav": encodeWav(new Float64Array(SAMPLE_RATE_HZ)),
+    // react-native-incall-manager plays only a file of this name.
+    "incallmanager_ringtone.mp3": await encodeMp3(
+      scaleToPeak(sunrise, PEAK_AMPLITUDE),
+    ),
+  };
+  for (const [fileName, data] of Object.entries(iosSounds)) {
+    writeSound(IOS_OUTPUT_DIRECTORY, fileName, data);
+  }
+}
+
+void writeSounds();
