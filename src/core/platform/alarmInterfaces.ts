@@ -29,6 +29,8 @@ export interface LocalNotification {
   link: string;
   /** A button that opens its own link. */
   action?: { label: string; link: string };
+  /** Appears without a sound, whatever its channel. */
+  isSilent?: boolean;
 }
 
 export interface ScheduledNotification extends LocalNotification {

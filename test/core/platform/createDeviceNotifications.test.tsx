@@ -1,4 +1,8 @@
-import notifee, { AlarmType, TriggerType } from "@notifee/react-native";
+import notifee, {
+  AlarmType,
+  AndroidGroupAlertBehavior,
+  TriggerType,
+} from "@notifee/react-native";
 import { Platform } from "react-native";
 
 import { createFakeClock } from "../../../dev/fakes/createFakeClock";
@@ -132,4 +136,16 @@ test("does not cancel a notification that the system is about to deliver", async
   );
 
   expect(notifee.cancelTriggerNotification).not.toHaveBeenCalled();
+});
+
+test("shows a silent notification in its channel without a sound", async () => {
+  await setUpNotifications().showNotification({ ...reminder, isSilent: true });
+
+  const [{ android, ios }] = notifee.displayNotification.mock.calls[0];
+  expect(android).toMatchObject({
+    channelId: "reminder",
+    groupId: "silent",
+    groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+  });
+  expect(ios.sound).toBeUndefined();
 });

@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   type AndroidChannel,
+  AndroidGroupAlertBehavior,
   AndroidImportance,
   AndroidNotificationSetting,
   AndroidStyle,
@@ -41,13 +42,14 @@ function escapeForPlatform(text: string): string {
 }
 
 function toNotifeeNotification(
-  { id, channel, title, body, link, action }: LocalNotification,
+  { id, channel, title, body, link, action, isSilent }: LocalNotification,
   settings: NotificationSettings,
 ): Notification {
   const isAlarm = channel === "alarm";
   const isCritical =
     isAlarm && settings.ios.criticalAlert === IOSNotificationSetting.ENABLED;
   const ordinaryLevel = channel === "notice" ? "active" : "timeSensitive";
+  const hasSound = channel !== "notice" && !isSilent;
   const bodyText = escapeForPlatform(body);
   return {
     id,
@@ -59,6 +61,11 @@ function toNotifeeNotification(
       smallIcon: "ic_notification",
       loopSound: isAlarm,
       pressAction: { id: "default" },
+      // The channel fixes the sound, unless a group leaves alerting to its summary.
+      ...(isSilent && {
+        groupId: "silent",
+        groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+      }),
       actions: action
         ? [
             {
@@ -72,9 +79,7 @@ function toNotifeeNotification(
       }),
     },
     ios: {
-      ...(channel !== "notice" && {
-        sound: isAlarm ? `${ALARM_SOUND}.wav` : "default",
-      }),
+      ...(hasSound && { sound: isAlarm ? `${ALARM_SOUND}.wav` : "default" }),
       ...(action && { categoryId: action.label }),
       critical: isCritical,
       interruptionLevel: isCritical ? "critical" : ordinaryLevel,
