@@ -9,9 +9,11 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SYSTEM_EXEMPTED" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+    <!-- Libraries declare this with another maxSdkVersion, or with none. -->
     <uses-permission
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
-        android:maxSdkVersion="32" />
+        android:maxSdkVersion="32"
+        tools:node="replace" />
     <uses-permission android:name="android.permission.USE_EXACT_ALARM" />
     <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" />
     <uses-permission android:name="android.permission.VIBRATE" />
@@ -34,6 +36,11 @@
         tools:node="remove" />
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
+        tools:node="remove" />
+
+    <!-- From react-native-background-fetch, which the app uses only on iOS. -->
+    <uses-permission
+        android:name="android.permission.GET_TASKS"
         tools:node="remove" />
 
     <uses-feature
@@ -219,7 +226,7 @@
             android:name="com.google.android.geo.API_KEY"
             android:value="${googleMapsApiKey}" />
 
-        <!-- WorkManager initializes on demand: this provider is absent from a process that began before unlock. -->
+        <!-- WorkManager initializes on demand: in a process that began before the first unlock, this provider starts late. -->
         <provider
             android:name="androidx.startup.InitializationProvider"
             android:authorities="${applicationId}.androidx-startup"
