@@ -95,6 +95,8 @@ export function DepartureWidget({
         truncate="END"
         style={{ ...textStyle, fontFamily: fontFamilies.bold }}
       />
+      {/* `space-between` would also leave a gap for each absent child. */}
+      <FlexWidget style={styles.flexible} />
       {hasTime && (
         <FlexWidget style={size === "small" ? styles.column : styles.row}>
           <FlexWidget>
@@ -134,12 +136,14 @@ export function DepartureWidget({
           .slice(0, MAX_STEP_COUNT)
           .map(({ id, label, durationText }) => (
             <FlexWidget key={id} style={styles.row}>
-              <TextWidget
-                text={label}
-                maxLines={1}
-                truncate="END"
-                style={textStyle}
-              />
+              <FlexWidget style={styles.flexible}>
+                <TextWidget
+                  text={label}
+                  maxLines={1}
+                  truncate="END"
+                  style={textStyle}
+                />
+              </FlexWidget>
               <TextWidget text={durationText} style={textStyle} />
             </FlexWidget>
           ))}
@@ -151,10 +155,10 @@ const styles = {
   widget: {
     width: "match_parent",
     height: "match_parent",
-    justifyContent: "space-between",
     borderRadius: radii.card,
     padding: spacing.lg,
   },
+  flexible: { flex: 1 },
   column: { flexDirection: "column" },
   row: {
     width: "match_parent",

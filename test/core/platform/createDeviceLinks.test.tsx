@@ -64,3 +64,15 @@ test("starts at the invite link that launched the app", async () => {
     "https://startklar.example/join#secret",
   );
 });
+
+test("starts Android at an invite link rather than at a notification that was pressed earlier", async () => {
+  const { links } = setUpLinks("android");
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+  Linking.getInitialURL.mockResolvedValueOnce(
+    "https://startklar.example/join#secret",
+  );
+
+  expect(await links.getInitialLink()).toBe(
+    "https://startklar.example/join#secret",
+  );
+});

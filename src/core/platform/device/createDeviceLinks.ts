@@ -53,9 +53,10 @@ export function createDeviceLinks(): Links {
         Platform.OS === "android"
           ? await notifee.getInitialNotification()
           : null;
-      const systemLink = initialNotification
-        ? getPressedLink(initialNotification)
-        : await Linking.getInitialURL();
+      // Notifee keeps a press until it is read, so it can be older than the URL of this launch.
+      const systemLink =
+        (await Linking.getInitialURL()) ??
+        (initialNotification && getPressedLink(initialNotification));
       const link = pendingLink ?? systemLink ?? null;
       pendingLink = null;
       return link;
