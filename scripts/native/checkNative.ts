@@ -4,10 +4,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { androidChecks } from "./android/androidChecks";
+import { iosChecks } from "./ios/iosChecks";
 import type { CheckContext, NativeCheck } from "./NativeCheck";
 import { soundCheck } from "./soundCheck";
 
-const CHECKS: NativeCheck[] = [soundCheck, ...androidChecks];
+const CHECKS: NativeCheck[] = [soundCheck, ...androidChecks, ...iosChecks];
 
 async function runCheck(
   check: NativeCheck,
