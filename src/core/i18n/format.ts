@@ -55,6 +55,11 @@ export function formatDayAndMonth(t: TFunction, date: string): string {
   });
 }
 
+/** "12. Jan. 2027" */
+export function formatFullDate(t: TFunction, date: string): string {
+  return `${formatDayAndMonth(t, date)} ${date.slice(0, 4)}`;
+}
+
 /** "Januar 2027" */
 export function formatMonth(t: TFunction, date: string): string {
   return `${getName(t, "months", Number(date.slice(5, 7)))} ${date.slice(0, 4)}`;

@@ -1,0 +1,44 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useAppTheme } from "../../../app/theme";
+import { newBadgesAtom, statisticsAtom } from "../../../atoms/progressAtoms";
+import { Chip } from "../../../components/Chip";
+import { BadgeCelebration } from "./BadgeCelebration";
+
+interface ArrivalRewardsProps {
+  date: string;
+}
+
+/** The streak, if `date` has extended it, and the badges earned on that date. */
+export function ArrivalRewards({ date }: ArrivalRewardsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tight } = useAppTheme().buffer;
+  const statistics = useAtomValue(statisticsAtom);
+  const badges = useAtomValue(newBadgesAtom).filter(
+    ({ earnedDate }) => earnedDate === date,
+  );
+  const day = statistics?.recentDays.find((recent) => recent.date === date);
+  const count = statistics?.streak.currentDayCount ?? 0;
+
+  return (
+    <>
+      {day?.outcome === "onTime" && count > 1 && (
+        <Chip
+          icon="fire"
+          label={`${count} ${t("statistics.streak.label", { count })}`}
+          color={tight.color}
+          backgroundColor={tight.container}
+          style={styles.chip}
+        />
+      )}
+      {badges.length > 0 && <BadgeCelebration badges={badges} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: "center" },
+});

@@ -1,0 +1,81 @@
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
+
+import { spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import type { Badge } from "../../../core/statistics/listBadges";
+import { BadgeEmblem } from "./BadgeEmblem";
+
+const SPRING = { duration: 700, dampingRatio: 0.5 };
+
+interface BadgeCelebrationProps {
+  /** At least one. */
+  badges: Badge[];
+  children?: ReactNode;
+}
+
+export function BadgeCelebration({
+  badges,
+  children,
+}: BadgeCelebrationProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { haptics } = useRuntime().dependencies;
+  const entrance = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scale: entrance.get() },
+      { rotate: `${(entrance.get() - 1) * 90}deg` },
+    ],
+  }));
+
+  useEffect(() => {
+    // `withSpring` jumps to its target when the system reduces motion.
+    entrance.set(withSpring(1, SPRING));
+    haptics.playFeedback("success");
+  }, [entrance, haptics]);
+
+  return (
+    <Card backgroundColor={colors.primaryContainer}>
+      <View style={styles.emblems}>
+        {badges.map((badge) => (
+          <Animated.View key={badge.code} style={entranceStyle}>
+            <BadgeEmblem badge={badge} size={badges.length > 3 ? 56 : 80} />
+          </Animated.View>
+        ))}
+      </View>
+      <View aria-live="polite">
+        <AppText
+          role="heading"
+          variant="subtitle"
+          color={colors.onPrimaryContainer}
+          isCentered
+        >
+          {t("badges.new", { count: badges.length })}
+        </AppText>
+        <AppText color={colors.onPrimaryContainer} isCentered>
+          {badges.map(({ code }) => t(`badges.name.${code}`)).join(" · ")}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  emblems: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: spacing.sm,
+  },
+});
