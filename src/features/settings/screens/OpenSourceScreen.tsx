@@ -1,0 +1,68 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
+
+import { spacing } from "../../../app/spacing";
+import { AppText } from "../../../components/AppText";
+import { Row } from "../../../components/Row";
+import { Screen } from "../../../components/Screen";
+import { Sheet } from "../../../components/Sheet";
+import notices from "../../../generated/notices.json";
+
+type Notice = (typeof notices.packages)[number];
+
+export function OpenSourceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
+
+  function renderNotice({ item }: { item: Notice }): ReactElement {
+    return (
+      <>
+        <Divider bold />
+        <Row
+          label={item.name}
+          description={item.license}
+          onPress={() => setOpenNotice(item)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t("openSource.title")} isScrollable={false}>
+      <FlashList
+        data={notices.packages}
+        keyExtractor={({ name }) => name}
+        renderItem={renderNotice}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <AppText isMuted style={styles.introduction}>
+            {t("openSource.intro")}
+          </AppText>
+        }
+      />
+      {openNotice && (
+        <Sheet
+          isVisible
+          title={openNotice.name}
+          onClose={() => setOpenNotice(null)}
+        >
+          <AppText variant="label" style={styles.text}>
+            {openNotice.copyright}
+          </AppText>
+          <AppText variant="caption" isMuted style={styles.text}>
+            {notices.texts[openNotice.textIndex]}
+          </AppText>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.xl },
+  introduction: { marginBottom: spacing.lg },
+  text: { marginHorizontal: spacing.sm },
+});
