@@ -52,7 +52,9 @@ export async function setUpEntry(
 /** Imitates the system's font size, which react-native-web ignores. */
 export function scaleFonts(fontScale: number): void {
   const texts = [
-    ...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
+    ...document.querySelectorAll<HTMLElement>(
+      "[dir=auto], [dir=auto] span, input, textarea",
+    ),
   ]
     .map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);

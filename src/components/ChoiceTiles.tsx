@@ -10,6 +10,8 @@ import { Touchable } from "./Touchable";
 
 /** The least width of a tile at the default font size. */
 const TILE_WIDTHS = { regular: 88, wide: 128 };
+/** Keeps two regular tiles on a line at the largest font size. */
+const MAX_WIDTH_SCALE = 1.75;
 
 type TileSize = keyof typeof TILE_WIDTHS | "iconOnly";
 
@@ -39,7 +41,13 @@ function Tile({
         styles.tile,
         size === "iconOnly"
           ? styles.iconTile
-          : [styles.labelledTile, { flexBasis: TILE_WIDTHS[size] * fontScale }],
+          : [
+              styles.labelledTile,
+              {
+                flexBasis:
+                  TILE_WIDTHS[size] * Math.min(fontScale, MAX_WIDTH_SCALE),
+              },
+            ],
         {
           backgroundColor: isSelected
             ? colors.primaryContainer

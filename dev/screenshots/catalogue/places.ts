@@ -1,136 +1,135 @@
-import type { TFunction } from "i18next";
-import type { Page } from "playwright-core";
+import type { ParseKeys } from "i18next";
 
+import type { Place } from "../../../src/models/Place";
+import type { StackParams } from "../../../src/navigation/routeTypes";
+import { changePlace, LONG_PLACE_FIELDS } from "../../examples/changePlace";
 import {
   saveHomeAndSchool,
   saveSchoolExample,
   saveTrainingExample,
 } from "../../examples/schoolExample";
-import { changePlace, LONG_PLACE_FIELDS } from "../../examples/changePlace";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
 import { pressButtons } from "../pressButtons";
 
-const openTab = (phone: Phone) => phone.navigate("Tabs", { screen: "Places" });
-const openNewHome = (phone: Phone) =>
-  phone.navigate("PlaceEditor", { kind: "home" });
+type SetUp = NonNullable<CatalogueEntry["setUp"]>;
+type Interact = NonNullable<CatalogueEntry["interact"]>;
+type Prepare = (phone: Phone) => unknown;
 
-async function openNewHomeOffline(phone: Phone): Promise<void> {
-  phone.device.network.setOnline(false);
-  await openNewHome(phone);
+function openTab(prepare?: Prepare): SetUp {
+  return async (phone) => {
+    await prepare?.(phone);
+    await phone.navigate("Tabs", { screen: "Places" });
+  };
 }
 
-async function openSavedHome(
-  phone: Phone,
-  changes: Parameters<typeof changePlace>[2] = {},
-): Promise<void> {
-  await saveSchoolExample(phone.runtime);
-  await changePlace(phone.runtime, "home", changes);
-  await phone.navigate("PlaceEditor", { placeId: "home" });
+function openEditor(
+  params: StackParams["PlaceEditor"],
+  prepare?: Prepare,
+): SetUp {
+  return async (phone) => {
+    await prepare?.(phone);
+    await phone.navigate("PlaceEditor", params);
+  };
 }
 
-async function searchFor(
-  page: Page,
-  t: TFunction,
-  text: string,
-): Promise<void> {
-  await page.getByLabel(t("placeSearch.label")).fill(text);
-  await page.getByRole("progressbar").waitFor({ state: "detached" });
+function openNewHome(prepare?: Prepare): SetUp {
+  return openEditor({ kind: "home" }, prepare);
 }
 
-const pressCurrentLocation: CatalogueEntry["interact"] = (page, t) =>
-  pressButtons(page, t("placeSearch.currentLocation"));
+function openSavedHome(changes: Partial<Place> = {}): SetUp {
+  return openEditor({ placeId: "home" }, async ({ runtime }) => {
+    await saveSchoolExample(runtime);
+    await changePlace(runtime, "home", changes);
+  });
+}
+
+function searchFor(text: string, ...buttonNames: string[]): Interact {
+  return async (page, t) => {
+    await page.getByLabel(t("placeSearch.label")).fill(text);
+    await page.getByRole("progressbar").waitFor({ state: "detached" });
+    await pressButtons(page, ...buttonNames);
+  };
+}
+
+function pressLabels(...labelKeys: ParseKeys[]): Interact {
+  return (page, t) =>
+    pressButtons(page, ...labelKeys.map((labelKey) => t(labelKey)));
+}
+
+const goOffline: Prepare = ({ device }) => device.network.setOnline(false);
+const savePlaces: Prepare = ({ runtime }) => saveHomeAndSchool(runtime);
+const pressCurrentLocation = pressLabels("placeSearch.currentLocation");
 
 export const entries: CatalogueEntry[] = [
-  { name: "empty", setUp: openTab },
-  {
-    name: "before-first-appointment",
-    setUp: async (phone) => {
-      await saveHomeAndSchool(phone.runtime);
-      await openTab(phone);
-    },
-  },
+  { name: "empty", setUp: openTab() },
+  { name: "before-first-appointment", setUp: openTab(savePlaces) },
   {
     name: "list-long-names",
-    setUp: async (phone) => {
-      await saveSchoolExample(phone.runtime);
-      await saveTrainingExample(phone.runtime);
-      await changePlace(phone.runtime, "school", LONG_PLACE_FIELDS);
-      await openTab(phone);
-    },
+    setUp: openTab(async ({ runtime }) => {
+      await saveSchoolExample(runtime);
+      await saveTrainingExample(runtime);
+      await changePlace(runtime, "school", LONG_PLACE_FIELDS);
+    }),
   },
-  { name: "search", setUp: openNewHome },
+  { name: "search", setUp: openNewHome() },
   {
     name: "search-results",
-    setUp: async (phone) => {
-      await saveHomeAndSchool(phone.runtime);
-      await phone.navigate("PlaceEditor", {});
-    },
-    interact: (page, t) => searchFor(page, t, "se"),
+    setUp: openEditor({}, savePlaces),
+    interact: searchFor("S Erlenbrück"),
   },
   {
     name: "search-no-result",
-    setUp: openNewHome,
-    interact: (page, t) => searchFor(page, t, "Xqzzy"),
+    setUp: openNewHome(),
+    interact: searchFor("Xqzzy"),
   },
   {
     name: "search-offline",
-    setUp: openNewHomeOffline,
-    interact: (page, t) => searchFor(page, t, "Freib"),
+    setUp: openNewHome(goOffline),
+    interact: searchFor("Freib"),
   },
   {
     name: "location-denied",
     permissionStatus: "blocked",
-    setUp: openNewHome,
+    setUp: openNewHome(),
     interact: pressCurrentLocation,
   },
   {
     name: "location-failed",
-    setUp: async (phone) => {
-      phone.device.location.setPosition(null);
-      await openNewHome(phone);
-    },
+    setUp: openNewHome(({ device }) => device.location.setPosition(null)),
     interact: pressCurrentLocation,
   },
   {
     name: "no-map-key",
-    setUp: async (phone) => {
-      phone.runtime.dependencies.MapView = null;
-      await openNewHome(phone);
-    },
+    setUp: openNewHome(({ runtime }) => {
+      runtime.dependencies.MapView = null;
+    }),
   },
   {
     name: "pin",
-    setUp: openSavedHome,
-    interact: (page, t) =>
-      pressButtons(page, t("placeEditor.changeLocation"), t("placeSearch.map")),
+    setUp: openSavedHome(),
+    interact: pressLabels("placeEditor.changeLocation", "placeSearch.map"),
   },
   {
     name: "pin-offline",
-    setUp: openNewHomeOffline,
-    interact: (page, t) => pressButtons(page, t("placeSearch.map")),
+    setUp: openNewHome(goOffline),
+    interact: pressLabels("placeSearch.map"),
   },
-  { name: "new-home", setUp: openNewHome, interact: pressCurrentLocation },
+  { name: "new-home", setUp: openNewHome(), interact: pressCurrentLocation },
   {
     name: "new-home-approximate",
-    setUp: openNewHomeOffline,
-    interact: async (page, t) => {
-      await searchFor(page, t, "Greifswald");
-      await pressButtons(page, "Greifswald");
-    },
+    setUp: openNewHome(goOffline),
+    interact: searchFor("Greifswald", "Greifswald"),
   },
-  {
-    name: "municipal-holidays",
-    setUp: (phone) => openSavedHome(phone, { federalState: "BY" }),
-  },
+  { name: "municipal-holidays", setUp: openSavedHome({ federalState: "BY" }) },
   {
     name: "federal-states",
-    setUp: openSavedHome,
-    interact: (page, t) => pressButtons(page, t("holidayRegion.federalState")),
+    setUp: openSavedHome(),
+    interact: pressLabels("holidayRegion.federalState"),
   },
   {
     name: "delete",
-    setUp: openSavedHome,
-    interact: (page, t) => pressButtons(page, t("placeEditor.delete")),
+    setUp: openSavedHome(),
+    interact: pressLabels("placeEditor.delete"),
   },
 ];

@@ -1,8 +1,8 @@
 import {
   type Coordinate,
   FEDERAL_STATES,
-  federalStateSchema,
   type FederalState,
+  federalStateSchema,
 } from "@startklar/api-schema/public";
 
 // The list is one string of records: federal state (1 digit), latitude (2), longitude (2), name.

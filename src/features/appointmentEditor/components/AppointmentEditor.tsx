@@ -1,12 +1,14 @@
 import { MAX_TITLE_LENGTH } from "@startklar/api-schema/account";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { Button } from "../../../components/Button";
 import { DeleteButton } from "../../../components/DeleteButton";
 import { DiscardChangesGuard } from "../../../components/DiscardChangesGuard";
 import { FieldError } from "../../../components/FieldError";
 import { FormTextField } from "../../../components/FormTextField";
+import { PlanLock } from "../../../components/PlanLock";
 import { Screen } from "../../../components/Screen";
 import { setRoute } from "../../../core/planning/routes";
 import type { Appointment } from "../../../models/Appointment";
@@ -14,10 +16,10 @@ import { SharingSection } from "../../family/components/SharingSection";
 import type { AddedPlace } from "../AddedPlace";
 import { type AppointmentBase, finalizeDraft } from "../appointmentDraft";
 import type { AppointmentFormValues } from "../appointmentForm";
-import type { EditorSheetName } from "../SectionProps";
 import { useAppointmentActions } from "../hooks/useAppointmentActions";
 import { useAppointmentForm } from "../hooks/useAppointmentForm";
 import { usePlanPreview } from "../hooks/usePlanPreview";
+import type { EditorSheetName } from "../SectionProps";
 import { DestinationTiles } from "./DestinationTiles";
 import { EditorSheet } from "./EditorSheet";
 import { PreviewMessage } from "./PreviewMessage";
@@ -25,6 +27,9 @@ import { PreviewSummary } from "./PreviewSummary";
 import { RoutineRows } from "./RoutineRows";
 import { ScheduleCard } from "./ScheduleCard";
 import { TextLink } from "./TextLink";
+
+/** At the default font size. Below it the preview would crowd out the form, and scrolls with it. */
+const MIN_HEIGHT_FOR_FOOTER_PREVIEW = 600;
 
 interface AppointmentEditorProps {
   base: AppointmentBase;
@@ -48,6 +53,8 @@ export function AppointmentEditor({
   const { isFinished, saveAppointment, deleteAppointment } =
     useAppointmentActions(!saved);
   const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomInFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER_PREVIEW;
   const sectionProps = { draft, onChange, onOpenSheet: setOpenSheet };
   const lacksPlan = !firstProblem && !preview.isLoading && !preview.route;
 
@@ -67,6 +74,26 @@ export function AppointmentEditor({
     ),
   );
 
+  const saveButton = (
+    <Button
+      label={t(lacksPlan ? "editor.saveAnyway" : "common.save")}
+      isLoading={isSubmitting}
+      onPress={submitForm}
+    />
+  );
+  const summary = firstProblem ? (
+    <PreviewMessage
+      icon="information-outline"
+      message={t(firstProblem.messageKey)}
+    />
+  ) : (
+    <PreviewSummary
+      draft={draft}
+      preview={preview}
+      onChangeTravel={() => setOpenSheet("travel")}
+    />
+  );
+
   return (
     <Screen
       title={t(saved ? "editor.editTitle" : "editor.newTitle")}
@@ -74,23 +101,8 @@ export function AppointmentEditor({
       isFooterRaised
       footer={
         <>
-          {firstProblem ? (
-            <PreviewMessage
-              icon="information-outline"
-              message={t(firstProblem.messageKey)}
-            />
-          ) : (
-            <PreviewSummary
-              draft={draft}
-              preview={preview}
-              onChangeTravel={() => setOpenSheet("travel")}
-            />
-          )}
-          <Button
-            label={t(lacksPlan ? "editor.saveAnyway" : "common.save")}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
+          {hasRoomInFooter && summary}
+          {saved ? <PlanLock>{saveButton}</PlanLock> : saveButton}
         </>
       }
     >
@@ -102,6 +114,7 @@ export function AppointmentEditor({
           getErrorMessage("weekdays") ?? getErrorMessage("oneOffDate")
         }
       />
+      {!hasRoomInFooter && summary}
       <RoutineRows {...sectionProps} />
       <FieldError
         message={getErrorMessage("originPlaceId") ?? getErrorMessage("routes")}
@@ -125,12 +138,14 @@ export function AppointmentEditor({
         onChange={onChange}
       />
       {saved && (
-        <DeleteButton
-          label={t("editor.delete")}
-          title={t("editor.deleteTitle", { title: saved.title })}
-          message={t("editor.deleteMessage")}
-          onDelete={() => deleteAppointment(saved.id)}
-        />
+        <PlanLock hidesExplanation>
+          <DeleteButton
+            label={t("editor.delete")}
+            title={t("editor.deleteTitle", { title: saved.title })}
+            message={t("editor.deleteMessage")}
+            onDelete={() => deleteAppointment(saved.id)}
+          />
+        </PlanLock>
       )}
       {openSheet && <EditorSheet {...sectionProps} name={openSheet} />}
       <DiscardChangesGuard hasUnsavedChanges={isDirty && !isFinished} />

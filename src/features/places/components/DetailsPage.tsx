@@ -13,6 +13,7 @@ import { FieldError } from "../../../components/FieldError";
 import { FormTextField } from "../../../components/FormTextField";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
+import { PlanLock } from "../../../components/PlanLock";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
@@ -53,6 +54,13 @@ export function DetailsPage({
     isHome && region.federalState !== savedPlace?.federalState
       ? region.federalState
       : null;
+  const saveButton = (
+    <Button
+      label={t(unconfirmedState ? "placeEditor.confirmAndSave" : "common.save")}
+      isLoading={isSubmitting || isLocating}
+      onPress={onSave}
+    />
+  );
 
   return (
     <Screen
@@ -75,13 +83,7 @@ export function DetailsPage({
                 : undefined
             }
           />
-          <Button
-            label={t(
-              unconfirmedState ? "placeEditor.confirmAndSave" : "common.save",
-            )}
-            isLoading={isSubmitting || isLocating}
-            onPress={onSave}
-          />
+          {savedPlace ? <PlanLock>{saveButton}</PlanLock> : saveButton}
         </>
       }
     >
@@ -130,12 +132,14 @@ export function DetailsPage({
         </>
       )}
       {savedPlace && (
-        <DeleteButton
-          label={t("placeEditor.delete")}
-          title={t("placeEditor.deletion.title", { name: savedPlace.name })}
-          message={describePlaceDeletion(t, savedPlace, places, appointments)}
-          onDelete={onDelete}
-        />
+        <PlanLock hidesExplanation>
+          <DeleteButton
+            label={t("placeEditor.delete")}
+            title={t("placeEditor.deletion.title", { name: savedPlace.name })}
+            message={describePlaceDeletion(t, savedPlace, places, appointments)}
+            onDelete={onDelete}
+          />
+        </PlanLock>
       )}
     </Screen>
   );

@@ -51,7 +51,7 @@ export function PlaceList({ places }: PlaceListProps): ReactElement {
             <Row
               leading={<IconTile icon={PLACE_KIND_ICONS[kind]} />}
               label={name}
-              description={address}
+              description={address === name ? undefined : address}
               onPress={() =>
                 navigation.navigate("PlaceEditor", { placeId: id })
               }

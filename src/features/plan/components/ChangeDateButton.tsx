@@ -1,8 +1,11 @@
+import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { mustAskAdminAtom } from "../../../atoms/morningAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Button } from "../../../components/Button";
+import { PlanLock } from "../../../components/PlanLock";
 import { Sheet } from "../../../components/Sheet";
 import { TimePickerDialog } from "../../../components/TimePickerDialog";
 import { getBerlinTime, toBerlinInstant } from "../../../core/time/berlinTime";
@@ -10,6 +13,7 @@ import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { Appointment, DateChange } from "../../../models/Appointment";
 import type { Occurrence } from "../../../models/Occurrence";
+import { CantGoSheet } from "../../morning/components/CantGoSheet";
 import { DateChangeOptions } from "./DateChangeOptions";
 
 interface ChangeDateButtonProps {
@@ -24,8 +28,11 @@ export function ChangeDateButton({
   const { t } = useTranslation();
   const { clock } = useRuntime().dependencies;
   const dispatchEvent = useDispatchEvent();
+  const mustAskAdmin = useAtomValue(mustAskAdminAtom);
   const showMessage = useShowMessage();
-  const [openDialog, setOpenDialog] = useState<"options" | "time" | null>(null);
+  const [openDialog, setOpenDialog] = useState<
+    "options" | "time" | "cantGo" | null
+  >(null);
   const { appointmentId, arriveByMs, date } = occurrence;
 
   async function saveChanges(changes: Partial<DateChange>): Promise<void> {
@@ -43,7 +50,7 @@ export function ChangeDateButton({
   }
 
   return (
-    <>
+    <PlanLock>
       <Button
         icon="calendar-edit"
         label={t("dateChange.title")}
@@ -58,6 +65,11 @@ export function ChangeDateButton({
           appointment={appointment}
           occurrence={occurrence}
           onChange={saveChanges}
+          onSkip={() =>
+            mustAskAdmin
+              ? setOpenDialog("cantGo")
+              : saveChanges({ ringMode: "skip" })
+          }
           onPickTime={() => setOpenDialog("time")}
         />
       </Sheet>
@@ -68,6 +80,11 @@ export function ChangeDateButton({
         onConfirm={(arriveAt) => saveChanges({ arriveAt })}
         onCancel={() => setOpenDialog(null)}
       />
-    </>
+      <CantGoSheet
+        occurrenceId={occurrence.id}
+        isVisible={openDialog === "cantGo"}
+        onClose={() => setOpenDialog(null)}
+      />
+    </PlanLock>
   );
 }

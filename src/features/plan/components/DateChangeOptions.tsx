@@ -30,6 +30,7 @@ interface DateChangeOptionsProps {
   occurrence: Occurrence;
   onChange: (changes: Partial<DateChange>) => void;
   onPickTime: () => void;
+  onSkip: () => void;
 }
 
 export function DateChangeOptions({
@@ -37,6 +38,7 @@ export function DateChangeOptions({
   occurrence,
   onChange,
   onPickTime,
+  onSkip,
 }: DateChangeOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { date, destination, origin } = occurrence;
@@ -98,7 +100,7 @@ export function DateChangeOptions({
           icon="alarm-off"
           label={t("dateChange.skip")}
           description={t("dateChange.skipHint")}
-          onPress={() => onChange({ ringMode: "skip" })}
+          onPress={onSkip}
         />
       )}
       {appointment.dateChanges.some((change) => change.date === date) && (

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { planNoticesAtom } from "../../../atoms/planningAtoms";
 import { Banner } from "../../../components/Banner";
 import { NoLiveDataBanner } from "../../../components/NoLiveDataBanner";
+import { PlanLock } from "../../../components/PlanLock";
 import { RouteMap } from "../../../components/RouteMap";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
@@ -98,11 +99,13 @@ export function PlanContent({
         title={t("plan.otherConnection")}
         onClose={closeSheet}
       >
-        <ConnectionChoice
-          appointment={appointment}
-          occurrence={occurrence}
-          onDone={closeSheet}
-        />
+        <PlanLock>
+          <ConnectionChoice
+            appointment={appointment}
+            occurrence={occurrence}
+            onDone={closeSheet}
+          />
+        </PlanLock>
       </Sheet>
       <Sheet
         isVisible={openSheet === "quickStop"}

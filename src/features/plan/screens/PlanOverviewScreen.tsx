@@ -10,6 +10,7 @@ import { occurrencesAtom } from "../../../atoms/stateAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { NoLiveDataBanner } from "../../../components/NoLiveDataBanner";
+import { PlanLock } from "../../../components/PlanLock";
 import { Screen } from "../../../components/Screen";
 import { formatDate } from "../../../core/i18n/format";
 import { PLANNING_WINDOW_DAY_COUNT } from "../../../core/planning/scheduledDays";
@@ -49,7 +50,9 @@ export function PlanOverviewScreen({
         ListHeaderComponent={
           <View style={styles.header}>
             <NoLiveDataBanner />
-            <PauseSection />
+            <PlanLock>
+              <PauseSection />
+            </PlanLock>
             {nextDate !== undefined && nextDate > lastDate && (
               <Banner
                 tone="info"
