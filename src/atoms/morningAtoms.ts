@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
-import { atom } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { selectAtom } from "jotai/utils";
+import { useMemo } from "react";
 
 import { mustAskAdminToCancel } from "../core/account/accountSelectors";
 import { getDetectionStatus } from "../core/occurrence/detection/manualDeparture";
@@ -18,6 +19,15 @@ const COARSE_INTERVAL_MS = 10 * SECOND_MS;
 export const coarseNowMsAtom = atom(
   (get) => Math.floor(get(nowMsAtom) / COARSE_INTERVAL_MS) * COARSE_INTERVAL_MS,
 );
+
+/** Renders again only when the selected value changes. `select` must be memoized. */
+export function useClockSelector<Value>(
+  select: (nowMs: number) => Value,
+): Value {
+  return useAtomValue(
+    useMemo(() => selectAtom(coarseNowMsAtom, select, isEqual), [select]),
+  );
+}
 
 export const morningViewsAtom = selectAtom(
   atom((get) => selectMorningViews(get(appStateAtom), get(nowMsAtom))),

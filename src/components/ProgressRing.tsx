@@ -19,6 +19,8 @@ interface ProgressRingProps {
   strokeWidth?: number;
   color?: string;
   trackColor?: string;
+  /** False for a ring around a picture. */
+  growsWithText?: boolean;
   /** Centred in the ring, and all that a screen reader gets. */
   children?: ReactNode;
 }
@@ -29,13 +31,14 @@ export function ProgressRing({
   strokeWidth = 16,
   color,
   trackColor,
+  growsWithText = true,
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   // The ring grows with the text inside it, as far as the screen allows.
   const size = Math.min(
-    baseSize * Math.sqrt(Math.max(fontScale, 1)),
+    baseSize * Math.sqrt(growsWithText ? Math.max(fontScale, 1) : 1),
     width - 2 * spacing.lg,
   );
   const radius = (size - strokeWidth) / 2;

@@ -5,7 +5,7 @@ import { instantSchema, timeOfDaySchema } from "./primitives";
 import { realtimeSchema, tripProgressSchema } from "./TripProgress";
 
 /** `skippedHoliday` stands for every silent date; `silence` has the reason. */
-export const occurrenceStatusSchema = z.enum([
+const occurrenceStatusSchema = z.enum([
   "planned",
   "waking",
   "ringing",
@@ -60,7 +60,8 @@ const cantGoRequestSchema = cancellationSchema.extend({
   requestedAtMs: instantSchema,
   /** Of this occurrence, this request included. */
   requestCount: z.number().int(),
-  answer: z.enum(["pending", "ok", "goNow", "okLater"]),
+  /** `withdrawn` means that the child left before an answer came. */
+  answer: z.enum(["pending", "withdrawn", "ok", "goNow", "okLater"]),
   laterTime: timeOfDaySchema.nullable(),
 });
 

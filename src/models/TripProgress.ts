@@ -51,4 +51,3 @@ export const realtimeSchema = z.object({
   fetchedAtMs: instantSchema,
   legs: z.array(legRealtimeSchema),
 });
-export type Realtime = z.infer<typeof realtimeSchema>;

@@ -89,7 +89,7 @@ export function createSimulatedUser(
 
   async function cancel() {
     history.mayHaveEnded = true;
-    history.expectedStatus = "cancelled";
+
     if (intent === "cancelOnWatch") {
       device.deviceEvents.appendEvent({
         type: "watchTripCancelled",
@@ -100,6 +100,8 @@ export function createSimulatedUser(
     history.hasEnded =
       intent === "cancelOnWatch" ||
       (await dispatch({ type: "cantGoReported", reason: "sick", note: "" }));
+    // A process that dies right after its write has cancelled without confirming it.
+    history.expectedStatus = history.hasEnded ? "cancelled" : null;
   }
 
   async function leave(nowMs: number) {

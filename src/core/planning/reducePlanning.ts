@@ -7,7 +7,7 @@ import type {
 } from "../../models/PlanningState";
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
 import type { AppEvent } from "../state/AppEvent";
-import { getBerlinDate } from "../time/berlinTime";
+
 import { DAY_MS } from "../time/units";
 import { trackPlusStatus } from "./freeTier";
 import { planAppointment } from "./planAppointment";
@@ -114,9 +114,8 @@ function reducePlanningState(
         ),
       });
     case "schoolHolidaysLoaded": {
-      const periods = event.periods.filter(
-        ({ endDate }) => endDate >= getBerlinDate(nowMs),
-      );
+      // Past periods stay, since a clock that is ahead makes current ones look past.
+      const { periods } = event;
       return updatePlanning(state, {
         schoolHolidays: {
           ...schoolHolidays,

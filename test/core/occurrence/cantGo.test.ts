@@ -92,6 +92,15 @@ describe("a child's request", () => {
     ).toMatchObject({ status: "cancelled", cancellation: { note: "Fieber" } });
   });
 
+  test("is withdrawn when the child leaves after all", () => {
+    expect(
+      answer(askAdults().depart(), { answer: "ok" }).occurrence,
+    ).toMatchObject({
+      status: "underway",
+      cantGoRequest: { answer: "withdrawn" },
+    });
+  });
+
   test("takes only the first answer", () => {
     expect(
       answer(answer(askAdults(), { answer: "goNow" }), { answer: "ok" })

@@ -122,13 +122,36 @@ function getBackgroundRunInstants(state: AppState, nowMs: number): number[] {
     .sort((first, second) => first - second);
 }
 
-function sortPending<Item extends { startAtMs: number; endAtMs: number }>(
-  items: Item[],
+function compareStarts(
+  first: { startAtMs: number },
+  second: { startAtMs: number },
+): number {
+  return first.startAtMs - second.startAtMs;
+}
+
+const getSortedLists = memoizeByLanguage((i18n, occurrences: Occurrence[]) => {
+  const schedules = findActiveOccurrences(occurrences).map((occurrence) =>
+    getOccurrenceSchedule(i18n, occurrence),
+  );
+  return {
+    alarms: schedules.flatMap(({ alarms }) => alarms).sort(compareStarts),
+    trackingWindows: schedules
+      .map(({ trackingWindow }) => trackingWindow)
+      .sort(compareStarts),
+  };
+});
+
+/** Returns `sortedItems` itself if none has ended, which makes comparing two schedules cheap. */
+function dropEnded<Item extends { startAtMs: number; endAtMs: number }>(
+  sortedItems: Item[],
   nowMs: number,
 ): Item[] {
-  return items
-    .filter(({ endAtMs }) => endAtMs > nowMs)
-    .sort((first, second) => first.startAtMs - second.startAtMs);
+  const decisiveItem = sortedItems.find(
+    ({ startAtMs, endAtMs }) => startAtMs > nowMs || endAtMs <= nowMs,
+  );
+  return decisiveItem && decisiveItem.endAtMs <= nowMs
+    ? sortedItems.filter(({ endAtMs }) => endAtMs > nowMs)
+    : sortedItems;
 }
 
 /** Everything that native code must do from `nowMs` on, should JavaScript never run again. */
@@ -139,13 +162,12 @@ export function buildAlarmSchedule(
 ): AlarmSchedule {
   const { t } = i18n;
   const { testAlarm } = state.morning;
-  const alarms = testAlarm ? [buildTestAlarm(t, testAlarm)] : [];
-  const trackingWindows: TrackingWindow[] = [];
-  for (const occurrence of findActiveOccurrences(state.occurrences)) {
-    const schedule = getOccurrenceSchedule(i18n, occurrence);
-    alarms.push(...schedule.alarms);
-    trackingWindows.push(schedule.trackingWindow);
-  }
+  const lists = getSortedLists(i18n, state.occurrences);
+  const isTestPending =
+    testAlarm !== null && nowMs < getTestAlarmEndAtMs(testAlarm);
+  const alarms = isTestPending
+    ? [buildTestAlarm(t, testAlarm), ...lists.alarms].sort(compareStarts)
+    : lists.alarms;
   return {
     version: 1,
     sound: state.settings.alarmSound,
@@ -155,10 +177,10 @@ export function buildAlarmSchedule(
       open: t("alarm.open"),
       tracking: t("alarm.tracking"),
     },
-    alarms: sortPending(alarms, nowMs),
+    alarms: dropEnded(alarms, nowMs),
     trackingWindows: isLocationDenied(state)
       ? []
-      : sortPending(trackingWindows, nowMs),
+      : dropEnded(lists.trackingWindows, nowMs),
     backgroundRunsAtMs: getBackgroundRunInstants(state, nowMs),
   };
 }

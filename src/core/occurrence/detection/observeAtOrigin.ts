@@ -6,6 +6,7 @@ import type {
   OccurrenceWithPlan,
 } from "../../../models/Occurrence";
 import { getBoardingStop } from "../../planning/connections";
+import { INITIAL_TRIP_PROGRESS } from "../createOccurrence";
 import { recordArrival, startTrip } from "../trip/tripTransitions";
 import {
   GEOFENCE_RADIUS_METERS,
@@ -17,7 +18,6 @@ import {
   type Observation,
 } from "./sensorRules";
 import { observeWalkToStop } from "./walkMeasurement";
-import { INITIAL_TRIP_PROGRESS } from "../createOccurrence";
 
 export const DOORSTEP_RADIUS_METERS = 50;
 const FAR_DISTANCE_METERS = 1000;

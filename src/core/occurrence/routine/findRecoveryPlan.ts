@@ -1,8 +1,8 @@
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import type { Step } from "../../../models/Step";
+import { MINUTE_MS } from "../../time/units";
 import { getOpenSteps, getReadyAtMs } from "./routineSelectors";
 import { closeSteps } from "./routineTransitions";
-import { MINUTE_MS } from "../../time/units";
 
 /**
  * The optional steps to skip so that the planned connection is still caught: as few as possible,

@@ -20,7 +20,7 @@ export function getCurrentStep(occurrence: Occurrence): Step | null {
 }
 
 /** Null while no step has been started. Skipping a later step does not restart the current one. */
-export function getCurrentStepStartAtMs({
+function getCurrentStepStartAtMs({
   routineStartedAtMs,
   stepResults,
   steps,

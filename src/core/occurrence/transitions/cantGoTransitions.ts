@@ -50,6 +50,15 @@ export function requestCancellation(
   };
 }
 
+export function withdrawCantGoRequest(
+  occurrence: OccurrenceWithPlan,
+): OccurrenceWithPlan {
+  const request = occurrence.cantGoRequest;
+  return request?.answer === "pending"
+    ? { ...occurrence, cantGoRequest: { ...request, answer: "withdrawn" } }
+    : occurrence;
+}
+
 /** `okLater` takes effect when the new plan is merged. */
 export function answerCantGoRequest(
   occurrence: OccurrenceWithPlan,

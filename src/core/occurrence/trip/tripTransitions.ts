@@ -8,6 +8,7 @@ import type {
 import { MINUTE_MS } from "../../time/units";
 import { dismissWakeAlarms } from "../alarms/alarmTransitions";
 import { isArrivalUnconfirmed, isFinished } from "../occurrenceSelectors";
+import { withdrawCantGoRequest } from "../transitions/cantGoTransitions";
 import {
   type ExpectedLeg,
   findDisruption,
@@ -73,7 +74,7 @@ export function startTrip(
   mayBeRiding: boolean,
 ): OccurrenceWithPlan {
   const underway: OccurrenceWithPlan = {
-    ...dismissWakeAlarms(occurrence, atMs),
+    ...withdrawCantGoRequest(dismissWakeAlarms(occurrence, atMs)),
     status: "underway",
     leftAtMs: atMs,
   };

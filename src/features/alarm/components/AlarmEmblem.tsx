@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,10 +9,12 @@ import Animated, {
 
 import { radii } from "../../../app/spacing";
 import { Icon, type IconName } from "../../../components/Icon";
+import { FlexiblePicture } from "../../morning/components/FlexiblePicture";
 
+const MIN_SIZE = 56;
 const MAX_SIZE = 216;
-const HEIGHT_RATIO = 0.24;
 const DISC_RATIO = 0.72;
+const ICON_RATIO = 0.45;
 const PULSE_SCALE = 1.08;
 const PULSE_DURATION_MS = 700;
 /** Even, so that the halo ends at its own size. */
@@ -22,8 +24,6 @@ interface AlarmEmblemProps {
   icon: IconName;
   color: string;
   discColor: string;
-  /** Half the size, to make room for a question. */
-  isCompact?: boolean;
 }
 
 /** Pulses a few times when it appears. The animation is skipped when the system reduces motion. */
@@ -31,15 +31,11 @@ export function AlarmEmblem({
   icon,
   color,
   discColor,
-  isCompact,
 }: AlarmEmblemProps): ReactElement {
-  const { height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
-  const size = Math.min(MAX_SIZE, height * HEIGHT_RATIO) / (isCompact ? 2 : 1);
-  const discSize = size * DISC_RATIO;
 
   useEffect(() => {
     scale.set(
@@ -51,26 +47,36 @@ export function AlarmEmblem({
     );
   }, [scale]);
 
-  return (
-    <View style={[styles.circle, { width: size, height: size }]}>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.halo, pulseStyle]}
-      />
-      <View
-        style={[
-          styles.circle,
-          { width: discSize, height: discSize, backgroundColor: discColor },
-        ]}
-      >
-        <Icon name={icon} size={discSize * 0.62} color={color} />
+  function renderEmblem(size: number): ReactElement {
+    const discSize = size * DISC_RATIO;
+    return (
+      <View style={[styles.circle, { width: size, height: size }]}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.halo, pulseStyle]}
+        />
+        <View
+          style={[
+            styles.circle,
+            { width: discSize, height: discSize, backgroundColor: discColor },
+          ]}
+        >
+          <Icon name={icon} size={size * ICON_RATIO} color={color} />
+        </View>
       </View>
-    </View>
+    );
+  }
+
+  return (
+    <FlexiblePicture
+      minSize={MIN_SIZE}
+      maxSize={MAX_SIZE}
+      renderPicture={renderEmblem}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   circle: {
-    alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-
 import { StyleSheet, View } from "react-native";
+
 import { sizes, spacing } from "../../../app/spacing";
-import { AppText } from "../../../components/AppText";
-import { Icon } from "../../../components/Icon";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { nowMsAtom } from "../../../atoms/timeAtoms";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Icon } from "../../../components/Icon";
 import {
   countSnoozesLeft,
   getDueAlarm,

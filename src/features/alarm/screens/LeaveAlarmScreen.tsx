@@ -9,6 +9,7 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { describeAlarm } from "../../../core/occurrence/alarms/describeAlarm";
 import { canConfirmDeparture } from "../../../core/occurrence/detection/manualDeparture";
+import { getExpectedRides } from "../../../core/occurrence/trip/tripSelectors";
 import { CantGoButton } from "../../morning/components/CantGoButton";
 import { LiveBufferChip } from "../../morning/components/LiveBufferChip";
 import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
@@ -17,7 +18,6 @@ import { useLiveBuffer } from "../../morning/hooks/useLiveBuffer";
 import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 import type { OccurrenceScreenProps } from "../../morning/OccurrenceScreenProps";
 import { RealtimeChips } from "../../trip/components/RealtimeChips";
-import { getExpectedRides } from "../../../core/occurrence/trip/tripSelectors";
 import { AlarmEmblem } from "../components/AlarmEmblem";
 import { AlarmLayout } from "../components/AlarmLayout";
 import { DepartureLine } from "../components/DepartureLine";
@@ -93,7 +93,6 @@ export function LeaveAlarmScreen({
           icon="run-fast"
           color={onSolid}
           discColor={TRANSLUCENT_WHITE}
-          isCompact={isDepartureOffered}
         />
       }
       details={<DetectionCard occurrence={occurrence} color={onSolid} />}

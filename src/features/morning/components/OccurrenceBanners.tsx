@@ -30,8 +30,8 @@ function CantGoBanner({
     );
   }
   if (
-    !cantGoRequest ||
-    cantGoRequest.answer === "ok" ||
+    (cantGoRequest?.answer !== "goNow" &&
+      cantGoRequest?.answer !== "okLater") ||
     (status !== "waking" && status !== "ringing")
   ) {
     return null;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,6 +22,7 @@ import type {
   Occurrence,
   OccurrenceWithPlan,
 } from "../../../models/Occurrence";
+import { SharingIndicator } from "../../family/components/SharingIndicator";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 import { ArrivalQuestion } from "./ArrivalQuestion";
 import { LiveBufferChip } from "./LiveBufferChip";
@@ -32,16 +33,17 @@ function ReturnCard({
   occurrence: OccurrenceWithPlan;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const theme = useAppTheme();
   const navigation = useNavigation();
   const nowMs = useAtomValue(coarseNowMsAtom);
   const buffer = getLiveBuffer(occurrence, nowMs);
   const isUnderway = occurrence.status === "underway";
-  const color = colors.onPrimaryContainer;
+  const { solid, onSolid: color } =
+    theme.buffer[occurrence.trip.isDriven ? "relaxed" : buffer.level];
 
   return (
     <Card
-      backgroundColor={colors.primaryContainer}
+      backgroundColor={solid}
       onPress={() =>
         navigation.navigate("Morning", { occurrenceId: occurrence.id })
       }
@@ -58,7 +60,9 @@ function ReturnCard({
                 count: countMinutesUntil(occurrence.plan.leaveAtMs, nowMs),
               })}
         </AppText>
-        {buffer.bufferMin !== null && <LiveBufferChip buffer={buffer} />}
+        {buffer.bufferMin !== null && (
+          <LiveBufferChip buffer={buffer} isOnSolid />
+        )}
       </View>
       <Icon name="chevron-up" size={28} color={color} />
     </Card>
@@ -102,7 +106,10 @@ export function RunningOccurrenceCard(): ReactElement {
   return (
     <>
       {getRunningOccurrences(occurrences).map((occurrence) => (
-        <ReturnCard key={occurrence.id} occurrence={occurrence} />
+        <Fragment key={occurrence.id}>
+          <ReturnCard occurrence={occurrence} />
+          <SharingIndicator occurrence={occurrence} />
+        </Fragment>
       ))}
       {unconfirmed && <UnconfirmedArrivalCard occurrence={unconfirmed} />}
     </>

@@ -10,10 +10,14 @@ import type { Step } from "../../../models/Step";
 
 interface StepSegmentsProps {
   occurrence: Occurrence;
+  trackColor: string;
 }
 
 /** One bar per step: done, current or still to come. */
-export function StepSegments({ occurrence }: StepSegmentsProps): ReactElement {
+export function StepSegments({
+  occurrence,
+  trackColor,
+}: StepSegmentsProps): ReactElement {
   const { t } = useTranslation();
   const { colors, buffer } = useAppTheme();
   const { steps } = occurrence;
@@ -23,7 +27,7 @@ export function StepSegments({ occurrence }: StepSegmentsProps): ReactElement {
     if (!openSteps.includes(step)) {
       return buffer.relaxed.color;
     }
-    return step === openSteps[0] ? colors.primary : colors.surface;
+    return step === openSteps[0] ? colors.primary : trackColor;
   }
 
   return (

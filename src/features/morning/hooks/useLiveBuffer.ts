@@ -1,9 +1,8 @@
-import { useAtomValue } from "jotai";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
+import { useClockSelector } from "../../../atoms/morningAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import {
   getLiveBuffer,
@@ -15,7 +14,9 @@ import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 export function useLiveBuffer(occurrence: OccurrenceWithPlan): LiveBuffer {
   const { t } = useTranslation();
   const { haptics } = useRuntime().dependencies;
-  const buffer = getLiveBuffer(occurrence, useAtomValue(coarseNowMsAtom));
+  const buffer = useClockSelector(
+    useCallback((nowMs) => getLiveBuffer(occurrence, nowMs), [occurrence]),
+  );
   const { level } = buffer;
   const announcedLevel = useRef(level);
 

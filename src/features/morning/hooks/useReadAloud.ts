@@ -13,17 +13,19 @@ export function useReadAloud(topic: string, text: string): () => void {
   const { readsStepsAloud } = useAtomValue(settingsAtom);
   const { runAction } = useAsyncAction();
   const readAloud = () =>
-    void runAction(() => speech.speakText(text, i18n.language));
+    runAction(() => speech.speakText(text, i18n.language));
   const announceTopic = useEffectEvent(readAloud);
-  const stopSpeaking = useEffectEvent(
-    () => void runAction(() => speech.stopSpeaking()),
+  const stopSpeaking = useEffectEvent(() =>
+    runAction(() => speech.stopSpeaking()),
   );
 
   useEffect(() => {
     if (readsStepsAloud) {
-      announceTopic();
+      void announceTopic();
     }
-    return () => stopSpeaking();
+    return () => {
+      void stopSpeaking();
+    };
   }, [readsStepsAloud, topic]);
 
   return readAloud;

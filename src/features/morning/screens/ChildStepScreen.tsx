@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
@@ -13,10 +13,10 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Screen } from "../../../components/Screen";
-import { findRecoveryPlan } from "../../../core/occurrence/routine/findRecoveryPlan";
 import { getCurrentStep } from "../../../core/occurrence/routine/routineSelectors";
 import { CantGoButton } from "../components/CantGoButton";
 import { EarlyDepartureBanner } from "../components/EarlyDepartureBanner";
+import { FlexiblePicture } from "../components/FlexiblePicture";
 import { LiveBufferChip } from "../components/LiveBufferChip";
 import { OccurrenceBanners } from "../components/OccurrenceBanners";
 import { RecoveryBanner } from "../components/RecoveryBanner";
@@ -27,18 +27,17 @@ import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 import { useReadAloud } from "../hooks/useReadAloud";
 import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
 
-const MAX_RING_SIZE = 260;
-const RING_HEIGHT_RATIO = 0.3;
-const COMPACT_RING_RATIO = 0.65;
+const MIN_RING_SIZE = 96;
+const MAX_RING_SIZE = 268;
+const RING_STROKE_RATIO = 0.075;
 
 export function ChildStepScreen({
   occurrence,
   onCantGo,
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   const nowMs = useAtomValue(coarseNowMsAtom);
   const buffer = useLiveBuffer(occurrence);
   const dispatch = useOccurrenceDispatch(occurrence.id);
@@ -51,11 +50,20 @@ export function ChildStepScreen({
   const readAloud = useReadAloud(step?.id ?? "", `${title} – ${timeText}`);
   const lastResult = occurrence.stepResults.at(-1);
   const isStarted = occurrence.routineStartedAtMs !== null;
-  const hasRecoveryPlan = findRecoveryPlan(occurrence, nowMs).length > 0;
-  const ringSize =
-    Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO) *
-    (hasRecoveryPlan ? COMPACT_RING_RATIO : 1);
+  const insetColor = dark ? colors.outlineVariant : colors.surface;
   const color = colors.onPrimaryContainer;
+
+  const renderRing = (size: number) => (
+    <ProgressRing
+      size={size}
+      strokeWidth={size * RING_STROKE_RATIO}
+      growsWithText={false}
+      progress={remainingRatio}
+      trackColor={insetColor}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
+    </ProgressRing>
+  );
 
   const footer = (
     <>
@@ -65,7 +73,7 @@ export function ChildStepScreen({
           iconSize={40}
           label={t("morning.child.readAloud")}
           color={colors.primary}
-          backgroundColor={colors.surface}
+          backgroundColor={insetColor}
           onPress={readAloud}
           style={styles.speakerButton}
         />
@@ -90,7 +98,10 @@ export function ChildStepScreen({
   );
 
   return (
-    <Screen backgroundColor={colors.primaryContainer} footer={footer}>
+    <Screen
+      backgroundColor={dark ? colors.background : colors.primaryContainer}
+      footer={footer}
+    >
       <View style={styles.header}>
         <IconButton
           icon="chevron-down"
@@ -98,7 +109,7 @@ export function ChildStepScreen({
           color={color}
           onPress={navigation.goBack}
         />
-        <StepSegments occurrence={occurrence} />
+        <StepSegments occurrence={occurrence} trackColor={insetColor} />
         <IconButton
           icon="undo"
           label={t("morning.child.previous")}
@@ -118,14 +129,11 @@ export function ChildStepScreen({
       <OccurrenceBanners occurrence={occurrence} />
       <RecoveryBanner occurrence={occurrence} />
       <View style={styles.step}>
-        <ProgressRing
-          size={ringSize}
-          strokeWidth={ringSize / 13}
-          progress={remainingRatio}
-          trackColor={colors.surface}
-        >
-          <Icon name={icon} size={ringSize / 2} color={color} />
-        </ProgressRing>
+        <FlexiblePicture
+          minSize={MIN_RING_SIZE}
+          maxSize={MAX_RING_SIZE}
+          renderPicture={renderRing}
+        />
         <AppText
           role="heading"
           aria-live="polite"

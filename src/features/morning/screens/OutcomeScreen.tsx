@@ -8,6 +8,7 @@ import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Chip } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import {
@@ -17,11 +18,11 @@ import {
 import { getBufferMin } from "../../../core/planning/planFormulas";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import { useBackPress } from "../../../hooks/useBackPress";
+import { ArrivalRewards } from "../../statistics/components/ArrivalRewards";
 import { OccurrenceBanners } from "../components/OccurrenceBanners";
 import { describeOutcome } from "../describeOutcome";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
-import { Chip } from "../../../components/Chip";
 
 /** How an occurrence ended: arrived, missed, or cancelled with an adult's OK. */
 export function OutcomeScreen({
@@ -66,6 +67,9 @@ export function OutcomeScreen({
             )}
             style={styles.chip}
           />
+        )}
+        {occurrence.status === "arrived" && (
+          <ArrivalRewards date={occurrence.date} />
         )}
         <OccurrenceBanners occurrence={occurrence} />
       </EmptyState>

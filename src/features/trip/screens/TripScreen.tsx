@@ -1,6 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useClockSelector } from "../../../atoms/morningAtoms";
+import { Button } from "../../../components/Button";
 import { RouteMap } from "../../../components/RouteMap";
 import { Screen } from "../../../components/Screen";
 import {
@@ -8,17 +10,14 @@ import {
   getTripPhase,
   isFollowingConnection,
 } from "../../../core/occurrence/trip/tripSelectors";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { CantGoButton } from "../../morning/components/CantGoButton";
 import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
+import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 import type { OccurrenceScreenProps } from "../../morning/OccurrenceScreenProps";
+import { ArrivalButton } from "../components/ArrivalButton";
 import { LiveDataBanner } from "../components/LiveDataBanner";
 import { MissedConnectionBanner } from "../components/MissedConnectionBanner";
-import { ArrivalButton } from "../components/ArrivalButton";
-import { useAtomValue } from "jotai";
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
-import { Button } from "../../../components/Button";
-import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 import { TripCard } from "../components/TripCard";
 import { TripInterruption } from "../components/TripInterruption";
 import { TripTimeline } from "../components/TripTimeline";
@@ -46,7 +45,9 @@ export function TripScreen({
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const mainAction = getMainAction(occurrence, useAtomValue(coarseNowMsAtom));
+  const mainAction = useClockSelector(
+    useCallback((nowMs) => getMainAction(occurrence, nowMs), [occurrence]),
+  );
   const { origin, destination } = occurrence;
 
   return (
