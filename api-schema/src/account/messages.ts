@@ -13,6 +13,9 @@ import {
 /** A nudge is neither accepted nor shown later than this after its `sentAt`. */
 export const NUDGE_MAX_AGE_MS = 5 * 60_000;
 
+/** The admins are notified again of a request that is still pending after this time. */
+export const CANT_GO_REMINDER_DELAY_MS = 5 * 60_000;
+
 /** The device chooses `id`, which is the subject of `appointmentDraft`. */
 export const proposalCreationSchema = z.object({
   id: idSchema,
@@ -45,6 +48,13 @@ export const proposalSchema = z.object({
   updatedAt: isoInstantSchema,
 });
 export type Proposal = z.infer<typeof proposalSchema>;
+
+export function getOtherPartyId(
+  { fromMemberId, toMemberId }: Pick<Proposal, "fromMemberId" | "toMemberId">,
+  ownId: string | undefined,
+): string {
+  return toMemberId === ownId ? fromMemberId : toMemberId;
+}
 
 /** The device chooses `id`, so it can withdraw a request that is still queued. */
 export const cantGoCreationSchema = z.object({

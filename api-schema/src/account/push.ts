@@ -18,6 +18,7 @@ export const pushPayloadSchema = z.object({
     "cantGoAnswer",
     "cantGoRequest",
     "joinRequest",
+    "memberLeft",
     "notice",
     "nudge",
     "proposal",
@@ -27,3 +28,8 @@ export const pushPayloadSchema = z.object({
   subjectId: idSchema,
 });
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
+
+/** The APNs collapse ID and FCM tag of a visible message, by which the app finds its alert. */
+export function getAlertId(subjectId: string): string {
+  return `push:${subjectId}`;
+}

@@ -187,7 +187,7 @@ export const accountRoutes = {
     response: emptyObjectSchema,
   },
   removeMember: {
-    summary: "Remove a member, or leave with the caller's own ID",
+    summary: "Remove a member; anyone but a child can also remove themselves",
     method: "DELETE",
     path: "/members/:id",
     authentication: "session",

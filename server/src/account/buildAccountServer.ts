@@ -1,3 +1,5 @@
+import rateLimit from "@fastify/rate-limit";
+
 import { type ApiServer, createBaseServer } from "../shared/createBaseServer";
 import type { AccountDependencies } from "./AccountDependencies";
 import { registerApiRoutes } from "./http/apiRoutes";
@@ -20,6 +22,7 @@ export async function buildAccountServer(
   server.addHook("onError", async (request, _reply, error) =>
     logServiceError(request, error),
   );
+  await server.register(rateLimit, { global: false });
 
   registerApiRoutes(server, dependencies);
   registerStoreNotificationRoutes(server, dependencies);

@@ -1,6 +1,8 @@
+import type { RateLimitOptions } from "@fastify/rate-limit";
+
 import { AccountError } from "./AccountError";
 import { computeSha256 } from "./hashing";
-import type { Database } from "./store/AccountStore";
+import type { Database, SessionSummary } from "./store/AccountStore";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time";
 
 const RATE_LIMITS = {
@@ -16,6 +18,26 @@ const RATE_LIMITS = {
   proposalsPerMember: { maxCount: 30, windowMs: DAY_MS },
 };
 
+function buildRateLimitError(maxCount: number, windowMs: number): AccountError {
+  return new AccountError(
+    "rate_limited",
+    `More than ${maxCount} calls in ${windowMs / MINUTE_MS} minutes`,
+  );
+}
+
+/**
+ * For each route with a session. It counts in the replica's memory, since a counter in the store
+ * would double the cost of a read or a location upload.
+ */
+export const SESSION_ROUTE_RATE_LIMIT: RateLimitOptions = {
+  max: 600,
+  timeWindow: MINUTE_MS,
+  keyGenerator: (request) =>
+    request.getDecorator<SessionSummary>("session").accountId,
+  errorResponseBuilder: (_request, { max }) =>
+    buildRateLimitError(max, MINUTE_MS),
+};
+
 /** The counters live in the store, so the limits hold across replicas. `subject` is stored hashed. */
 export async function enforceRateLimit(
   db: Database,
@@ -25,9 +47,6 @@ export async function enforceRateLimit(
   const { maxCount, windowMs } = RATE_LIMITS[limitName];
   const key = computeSha256(`${limitName}:${subject}`);
   if ((await db.incrementCounter(key, windowMs)) > maxCount) {
-    throw new AccountError(
-      "rate_limited",
-      `More than ${maxCount} calls in ${windowMs / MINUTE_MS} minutes`,
-    );
+    throw buildRateLimitError(maxCount, windowMs);
   }
 }

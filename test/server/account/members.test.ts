@@ -127,6 +127,27 @@ describeWithEachStore("family members", (scenario) => {
     expect(await scenario.store.accounts.get(child.id)).toBeUndefined();
   });
 
+  it("does not let a child leave", async () => {
+    const child = await scenario.addChild(admin);
+
+    expect(
+      await child.getOutcome("removeMember", { params: { id: child.id } }),
+    ).toBe("admin_required");
+  });
+
+  it("tells the admins when a member leaves or a child deletes its account", async () => {
+    const member = await scenario.addMember(admin);
+    const child = await scenario.addChild(admin);
+    await scenario.takeAlertKinds(admin);
+    await removeMember(member);
+    await child.call("deleteAccount");
+
+    expect(await scenario.takeAlertKinds(admin)).toEqual([
+      "memberLeft",
+      "memberLeft",
+    ]);
+  });
+
   it("makes the longest-standing adult admin when the last one leaves, and lets their consent lapse", async () => {
     const child = await scenario.addChild(admin);
     const adult = await scenario.addMember(admin);

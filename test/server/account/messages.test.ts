@@ -76,6 +76,13 @@ describeWithEachStore("family messages", (scenario) => {
       expect(await accept(child, 1)).toBe("proposal_changed");
     });
 
+    it("lets a child without consent accept, but send no draft of its own", async () => {
+      await parent.call("updateConsent", scenario.buildConsent(child, false));
+
+      expect(await counter(child, parent, 1)).toBe("adult_consent_required");
+      expect(await accept(child, 1)).toBe("ok");
+    });
+
     it("refuses a draft that is addressed to someone else", async () => {
       expect(await counter(child, child, 1)).toBe("invalid_request");
     });

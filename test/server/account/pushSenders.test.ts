@@ -60,12 +60,14 @@ describe("APNs sender", () => {
       "apns-topic": "de.startklar.app",
       "apns-push-type": "alert",
       "apns-priority": "10",
+      "apns-collapse-id": `push:${MESSAGE.payload.subjectId}`,
       "apns-expiration": String(START_MS / 1000 + 300),
     });
     expect(body).toEqual({
       aps: {
         alert: { body: "News" },
         sound: "default",
+        "interruption-level": "time-sensitive",
         "content-available": 1,
       },
       ...MESSAGE.payload,
@@ -153,7 +155,11 @@ describe("FCM sender", () => {
       token: "abc123",
       data: MESSAGE.payload,
       notification: { title: "Startklar", body: "News" },
-      android: { priority: "HIGH", ttl: "300s" },
+      android: {
+        priority: "HIGH",
+        ttl: "300s",
+        notification: { tag: `push:${MESSAGE.payload.subjectId}` },
+      },
     });
   });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { AccountError } from "../AccountError";
-import { eraseAccount, removeFromFamily } from "../family/removal";
+import { eraseAccount, leaveFamily } from "../family/removal";
 import type {
   CallerContext,
   RouteInput,
@@ -54,7 +54,7 @@ export async function deleteAccount(
   context: TransactionContext,
   accountId: string,
 ): Promise<void> {
-  await removeFromFamily(context, accountId);
+  await leaveFamily(context, accountId);
   await eraseAccount(context.db, accountId);
 }
 

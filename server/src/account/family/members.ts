@@ -13,7 +13,7 @@ import {
   requireMember,
   requireMembership,
 } from "./membership";
-import { removeFromFamily, withdrawConsent } from "./removal";
+import { leaveFamily, removeFromFamily, withdrawConsent } from "./removal";
 
 export async function createFamily(
   { db, now, caller: { account } }: CallerContext,
@@ -115,8 +115,10 @@ export async function removeMember(
 ): Promise<void> {
   const membership = await requireMembership(context);
   const member = requireMember(membership, params.id);
-  if (member.id !== membership.self.id) {
-    requireAdmin(membership);
+  // By leaving, a child would escape the admins' answer to a can't-go request.
+  if (member.id === membership.self.id && !member.isChild) {
+    return leaveFamily(context, member.id);
   }
-  await removeFromFamily(context, member.id);
+  requireAdmin(membership);
+  return removeFromFamily(context, member.id);
 }

@@ -1,5 +1,5 @@
 import type { TransactionContext } from "../http/Handler";
-import { enqueueStateChange } from "../push/pushMessages";
+import { enqueuePush, enqueueStateChange } from "../push/pushMessages";
 import { deleteOwnShares, removeRecipient } from "../sharing/shares";
 import type { Database } from "../store/AccountStore";
 import { deleteOwnJoin, revokeInvites } from "./invites";
@@ -107,4 +107,18 @@ export async function removeFromFamily(
   for (const member of others) {
     await eraseMember(context, member);
   }
+}
+
+/** Tells the admins, who would otherwise keep relying on notices that no longer come. */
+export async function leaveFamily(
+  context: TransactionContext,
+  accountId: string,
+): Promise<void> {
+  const membership = await findMembership(context, accountId);
+  await enqueuePush(
+    context,
+    getAdminIds(membership?.members ?? []).filter((id) => id !== accountId),
+    { kind: "memberLeft", subjectId: accountId },
+  );
+  await removeFromFamily(context, accountId);
 }

@@ -13,6 +13,7 @@ import { z } from "zod";
 import type { ApiServer } from "../../shared/createBaseServer";
 import type { AccountDependencies } from "../AccountDependencies";
 import { authenticateToken } from "../auth/sessions";
+import { SESSION_ROUTE_RATE_LIMIT } from "../rateLimits";
 import type { SessionSummary } from "../store/AccountStore";
 import type { RequestContext } from "./Handler";
 import { handlers } from "./handlers";
@@ -72,7 +73,10 @@ function registerApiRoute(
     schema: buildRouteSchema(routeName, route),
     bodyLimit:
       routeName === "reportStatus" ? STATUS_REPORT_BODY_LIMIT_BYTES : undefined,
-    // Runs before the body is read.
+    config: {
+      rateLimit: route.authentication === "session" && SESSION_ROUTE_RATE_LIMIT,
+    },
+    // Runs before the rate limit, and before the body is read.
     onRequest: async (request) => {
       const hasCredentials = request.headers.authorization !== undefined;
       if (

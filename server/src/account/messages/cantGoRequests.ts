@@ -1,6 +1,9 @@
-import type { CantGoRequest } from "@startklar/api-schema/account";
+import {
+  CANT_GO_REMINDER_DELAY_MS,
+  type CantGoRequest,
+} from "@startklar/api-schema/account";
 import { addDays } from "date-fns/addDays";
-import { addMinutes } from "date-fns/addMinutes";
+import { addMilliseconds } from "date-fns/addMilliseconds";
 
 import { AccountError } from "../AccountError";
 import {
@@ -22,7 +25,6 @@ import { enforceRateLimit } from "../rateLimits";
 import type { Database } from "../store/AccountStore";
 import type { CantGoRecord } from "../store/records";
 
-const REMINDER_DELAY_MIN = 5;
 const REQUEST_RETENTION_DAYS = 7;
 
 async function requireRequest(
@@ -75,7 +77,7 @@ export async function createCantGoRequest(
     laterTime: null,
     answeredById: null,
     createdAt: now,
-    remindAt: addMinutes(now, REMINDER_DELAY_MIN),
+    remindAt: addMilliseconds(now, CANT_GO_REMINDER_DELAY_MS),
     expiresAt: addDays(now, REQUEST_RETENTION_DAYS),
   });
   await enqueuePush(context, getAdminIds(members), {

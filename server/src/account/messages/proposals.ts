@@ -1,4 +1,8 @@
-import type { Envelope, Proposal } from "@startklar/api-schema/account";
+import {
+  type Envelope,
+  getOtherPartyId,
+  type Proposal,
+} from "@startklar/api-schema/account";
 import { addDays } from "date-fns/addDays";
 
 import { AccountError } from "../AccountError";
@@ -18,13 +22,6 @@ import type { ProposalRecord } from "../store/records";
 const PROPOSAL_RETENTION_DAYS = 30;
 
 type ProposalFields = Omit<ProposalRecord, "updatedAt" | "expiresAt">;
-
-function getOtherPartyId(
-  { fromMemberId, toMemberId }: ProposalFields,
-  memberId: string,
-): string {
-  return memberId === fromMemberId ? toMemberId : fromMemberId;
-}
 
 function validateDraftRecipient(draft: Envelope, expectedId: string): void {
   if (draft.recipientId !== expectedId) {
@@ -122,6 +119,8 @@ export async function counterProposal(
     params.id,
     body.revision,
   );
+  // A draft holds a position, which a child shares only with consent.
+  requireConsent(await requireMembership(context));
   validateDraftRecipient(body.appointmentDraft, proposal.authorId);
   await saveAndNotify(context, {
     ...proposal,

@@ -7,6 +7,7 @@ import {
 } from "node:http2";
 import { text } from "node:stream/consumers";
 
+import { getAlertId } from "@startklar/api-schema/account";
 import { SignJWT } from "jose";
 
 import type { Clock } from "../../shared/Clock";
@@ -53,7 +54,7 @@ function createTokenProvider({
 }
 
 function buildHeaders(
-  { deviceToken, alertText, expiresAtMs }: PushMessage,
+  { deviceToken, payload, alertText, expiresAtMs }: PushMessage,
   bundleId: string,
 ): OutgoingHttpHeaders {
   return {
@@ -63,11 +64,16 @@ function buildHeaders(
     "apns-push-type": alertText ? "alert" : "background",
     "apns-priority": alertText ? "10" : "5",
     "apns-expiration": String(Math.floor(expiresAtMs / 1000)),
+    ...(alertText && { "apns-collapse-id": getAlertId(payload.subjectId) }),
   };
 }
 
 function buildBody({ payload, alertText }: PushMessage): string {
-  const alert = alertText && { alert: { body: alertText }, sound: "default" };
+  const alert = alertText && {
+    alert: { body: alertText },
+    sound: "default",
+    "interruption-level": "time-sensitive",
+  };
   return JSON.stringify({
     aps: { ...alert, "content-available": 1 },
     ...payload,

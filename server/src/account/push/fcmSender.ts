@@ -1,3 +1,4 @@
+import { getAlertId } from "@startklar/api-schema/account";
 import { z } from "zod";
 
 import type { Clock } from "../../shared/Clock";
@@ -40,6 +41,9 @@ function buildFcmMessage(
       // Android throttles apps whose high-priority messages show no notification.
       priority: alertText ? "HIGH" : "NORMAL",
       ttl: `${Math.max(0, Math.floor((expiresAtMs - nowMs) / 1000))}s`,
+      ...(alertText && {
+        notification: { tag: getAlertId(payload.subjectId) },
+      }),
     },
   };
 }

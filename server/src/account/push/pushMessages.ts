@@ -35,6 +35,10 @@ const ALERT_TEXTS: Record<
     de: "Jemand möchte deiner Familie beitreten.",
     en: "Someone wants to join your family.",
   },
+  memberLeft: {
+    de: "Jemand hat deine Familie verlassen.",
+    en: "Someone has left your family.",
+  },
   notice: {
     de: "Es gibt Neues zu einer geteilten Fahrt.",
     en: "There's news about a shared trip.",
