@@ -58,11 +58,15 @@ export function createFakeBilling(clock: Clock): FakeBilling {
 export interface FakePushReceiver extends PushReceiver {
   /** Null until the app requests a token. */
   getToken(): string | null;
-  deliverMessage(): void;
+  /** With `alertId`, the system shows the message, as it does while the app is in the background. */
+  deliverMessage(alertId?: string): void;
+  /** As the push service does at times. */
+  renewToken(): void;
 }
 
 export function createFakePushReceiver(): FakePushReceiver {
   const messages = createEmitter();
+  const alertIds = new Set<string>();
   let token: string | null = null;
   return {
     getToken: () => token,
@@ -74,6 +78,18 @@ export function createFakePushReceiver(): FakePushReceiver {
       token = null;
     },
     onMessage: messages.subscribe,
-    deliverMessage: messages.emit,
+    listAlertIds: async () => [...alertIds],
+    async removeAlert(alertId) {
+      alertIds.delete(alertId);
+    },
+    deliverMessage(alertId) {
+      if (alertId) {
+        alertIds.add(alertId);
+      }
+      messages.emit();
+    },
+    renewToken() {
+      token = crypto.randomUUID();
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { getAlertId } from "@startklar/api-schema/account";
+
 import { createFakeAccountBackend } from "../../dev/account/createFakeAccountBackend";
 import { createInjectingClient } from "../../dev/servers/createInjectingClient";
 
@@ -11,11 +13,13 @@ export async function createFamilyBackend(clock, publicServer, overrides = {}) {
   });
   const client = createInjectingClient(backend.server);
   const devices = [];
-  backend.push.onDelivery(({ deviceToken }) =>
-    devices
-      .find(({ push }) => push.getToken() === deviceToken)
-      ?.push.deliverMessage(),
-  );
+  backend.push.onDelivery(({ deviceToken, payload, alertText }) => {
+    const device = devices.find(({ push }) => push.getToken() === deviceToken);
+    const isShown = alertText && !device?.lifecycle.isInForeground();
+    device?.push.deliverMessage(
+      isShown ? getAlertId(payload.subjectId) : undefined,
+    );
+  });
 
   return {
     ...backend,

@@ -40,6 +40,10 @@ export function mustAskAdminToCancel(
   return getOwnMember(account)?.isChild === true && hasPlus(account, nowMs);
 }
 
+export function lacksConsent(member: Member | undefined): boolean {
+  return member?.isChild === true && !member.consent;
+}
+
 type SharingRestriction =
   | "plusRequired"
   | "familyRequired"
@@ -58,7 +62,7 @@ export function getSharingRestriction(
   if (!ownMember || getMembers(account).length === 1) {
     return "familyRequired";
   }
-  if (ownMember.isChild && !ownMember.consent) {
+  if (lacksConsent(ownMember)) {
     return "adultConsentRequired";
   }
   return account.verified.isDeviceEnrolled ? null : "deviceNotEnrolled";
@@ -128,13 +132,6 @@ export function isSharingNow({ shares }: AccountState): boolean {
 
 export function isProposalOpen({ status }: Proposal): boolean {
   return status === "open" || status === "countered";
-}
-
-export function getOtherPartyId(
-  { fromMemberId, toMemberId }: Proposal,
-  ownId: string | undefined,
-): string {
-  return toMemberId === ownId ? fromMemberId : toMemberId;
 }
 
 /** An occurrence ID is `<appointmentId>:<date>`. */

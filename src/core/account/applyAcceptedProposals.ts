@@ -6,7 +6,11 @@ import {
 } from "../../models/Appointment";
 import type { AppointmentDraft } from "../../models/EncryptedContent";
 import type { Place } from "../../models/Place";
+import { findHome } from "../places/placeSelectors";
+import { getFreeAppointmentId } from "../planning/freeTier";
 import type { AppContext } from "../state/Reconciler";
+import { getBerlinDate } from "../time/berlinTime";
+import { hasPlus } from "./hasPlus";
 
 /** A saved place this near to the proposed destination is the same place. */
 const SAME_PLACE_RADIUS_METERS = 50;
@@ -14,19 +18,20 @@ const SAME_PLACE_RADIUS_METERS = 50;
 const MORNING_WAKE = { wakeMode: "alarm", wakeOffsetMin: 40 } as const;
 const AFTERNOON_WAKE = { wakeMode: "notification", wakeOffsetMin: 15 } as const;
 
-export function findHome(places: Place[]): Place | undefined {
-  return places.find(({ kind }) => kind === "home");
+export function isDraftDestination(
+  place: Place,
+  { destination }: AppointmentDraft,
+): boolean {
+  return getDistanceMeters(place, destination) <= SAME_PLACE_RADIUS_METERS;
 }
 
 function getDestinationPlace(
   places: Place[],
   id: string,
-  { destination }: AppointmentDraft,
+  draft: AppointmentDraft,
 ): Place {
-  const savedPlace = places.find(
-    (place) =>
-      getDistanceMeters(place, destination) <= SAME_PLACE_RADIUS_METERS,
-  );
+  const { destination } = draft;
+  const savedPlace = places.find((place) => isDraftDestination(place, draft));
   return (
     savedPlace ?? {
       ...destination,
@@ -38,6 +43,19 @@ function getDestinationPlace(
       schoolGroup: "general",
     }
   );
+}
+
+/** Without Plus one appointment rings, by default the most frequent, which a proposal must not displace. */
+async function keepFreeAppointment({
+  dependencies,
+  dispatcher,
+}: AppContext): Promise<void> {
+  const state = dispatcher.getState();
+  const nowMs = dependencies.clock.getNowMs();
+  const appointmentId = getFreeAppointmentId(state, getBerlinDate(nowMs));
+  if (appointmentId && !hasPlus(state.account, nowMs)) {
+    await dispatcher.dispatch({ type: "freeAppointmentChosen", appointmentId });
+  }
 }
 
 /** The proposal's ID becomes that of the appointment and of a new place, so a repeat adds nothing. */
@@ -87,6 +105,7 @@ export async function applyAcceptedProposals(
       toMemberId === snapshot?.account.id &&
       agreedRevisions[id] === revision;
     if (isAgreed && draft && home) {
+      await keepFreeAppointment(context);
       await applyDraft(context, id, draft, home);
     }
   }

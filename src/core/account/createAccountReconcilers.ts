@@ -1,10 +1,10 @@
 import type { AppContext, Reconciler } from "../state/Reconciler";
 import { applyAcceptedProposals } from "./applyAcceptedProposals";
 import { applyCantGoAnswers } from "./cantGo/applyCantGoAnswers";
+import { createFamilyNotificationReconciler } from "./createFamilyNotificationReconciler";
 import { createPushReconciler } from "./createPushReconciler";
 import { createSyncReconciler } from "./createSyncReconciler";
 import { createLocationReconciler } from "./sharing/createLocationReconciler";
-import { showFamilyNotifications } from "./showFamilyNotifications";
 
 export function createAccountReconcilers(
   context: AppContext,
@@ -15,6 +15,6 @@ export function createAccountReconcilers(
     sharedLocation: createLocationReconciler(context),
     cantGoAnswers: () => applyCantGoAnswers(context),
     acceptedProposals: () => applyAcceptedProposals(context),
-    familyNotifications: () => showFamilyNotifications(context),
+    familyNotifications: createFamilyNotificationReconciler(context),
   };
 }

@@ -8,9 +8,10 @@ const RETRY_DELAY_MS = 5 * MINUTE_MS;
 export function createPushReconciler(context: AppContext): Reconciler {
   const { dependencies, dispatcher, i18n } = context;
   let registeredKey: string | null = null;
+  let registeredToken: string | undefined;
   let retryAtMs = 0;
 
-  async function registerToken(): Promise<void> {
+  async function registerToken(key: string): Promise<void> {
     if (!dispatcher.getState().account.hasPushToken) {
       await dispatcher.dispatch({
         type: "pushTokenChanged",
@@ -18,9 +19,11 @@ export function createPushReconciler(context: AppContext): Reconciler {
       });
     }
     const token = await dependencies.push.requestToken();
-    if (token) {
+    if (token && (key !== registeredKey || token.token !== registeredToken)) {
       await createPushGateway(context).registerToken(token);
     }
+    registeredKey = key;
+    registeredToken = token?.token;
   }
 
   async function deleteToken(): Promise<void> {
@@ -41,9 +44,9 @@ export function createPushReconciler(context: AppContext): Reconciler {
       return;
     }
     try {
-      if (key && key !== registeredKey) {
-        await registerToken();
-        registeredKey = key;
+      // The push service can replace the token at any time, which causes a refresh.
+      if (key && (key !== registeredKey || cause === "refresh")) {
+        await registerToken(key);
       } else if (!sessionId && hasPushToken) {
         await deleteToken();
       }

@@ -1,5 +1,6 @@
 import type { AccountState } from "../../models/AccountState";
 import type { AppState } from "../../models/AppState";
+import { isSharingNow } from "./accountSelectors";
 import { enqueueCantGoCalls } from "./cantGo/enqueueCantGoCalls";
 import { enqueueShareCalls } from "./sharing/enqueueShareCalls";
 
@@ -16,12 +17,14 @@ export function enqueueSharedChanges(
   if (!next.account.snapshot) {
     return next;
   }
-  // Shares also depend on the time, requests on the state alone.
-  const state = setAccount(next, enqueueShareCalls(next, nowMs));
-  const mayAffectRequests =
+  const hasChanged =
     next.occurrences !== previous.occurrences ||
+    next.appointments !== previous.appointments ||
     next.account.snapshot !== previous.account.snapshot;
-  return mayAffectRequests
-    ? setAccount(state, enqueueCantGoCalls(state, nowMs))
-    : state;
+  // The report of a running trip also depends on the time.
+  if (!hasChanged && !isSharingNow(next.account)) {
+    return next;
+  }
+  const state = setAccount(next, enqueueShareCalls(next, nowMs));
+  return setAccount(state, enqueueCantGoCalls(state, nowMs));
 }

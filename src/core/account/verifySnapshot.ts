@@ -1,6 +1,7 @@
-import type {
-  Introduction,
-  SharedLocation,
+import {
+  getOtherPartyId,
+  type Introduction,
+  type SharedLocation,
 } from "@startklar/api-schema/account";
 
 import {
@@ -22,7 +23,7 @@ import {
   getProposalSubjectId,
   getRouteSubjectId,
 } from "../crypto/subjectIds";
-import { getOtherPartyId, getTripKey } from "./accountSelectors";
+import { getTripKey } from "./accountSelectors";
 import { filterRecord } from "./records";
 
 function toRecord<Value>(

@@ -34,5 +34,8 @@ export interface PushReceiver {
   /** Contacts the platform's push service. Resolves to null where push is not configured. */
   requestToken(): Promise<PushToken | null>;
   deleteToken(): Promise<void>;
+  /** Includes the alerts that the system shows for messages that arrived in the background. */
+  listAlertIds(): Promise<string[]>;
+  removeAlert(alertId: string): Promise<void>;
   onMessage(listener: () => void): Unsubscribe;
 }

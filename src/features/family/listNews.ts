@@ -1,7 +1,6 @@
-import type { Notice } from "@startklar/api-schema/account";
+import { getOtherPartyId, type Notice } from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
-import { getOtherPartyId } from "../../core/account/accountSelectors";
 import {
   describeCantGoRequest,
   describeNotice,

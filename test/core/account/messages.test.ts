@@ -99,6 +99,50 @@ describe("a can't-go request", () => {
     expect(getRequests(mother)).toEqual([]);
   });
 
+  it("is sent while the child is underway", async () => {
+    const { world, mother, child } = await startFamily();
+    await world.setTime("06:54");
+    await child.moveTo(POSITION_ON_THE_WAY);
+    await child.dispatch(CANT_GO_EVENT);
+    await answerCantGoRequest(mother.runtime, getRequests(mother)[0].id, {
+      answer: "ok",
+    });
+    await world.settle();
+
+    expect(child.occurrence.status).toBe("cancelled");
+  });
+
+  it("does not take the answer from before its date was skipped and restored", async () => {
+    const { world, mother, child } = await startFamily();
+    await child.dispatch(CANT_GO_EVENT);
+    await answerCantGoRequest(mother.runtime, getRequests(mother)[0].id, {
+      answer: "goNow",
+    });
+    await world.advanceSeconds(60);
+    for (const ringMode of ["skip", "default"]) {
+      await child.dispatch({
+        type: "dateChanged",
+        appointmentId: "lessons",
+        date: "2027-01-12",
+        changes: { ringMode },
+      });
+    }
+    await child.dispatch(CANT_GO_EVENT);
+
+    expect(child.occurrence.cantGoRequest.answer).toBe("pending");
+  });
+
+  it("notifies an admin who has the app open again after five minutes", async () => {
+    const { world, mother } = await startRequest();
+    await world.advanceSeconds(300);
+
+    expect(
+      mother
+        .listNotifications()
+        .filter((text) => text.startsWith("Mia kann heute nicht")),
+    ).toHaveLength(2);
+  });
+
   it("can still be answered after Plus has ended", async () => {
     const { world, mother, child, sendAnswer } = await startRequest();
     await grantPlus(mother.runtime, world.backend.readCode, "expired");
@@ -170,6 +214,28 @@ describe("a proposal", () => {
     await child.restart();
 
     expect(child.state.appointments).toHaveLength(1);
+  });
+
+  it("does not silence the free appointment when it is accepted after Plus", async () => {
+    const { world, mother, child } = await startFamily();
+    await createProposal(mother.runtime, child.id, {
+      message: "",
+      draft: {
+        ...PROPOSAL_CONTENT.draft,
+        weekdays: [1, 2, 3, 4, 5, 6, 7],
+        oneOffDate: null,
+      },
+    });
+    await grantPlus(mother.runtime, world.backend.readCode, "expired");
+    await world.setTime("20:00", "2027-01-17");
+    await acceptProposal(child.runtime, child.account.snapshot.proposals[0]);
+    await world.settle();
+
+    expect(child.state.appointments).toHaveLength(2);
+    expect(
+      child.state.occurrences.find(({ id }) => id === "lessons:2027-01-18")
+        .status,
+    ).toBe("planned");
   });
 
   it("reuses a saved place at the same location", async () => {

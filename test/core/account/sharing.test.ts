@@ -38,16 +38,18 @@ const getTrips = (phone) => phone.account.snapshot.sharedTrips;
 const getPositions = (phone) => Object.values(phone.account.verified.positions);
 
 describe("in free time", () => {
-  it("tells the server only the deadlines and recipients of the next three days", async () => {
+  it("tells the server only the deadlines and recipients of the next two weeks", async () => {
     const { mother, child } = await startSharing();
 
     expect(
       child.listRequests("/shares").map(({ body }) => JSON.parse(body)),
     ).toEqual(
-      ["12", "13", "14"].map((day) => ({
-        recipientIds: [mother.id],
-        deadlineAt: `2027-01-${day}T06:03:00.000Z`,
-      })),
+      ["12", "13", "14", "15", "18", "19", "20", "21", "22", "25"].map(
+        (day) => ({
+          recipientIds: [mother.id],
+          deadlineAt: `2027-01-${day}T06:03:00.000Z`,
+        }),
+      ),
     );
     expect(getTrips(mother)).toEqual([]);
   });
@@ -182,6 +184,64 @@ describe("from the wake time", () => {
   });
 });
 
+describe("a phone that stays off", () => {
+  it("is still reported after a week", async () => {
+    const { world, mother, child } = await startSharing();
+    child.runtime.stop();
+    await world.setTime("07:03", "2027-01-20");
+
+    expect(mother.account.snapshot.notices).toMatchObject([
+      { kind: "noNews", occurrenceId: "lessons:2027-01-20" },
+    ]);
+  });
+
+  it("is reported on the first day after six weeks without trips", async () => {
+    const { world, mother, child } = await startSharing();
+    await child.dispatch({
+      type: "pauseAdded",
+      appointmentIds: ["lessons"],
+      pause: { startDate: "2027-01-12", endDate: "2027-02-23" },
+    });
+    child.runtime.stop();
+    await world.setTime("08:00", "2027-02-24");
+
+    expect(mother.account.snapshot.notices).toMatchObject([
+      { kind: "noNews", occurrenceId: "lessons:2027-02-24" },
+    ]);
+  });
+});
+
+describe("recipients who are changed offline during a trip", () => {
+  async function replaceRecipient() {
+    const family = await startTrip();
+    const { father, child } = family;
+    await child.setOnline(false);
+    await child.dispatch({
+      type: "missedConnectionReported",
+      occurrenceId: OCCURRENCE_ID,
+    });
+    await child.dispatch({
+      type: "appointmentSaved",
+      appointment: { ...child.state.appointments[0], shareWith: [father.id] },
+    });
+    await child.setOnline(true);
+    await father.refresh();
+    return family;
+  }
+
+  it("leave the previous one without further news", async () => {
+    const { mother } = await replaceRecipient();
+
+    expect(mother.account.snapshot.notices).toEqual([]);
+  });
+
+  it("give the new one the route", async () => {
+    const { father } = await replaceRecipient();
+
+    expect(Object.keys(father.account.verified.routes)).toHaveLength(1);
+  });
+});
+
 describe("encryption", () => {
   it("leaves a member who was not chosen unable to decrypt the envelope", async () => {
     const { mother, father } = await startTrip();
@@ -287,5 +347,5 @@ it("registers again the shares that the server lost while the phone was offline"
   await child.setOnline(true);
   await child.refresh();
 
-  expect(child.account.snapshot.ownShares).toHaveLength(3);
+  expect(child.account.snapshot.ownShares).toHaveLength(10);
 });

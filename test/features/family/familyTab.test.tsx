@@ -2,7 +2,9 @@ import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { FakeMapView } from "../../../dev/fakes/FakeMapView";
 import { addAdult, getMemberId } from "../../../dev/family/sampleFamily";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { createProposal } from "../../../src/core/account/proposalService";
 import { startSession } from "../../../src/core/account/sessionService";
+import { PROPOSAL_CONTENT } from "../../core/account/createHeadlessWorld";
 import { createFamilyWorld } from "../../support/createFamilyWorld";
 
 const getPositionOnTheWay = (latOffset) => ({
@@ -10,9 +12,9 @@ const getPositionOnTheWay = (latOffset) => ({
   lon: SAMPLE_PLACES.home.lon,
 });
 
-async function renderFamily() {
+async function renderFamily(options) {
   const family = await createFamilyWorld();
-  const members = await family.renderParentAndChild();
+  const members = await family.renderParentAndChild(options);
   await members.parent.openTab("Familie");
   return { ...family, ...members };
 }
@@ -140,6 +142,72 @@ it("asks for an invite on a phone that lacks the member's keys", async () => {
   expect(parent.screen.getByText("Ein neues Handy?")).toBeOnTheScreen();
 });
 
+describe("a can't-go request", () => {
+  async function renderRingingChild() {
+    const family = await renderFamily();
+    await family.world.settle(() => saveSchoolExample(family.child.runtime));
+    await family.world.setTime("06:53", "2027-01-12");
+    return family;
+  }
+
+  async function askFamily(child) {
+    await child.press("Ich kann heute nicht");
+    await child.press(/Ich bin krank/, "radio");
+    await child.press("Familie fragen");
+  }
+
+  it("can be answered on a phone that lacks the admin's keys", async () => {
+    const { parent, child } = await renderRingingChild();
+    parent.device.keychain.secrets.delete("keyring");
+    await askFamily(child);
+    await parent.press("OK");
+
+    expect(child.getState().occurrences[0].status).toBe("cancelled");
+  });
+
+  it("tells an offline child that nobody has received it", async () => {
+    const { world, child } = await renderRingingChild();
+    await world.settle(() => child.device.network.setOnline(false));
+    await askFamily(child);
+
+    expect(
+      child.screen.getByText(/Deine Frage ist noch nicht angekommen/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("a received proposal", () => {
+  async function receiveProposal(draftChanges, options) {
+    const { world, parent, child, childId } = await renderFamily(options);
+    await world.settle(async () => {
+      await saveSchoolExample(child.runtime);
+      await createProposal(parent.runtime, childId, {
+        message: "",
+        draft: { ...PROPOSAL_CONTENT.draft, ...draftChanges },
+      });
+    });
+    await child.openTab("Familie");
+    return child.screen;
+  }
+
+  it("cannot be accepted if it leads from home to home", async () => {
+    const { lat, lon } = SAMPLE_PLACES.home;
+    const screen = await receiveProposal({
+      destination: { ...PROPOSAL_CONTENT.draft.destination, lat, lon },
+    });
+
+    expect(screen.getByText(/Das Ziel ist dein Zuhause/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Annehmen" })).toBeNull();
+  });
+
+  it("offers a child without consent no counter-proposal", async () => {
+    const screen = await receiveProposal({}, { hasConsent: false });
+
+    expect(screen.getByRole("button", { name: "Annehmen" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Ändern …" })).toBeNull();
+  });
+});
+
 it("names what a proposal still lacks", async () => {
   const { parent, childId } = await renderFamily();
   await parent.navigate("Proposal", { memberId: childId });
@@ -190,6 +258,27 @@ describe("the member screen", () => {
       child.screen.queryByRole("button", { name: "Zustimmung zurückziehen" }),
     ).toBeNull();
     expect(child.screen.queryByRole("switch")).toBeNull();
+  });
+
+  it("offers a child neither to leave nor to sign out", async () => {
+    const { child, childId } = await renderFamily();
+    await child.navigate("Member", { memberId: childId });
+    expect(child.screen.queryByText("Familie verlassen")).toBeNull();
+    await child.navigate("Account");
+
+    expect(child.screen.getByText("Konto löschen")).toBeOnTheScreen();
+    expect(child.screen.queryByText("Abmelden")).toBeNull();
+  });
+
+  it("tells a child without consent why it cannot propose", async () => {
+    const { child, parentId } = await renderFamily({ hasConsent: false });
+    await child.navigate("Member", { memberId: parentId });
+
+    expect(
+      child.screen.getByRole("button", {
+        name: /Zustimmung eines Erwachsenen nötig/,
+      }),
+    ).toBeDisabled();
   });
 
   it("removes a child, whose phone then says that it is signed out", async () => {

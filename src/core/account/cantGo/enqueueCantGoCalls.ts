@@ -17,7 +17,7 @@ export function isAwaitingAnswer({
 }: Occurrence): boolean {
   return (
     cantGoRequest?.answer === "pending" &&
-    ["planned", "waking", "ringing", "missed"].includes(status)
+    ["planned", "waking", "ringing", "underway", "missed"].includes(status)
   );
 }
 
@@ -29,8 +29,10 @@ function createRequest(
   if (!cantGoRequest || !account.sessionId) {
     return account;
   }
+  // The count alone starts anew for a date that was skipped and restored.
+  const { requestCount, requestedAtMs } = cantGoRequest;
   const id = deriveUuid(
-    `${occurrenceId}:${cantGoRequest.requestCount}`,
+    `${occurrenceId}:${requestCount}:${requestedAtMs}`,
     account.sessionId,
   );
   if (account.cantGoRequestIds[occurrenceId] === id) {

@@ -31,8 +31,12 @@ function updateShare(
   }
   // A key that returns to null reports `planned`, which hides the trip again.
   if (record.reportKey !== (previous?.reportKey ?? null)) {
+    // It must follow a queued registration, or it would go to the previous recipients.
     updated = enqueueNumberedCall(
-      updated,
+      removeCalls(
+        updated,
+        ({ name, subjectId }) => name === "reportStatus" && subjectId === id,
+      ),
       buildReportCall(share, nowMs),
       nowMs,
     );

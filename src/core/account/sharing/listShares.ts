@@ -5,10 +5,12 @@ import { addCalendarDays } from "../../time/calendar";
 import { getShareRecipients } from "../accountSelectors";
 import type { Share } from "./buildShareCalls";
 
-/** Deadlines are registered this far ahead, which covers a phone that is off over a weekend. */
-const REGISTRATION_LEAD_DAY_COUNT = 3;
+/** The server can report a phone's silence only for the deadlines that it has received. */
+const REGISTRATION_LEAD_DAY_COUNT = 14;
+/** For an appointment's next trip, so that a phone that stays off through the holidays is noticed. */
+const NEXT_TRIP_LEAD_DAY_COUNT = 90;
 
-/** The past and near occurrences of the appointments that have recipients. */
+/** The past and near occurrences, and the next trip, of the appointments that have recipients. */
 export function listShares(state: AppState, nowMs: number): Share[] {
   const sharingByAppointmentId = new Map<string, Omit<Share, "occurrence">>();
   for (const appointment of state.appointments) {
@@ -22,18 +24,24 @@ export function listShares(state: AppState, nowMs: number): Share[] {
     return [];
   }
 
-  const lastDate = addCalendarDays(
-    getBerlinDate(nowMs),
-    REGISTRATION_LEAD_DAY_COUNT,
-  );
+  const today = getBerlinDate(nowMs);
+  const lastDate = addCalendarDays(today, REGISTRATION_LEAD_DAY_COUNT);
+  const lastNextTripDate = addCalendarDays(today, NEXT_TRIP_LEAD_DAY_COUNT);
+  const appointmentIdsWithNextTrip = new Set<string>();
   const shares: Share[] = [];
   for (const occurrence of state.occurrences) {
-    if (occurrence.date > lastDate) {
-      break;
-    }
-    const sharing = sharingByAppointmentId.get(occurrence.appointmentId);
-    if (sharing && hasPlan(occurrence)) {
+    const { appointmentId, date } = occurrence;
+    const sharing = sharingByAppointmentId.get(appointmentId);
+    const isInRange =
+      date <=
+      (appointmentIdsWithNextTrip.has(appointmentId)
+        ? lastDate
+        : lastNextTripDate);
+    if (sharing && isInRange && hasPlan(occurrence)) {
       shares.push({ ...sharing, occurrence });
+      if (occurrence.status === "planned") {
+        appointmentIdsWithNextTrip.add(appointmentId);
+      }
     }
   }
   return shares;

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { appointmentsAtom, hasPlusAtom } from "../../../atoms/stateAtoms";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
@@ -14,7 +15,6 @@ import { deleteAccount, signOut } from "../../../core/account/sessionService";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { AccountSnapshot } from "../../../models/AccountState";
 import { useAccountAction } from "../hooks/useAccountAction";
-import { ConfirmedActionRow } from "./ConfirmedActionRow";
 import { PlusEndingBanner } from "./PlusEndingBanner";
 import { SubscriptionCard } from "./SubscriptionCard";
 
@@ -39,6 +39,8 @@ export function AccountDetails({
   const { runAction, runQueuedAction, isRunning } = useAccountAction();
   const { billing, links } = runtime.dependencies;
   const { account, subscription } = snapshot;
+  // Signed out, a child would cancel without asking the admins.
+  const canSignOut = !(account.isChild && snapshot.family);
   const canChooseAppointment = !hasPlus && appointments.length > 1;
 
   async function handleDelete(): Promise<void> {
@@ -89,21 +91,23 @@ export function AccountDetails({
         )}
       </RowGroup>
       <RowGroup>
-        <ConfirmedActionRow
-          icon="logout"
-          label={t("account.signOut.action")}
-          dialog={{
-            title: t("account.signOut.title"),
-            message: t(
-              account.email
-                ? "account.signOut.message"
-                : "account.signOut.messageWithoutEmail",
-            ),
-            confirmLabel: t("account.signOut.action"),
-          }}
-          isDisabled={isRunning}
-          onConfirm={() => runAction(() => signOut(runtime))}
-        />
+        {canSignOut && (
+          <ConfirmedActionRow
+            icon="logout"
+            label={t("account.signOut.action")}
+            dialog={{
+              title: t("account.signOut.title"),
+              message: t(
+                account.email
+                  ? "account.signOut.message"
+                  : "account.signOut.messageWithoutEmail",
+              ),
+              confirmLabel: t("account.signOut.action"),
+            }}
+            isDisabled={isRunning}
+            onConfirm={() => runAction(() => signOut(runtime))}
+          />
+        )}
         <ConfirmedActionRow
           icon="delete-outline"
           label={t("account.delete.action")}

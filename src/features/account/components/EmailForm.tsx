@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Button } from "../../../components/Button";
+import { Footnote } from "../../../components/Footnote";
 import { FormTextField } from "../../../components/FormTextField";
 import { Screen } from "../../../components/Screen";
 import { requestSignInCode } from "../../../core/account/sessionService";
 import { describeAccountError } from "../describeAccountError";
-import { Footnote } from "./Footnote";
 import { FormHeading } from "./FormHeading";
 
 const resolver = zodResolver(codeRequestSchema.pick({ email: true }), {

@@ -13,19 +13,14 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { getMemberName } from "../../../core/account/familyTexts";
-import { formatDayAndMonth } from "../../../core/i18n/format";
+import { formatFullDate } from "../../../core/i18n/format";
 import { getBerlinDate } from "../../../core/time/berlinTime";
-
-function formatDateWithYear(t: TFunction, instantMs: number): string {
-  const date = getBerlinDate(instantMs);
-  return `${formatDayAndMonth(t, date)} ${date.slice(0, 4)}`;
-}
 
 function describeTerm(
   t: TFunction,
   { plusUntil, isTrial, willRenew }: Plus,
 ): string {
-  const date = formatDateWithYear(t, Date.parse(plusUntil));
+  const date = formatFullDate(t, getBerlinDate(Date.parse(plusUntil)));
   if (!willRenew) {
     return t("account.plus.ends", { date });
   }
@@ -69,7 +64,7 @@ export function SubscriptionCard(): ReactElement {
         {plusUntilMs === null
           ? t("account.plus.freeDescription")
           : t("account.plus.endedOn", {
-              date: formatDateWithYear(t, plusUntilMs),
+              date: formatFullDate(t, getBerlinDate(plusUntilMs)),
             })}
       </AppText>
       <Button

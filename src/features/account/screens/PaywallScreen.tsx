@@ -12,13 +12,13 @@ import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
 import { Icon } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
 import type { ScreenProps } from "../../../navigation/routeTypes";
-import { Footnote } from "../components/Footnote";
 import { PurchaseActions } from "../components/PurchaseActions";
 
 /** With larger text the offer would fill the screen, so it scrolls with the content. */
@@ -97,6 +97,7 @@ export function PaywallScreen({
         </AppText>
         <AppText color={colors.onHero}>{t("paywall.subline")}</AppText>
       </Card>
+      {hasLargeText && renderOffer()}
       <RowGroup>
         {FEATURES.map(({ name, icon }) => (
           <Row
@@ -108,7 +109,6 @@ export function PaywallScreen({
         ))}
       </RowGroup>
       <Footnote icon="check-circle-outline">{t("paywall.freeTier")}</Footnote>
-      {hasLargeText && renderOffer()}
     </Screen>
   );
 }

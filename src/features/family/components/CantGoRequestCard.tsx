@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { TimePickerDialog } from "../../../components/TimePickerDialog";
 import { getOccurrenceDate } from "../../../core/account/accountSelectors";
 import { describeCantGoReason } from "../../../core/account/cantGo/cantGoReason";
@@ -27,7 +28,6 @@ import {
 import { HOUR_MS } from "../../../core/time/units";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
-import { ButtonRow } from "./ButtonRow";
 import { PromptCard } from "./PromptCard";
 import { QueuedNote } from "./QueuedNote";
 

@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accountAtom } from "../../../atoms/accountAtoms";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { hasQueuedCalls } from "../../../core/account/outbox";
-import { ButtonRow } from "./ButtonRow";
 import { PromptCard } from "./PromptCard";
 import { QueuedNote } from "./QueuedNote";
 

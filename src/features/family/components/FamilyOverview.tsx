@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { hasPlusAtom } from "../../../atoms/stateAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
+import { ButtonRow } from "../../../components/ButtonRow";
+import { Footnote } from "../../../components/Footnote";
 import { PlusLockedCard } from "../../../components/PlusLockedCard";
 import {
   getMembers,
@@ -14,15 +16,13 @@ import {
   getVisibleTrips,
   isLiveTrip,
   isProposalOpen,
+  lacksConsent,
 } from "../../../core/account/accountSelectors";
 import { refreshPositions } from "../../../core/account/syncService";
 import { SECOND_MS } from "../../../core/time/units";
 import type { AccountSnapshot } from "../../../models/AccountState";
-import { Footnote } from "../../account/components/Footnote";
 import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
 import { usePolling } from "../../account/hooks/usePolling";
-import { ButtonRow } from "./ButtonRow";
-import { CantGoRequestCard } from "./CantGoRequestCard";
 import { ConsentPromptCard } from "./ConsentPromptCard";
 import { JoinRequestCard } from "./JoinRequestCard";
 import { MemberList } from "./MemberList";
@@ -38,7 +38,7 @@ interface FamilyOverviewProps {
   snapshot: AccountSnapshot;
 }
 
-/** The most urgent things come first: requests, running trips, then the rest. */
+/** The most urgent things come first: join requests, running trips, then the rest. */
 export function FamilyOverview({
   snapshot,
 }: FamilyOverviewProps): ReactElement {
@@ -55,20 +55,14 @@ export function FamilyOverview({
 
   const members = getMembers(account);
   const isAdmin = getOwnMember(account)?.role === "admin";
-  const requests = snapshot.cantGoRequests.filter(
-    ({ answer }) => isAdmin && answer === "pending",
-  );
   const childrenWithoutConsent = members.filter(
-    ({ isChild, consent }) => isAdmin && isChild && !consent,
+    (member) => isAdmin && lacksConsent(member),
   );
   const isAlone = members.length === 1 && snapshot.pendingJoins.length === 0;
 
   return (
     <>
       <NudgeBanner />
-      {requests.map((request) => (
-        <CantGoRequestCard key={request.id} request={request} />
-      ))}
       {snapshot.pendingJoins.map((join) => (
         <JoinRequestCard key={join.inviteId} join={join} />
       ))}

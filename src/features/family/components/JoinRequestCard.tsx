@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { CheckboxRow } from "../../../components/CheckboxRow";
 import { RowGroup } from "../../../components/RowGroup";
 import { mayBeUnder16 } from "../../../core/account/accountSelectors";
 import { confirmJoin, revokeInvite } from "../../../core/account/inviteService";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
-import { ButtonRow } from "./ButtonRow";
 import { PromptCard } from "./PromptCard";
 
 interface JoinRequestCardProps {

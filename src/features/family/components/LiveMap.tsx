@@ -11,10 +11,10 @@ import { useAppTheme } from "../../../app/theme";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { nowMsAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
+import { Footnote } from "../../../components/Footnote";
 import { RouteMap } from "../../../components/RouteMap";
 import { getTripKey } from "../../../core/account/accountSelectors";
 import { formatAge } from "../../../core/i18n/format";
-import { Footnote } from "../../account/components/Footnote";
 import { getInitial } from "./MemberAvatar";
 
 /** A component of its own, since it renders every second. */

@@ -16,6 +16,7 @@ import {
   getMembers,
   getVisibleTrips,
   isSharingNow,
+  lacksConsent,
 } from "../../../core/account/accountSelectors";
 import { revokeInvite } from "../../../core/account/inviteService";
 import { formatDate } from "../../../core/i18n/format";
@@ -28,7 +29,7 @@ function getMemberStatus(account: AccountState, member: Member, nowMs: number) {
   if (account.verified.unverifiedMemberIds.includes(member.id)) {
     return "unverified";
   }
-  if (member.isChild && !member.consent) {
+  if (lacksConsent(member)) {
     return "needsConsent";
   }
   if (member.id === account.snapshot?.account.id) {

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ownMemberAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
+import { Footnote } from "../../../components/Footnote";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -40,6 +41,13 @@ export function MemberManagement({
   // Anyone may connect an admin's new phone, or a sole admin would be locked out.
   const canReplacePhone = !isSelf && (isAdmin || member.role === "admin");
 
+  if (isSelf && member.isChild) {
+    return (
+      <Footnote icon="information-outline">
+        {t("member.childCannotLeave")}
+      </Footnote>
+    );
+  }
   if (!isSelf && !canReplacePhone) {
     return null;
   }

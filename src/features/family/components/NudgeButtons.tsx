@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { createPushGateway } from "../../../core/account/PushGateway";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
-import { ButtonRow } from "./ButtonRow";
 
 export const NUDGE_ICONS = {
   goNow: "run-fast",

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Proposal } from "@startklar/api-schema/account";
+import { getOtherPartyId, type Proposal } from "@startklar/api-schema/account";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,24 +10,28 @@ import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { Banner } from "../../../components/Banner";
+import { ButtonRow, type RowButton } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
-import { getOtherPartyId } from "../../../core/account/accountSelectors";
-import { findHome } from "../../../core/account/applyAcceptedProposals";
+import {
+  getOwnMember,
+  lacksConsent,
+} from "../../../core/account/accountSelectors";
+import { isDraftDestination } from "../../../core/account/applyAcceptedProposals";
 import { getMemberName } from "../../../core/account/familyTexts";
 import { hasQueuedCalls } from "../../../core/account/outbox";
 import {
   acceptProposal,
   rejectProposal,
 } from "../../../core/account/proposalService";
+import { findHome } from "../../../core/places/placeSelectors";
 import type { AppointmentDraft } from "../../../models/EncryptedContent";
 import { formatSchedule } from "../../account/formatSchedule";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
-import { ButtonRow, type RowButton } from "./ButtonRow";
 import { PromptCard } from "./PromptCard";
 import { QueuedNote } from "./QueuedNote";
 
@@ -106,14 +110,24 @@ export function ProposalCard({ proposal }: ProposalCardProps): ReactElement {
       </>
     );
   }
-  const agreementButtons: RowButton[] = [
-    { label: t("proposal.accept"), onPress: handleAccept },
-    {
+  const isAnswerable = draft !== undefined && !needsHome;
+  // The appointment would start at home, so it would have no way to plan.
+  const endsAtHome =
+    isOwnAppointment && draft && home && isDraftDestination(home, draft);
+  const agreementButtons: RowButton[] = [];
+  if (isAnswerable && !endsAtHome) {
+    agreementButtons.push({
+      label: t("proposal.accept"),
+      onPress: handleAccept,
+    });
+  }
+  if (isAnswerable && !lacksConsent(getOwnMember(account))) {
+    agreementButtons.push({
       label: t("proposal.counter"),
       variant: "surface",
       onPress: handleCounter,
-    },
-  ];
+    });
+  }
   return (
     <PromptCard
       title={t(
@@ -140,8 +154,15 @@ export function ProposalCard({ proposal }: ProposalCardProps): ReactElement {
           }}
         />
       )}
+      {endsAtHome && (
+        <Banner
+          tone="warning"
+          icon="home-outline"
+          message={t("proposal.endsAtHome")}
+        />
+      )}
       {renderButtons([
-        ...(draft && !needsHome ? agreementButtons : []),
+        ...agreementButtons,
         {
           label: t("proposal.reject"),
           variant: "surface",

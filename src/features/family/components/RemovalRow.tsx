@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { ownMemberAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { removeMember } from "../../../core/account/membershipService";
-import { ConfirmedActionRow } from "../../account/components/ConfirmedActionRow";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
 
 interface RemovalRowProps {

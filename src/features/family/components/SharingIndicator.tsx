@@ -10,12 +10,13 @@ import { getShareRecipients } from "../../../core/account/accountSelectors";
 import { formatNames } from "../../../core/account/familyTexts";
 import type { Occurrence } from "../../../models/Occurrence";
 import { NudgeBanner } from "./NudgeBanner";
+import { UnsentRequestBanner } from "./UnsentRequestBanner";
 
 interface SharingIndicatorProps {
   occurrence: Occurrence;
 }
 
-/** Tells the sharer who sees this occurrence, and shows a received nudge. */
+/** Tells the sharer who sees this occurrence, and shows a received nudge and an unsent request. */
 export function SharingIndicator({
   occurrence,
 }: SharingIndicatorProps): ReactElement {
@@ -45,6 +46,7 @@ export function SharingIndicator({
         />
       )}
       <NudgeBanner />
+      <UnsentRequestBanner occurrenceId={occurrence.id} />
     </>
   );
 }

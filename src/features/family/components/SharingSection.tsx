@@ -7,6 +7,7 @@ import { accountAtom } from "../../../atoms/accountAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { CheckboxRow } from "../../../components/CheckboxRow";
+import { Footnote } from "../../../components/Footnote";
 import { PlusLockedCard } from "../../../components/PlusLockedCard";
 import { RadioList } from "../../../components/RadioList";
 import { RowGroup } from "../../../components/RowGroup";
@@ -18,7 +19,6 @@ import {
 import { formatNames } from "../../../core/account/familyTexts";
 import { DEPARTURE_DEADLINE_MIN } from "../../../core/account/sharing/buildShareCalls";
 import type { Appointment } from "../../../models/Appointment";
-import { Footnote } from "../../account/components/Footnote";
 import { MemberAvatar } from "./MemberAvatar";
 
 type SharingSettings = Pick<Appointment, "shareWith" | "shareMode">;

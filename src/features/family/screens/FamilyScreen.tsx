@@ -18,6 +18,7 @@ import { SECOND_MS } from "../../../core/time/units";
 import { AccountPlaceholder } from "../../account/components/AccountPlaceholder";
 import { SyncBanners } from "../../account/components/SyncBanners";
 import { usePolling } from "../../account/hooks/usePolling";
+import { CantGoRequestList } from "../components/CantGoRequestList";
 import { FamilyOverview } from "../components/FamilyOverview";
 import { FamilyStart } from "../components/FamilyStart";
 import { OwnJoinStatus } from "../components/OwnJoinStatus";
@@ -69,9 +70,11 @@ export function FamilyScreen(): ReactElement {
           onPress: () => navigation.navigate("ScanInvite"),
         }}
       >
-        <RowGroup>
-          <RemovalRow member={ownMember} />
-        </RowGroup>
+        {!ownMember.isChild && (
+          <RowGroup>
+            <RemovalRow member={ownMember} />
+          </RowGroup>
+        )}
       </EmptyState>
     );
   }
@@ -82,6 +85,7 @@ export function FamilyScreen(): ReactElement {
       actions={canInvite ? [inviteAction, accountAction] : [accountAction]}
     >
       <SyncBanners />
+      <CantGoRequestList />
       {renderContent()}
     </Screen>
   );

@@ -14,7 +14,11 @@ import { PlusLockedCard } from "../../../components/PlusLockedCard";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
-import { findMember } from "../../../core/account/accountSelectors";
+import {
+  findMember,
+  getOwnMember,
+  lacksConsent,
+} from "../../../core/account/accountSelectors";
 import type { ScreenProps } from "../../../navigation/routeTypes";
 import { ConsentSection } from "../components/ConsentSection";
 import { MemberAvatar } from "../components/MemberAvatar";
@@ -43,6 +47,7 @@ export function MemberScreen({
     );
   }
   const isOther = memberId !== account.snapshot?.account.id;
+  const needsConsent = lacksConsent(getOwnMember(account));
   const traits = [
     member.role === "admin" && t("member.admin"),
     member.isChild && t("member.child"),
@@ -75,6 +80,12 @@ export function MemberScreen({
           <Row
             icon="calendar-plus"
             label={t("member.propose")}
+            description={
+              needsConsent
+                ? t("accountError.adult_consent_required")
+                : undefined
+            }
+            isDisabled={needsConsent}
             onPress={() => navigation.navigate("Proposal", { memberId })}
           />
         </RowGroup>

@@ -14,6 +14,7 @@ import { todayAtom } from "../../../atoms/timeAtoms";
 import { Button } from "../../../components/Button";
 import { DiscardChangesGuard } from "../../../components/DiscardChangesGuard";
 import { FieldError } from "../../../components/FieldError";
+import { Footnote } from "../../../components/Footnote";
 import { FormTextField } from "../../../components/FormTextField";
 import { Screen } from "../../../components/Screen";
 import { getMemberName } from "../../../core/account/familyTexts";
@@ -22,7 +23,6 @@ import {
   createProposal,
 } from "../../../core/account/proposalService";
 import type { ScreenProps } from "../../../navigation/routeTypes";
-import { Footnote } from "../../account/components/Footnote";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
 import { DestinationField } from "../components/DestinationField";
 import { ScheduleFields } from "../components/ScheduleFields";

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
 import { isServerError } from "../../../core/account/AccountActionError";
 import { deleteAllData } from "../../../core/backup/deleteAllData";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { ConfirmedActionRow } from "../../account/components/ConfirmedActionRow";
 
 export function DeleteDataRow(): ReactElement {
   const { t } = useTranslation();

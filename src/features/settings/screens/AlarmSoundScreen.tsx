@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { Footnote } from "../../../components/Footnote";
 import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
 import { RadioList } from "../../../components/RadioList";
@@ -11,7 +12,6 @@ import {
   type AlarmSound,
   alarmSoundSchema,
 } from "../../../models/AlarmSchedule";
-import { Footnote } from "../../account/components/Footnote";
 import { useSetting } from "../hooks/useSetting";
 
 const SOUND_ICONS: Record<AlarmSound, IconName> = {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../../components/Banner";
+import { Footnote } from "../../../components/Footnote";
 import type { IconName } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
@@ -9,7 +10,6 @@ import { Screen } from "../../../components/Screen";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
 import { formatFullDate } from "../../../core/i18n/format";
-import { Footnote } from "../../account/components/Footnote";
 import { useSources } from "../hooks/useSources";
 
 const CREDIT_ICONS = {
@@ -37,13 +37,11 @@ export function CreditsScreen(): ReactElement {
     { kind: "font", text: t("credits.font") },
     { kind: "icons", text: t("credits.icons") },
   ];
-  // A stored forecast is shown offline too, so its credit does not depend on the server.
-  const serverCredits: Credit[] = [
-    ...(typeof sources === "string" ? [] : sources.credits),
-  ];
-  if (!serverCredits.some(({ kind }) => kind === "weather")) {
-    serverCredits.push({ kind: "weather", text: t("weather.credit") });
-  }
+  // A stored forecast is shown offline too, so its source is named without the server.
+  const serverCredits: Credit[] =
+    typeof sources === "string"
+      ? [{ kind: "weather", text: t("weather.credit") }]
+      : sources.credits;
 
   function renderCredit({ kind, text }: Credit): ReactElement {
     return (

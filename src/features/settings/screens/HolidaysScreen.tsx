@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { appointmentsAtom, placesAtom } from "../../../atoms/stateAtoms";
 import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
 import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -13,7 +14,6 @@ import { formatWeekdays } from "../../../core/i18n/format";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { Appointment } from "../../../models/Appointment";
 import type { Place } from "../../../models/Place";
-import { Footnote } from "../../account/components/Footnote";
 import { HolidayRegionFields } from "../../places/components/HolidayRegionFields";
 
 export function HolidaysScreen(): ReactElement {

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
 import { Screen } from "../../../components/Screen";
 import { exportBackup } from "../../../core/backup/exportBackup";
 import { formatMonth } from "../../../core/i18n/format";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useShowMessage } from "../../../hooks/useShowMessage";
-import { Footnote } from "../../account/components/Footnote";
 import { ImportButton } from "../components/ImportButton";
 
 export function TransferScreen(): ReactElement {

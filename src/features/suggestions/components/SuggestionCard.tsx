@@ -7,6 +7,7 @@ import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { BarChart } from "../../../components/BarChart";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
 import { STEP_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
@@ -14,7 +15,6 @@ import { Row } from "../../../components/Row";
 import { formatDate, formatDuration } from "../../../core/i18n/format";
 import type { Suggestion } from "../../../core/learning/findSuggestions";
 import type { SuggestionEffect } from "../../../core/learning/getSuggestionEffect";
-import { ButtonRow } from "../../family/components/ButtonRow";
 import { describeEffect, formatTargetName } from "../describeSuggestion";
 
 interface SuggestionCardProps {

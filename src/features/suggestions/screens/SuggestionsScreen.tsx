@@ -7,13 +7,13 @@ import { suggestionsAtom } from "../../../atoms/progressAtoms";
 import { appointmentsAtom, occurrencesAtom } from "../../../atoms/stateAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
 import { Screen } from "../../../components/Screen";
 import type { Suggestion } from "../../../core/learning/findSuggestions";
 import { getSuggestionEffect } from "../../../core/learning/getSuggestionEffect";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { Appointment } from "../../../models/Appointment";
-import { Footnote } from "../../account/components/Footnote";
 import { StatisticsLoader } from "../../statistics/components/StatisticsLoader";
 import { SuggestionCard } from "../components/SuggestionCard";
 

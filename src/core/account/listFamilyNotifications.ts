@@ -1,11 +1,14 @@
+import {
+  CANT_GO_REMINDER_DELAY_MS,
+  getOtherPartyId,
+} from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
 import type { AccountSnapshot, AccountState } from "../../models/AccountState";
 import type { LocalNotification } from "../platform/alarmInterfaces";
-import type { AppContext } from "../state/Reconciler";
 import { getBerlinDate } from "../time/berlinTime";
 import { HOUR_MS } from "../time/units";
-import { getOtherPartyId, getReceivedNudges } from "./accountSelectors";
+import { getReceivedNudges } from "./accountSelectors";
 import { describeCantGoReason } from "./cantGo/cantGoReason";
 import {
   describeCantGoRequest,
@@ -16,7 +19,14 @@ import {
 /** Older news, such as after signing in, appears on the family tab only. */
 const MAX_NEWS_AGE_MS = 12 * HOUR_MS;
 
-interface News extends Pick<LocalNotification, "id" | "title" | "body"> {
+export interface FamilyNotification extends Pick<
+  LocalNotification,
+  "title" | "body"
+> {
+  /** As in the push message about the same event. */
+  subjectId: string;
+  /** Tells the notifications about one subject apart. */
+  version?: string;
   link?: string;
 }
 
@@ -31,27 +41,37 @@ function isRecent(isoInstant: string, nowMs: number): boolean {
   return nowMs - Date.parse(isoInstant) < MAX_NEWS_AGE_MS;
 }
 
-function listNotices({ t, account, snapshot, nowMs }: NewsSource): News[] {
+function listNotices({
+  t,
+  account,
+  snapshot,
+  nowMs,
+}: NewsSource): FamilyNotification[] {
   return snapshot.notices
     .filter(({ createdAt }) => isRecent(createdAt, nowMs))
     .map((notice) => ({
-      id: notice.id,
+      subjectId: notice.id,
       ...describeNotice(t, account, notice),
     }));
 }
 
-function listNudges({ t, account, nowMs }: NewsSource): News[] {
+function listNudges({ t, account, nowMs }: NewsSource): FamilyNotification[] {
   return getReceivedNudges(account, nowMs).map(({ id, kind, senderName }) => ({
-    id,
+    subjectId: id,
     title: senderName,
     body: t(`nudge.${kind}`),
   }));
 }
 
-function listCantGoNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
+function listCantGoNews({
+  t,
+  account,
+  snapshot,
+  nowMs,
+}: NewsSource): FamilyNotification[] {
   return snapshot.cantGoRequests
     .filter(({ createdAt }) => isRecent(createdAt, nowMs))
-    .flatMap((request): News[] => {
+    .flatMap((request): FamilyNotification[] => {
       const { id, childId, answer, answeredById, laterTime } = request;
       if (childId !== snapshot.account.id && answer === "pending") {
         const title = describeCantGoRequest(
@@ -60,18 +80,29 @@ function listCantGoNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
           request,
           getBerlinDate(nowMs),
         );
-        return [{ id, title, body: describeCantGoReason(t, request.reason) }];
+        const body = describeCantGoReason(t, request.reason);
+        const ageMs = nowMs - Date.parse(request.createdAt);
+        const version =
+          ageMs < CANT_GO_REMINDER_DELAY_MS ? "first" : "reminder";
+        return [{ subjectId: id, version, title, body }];
       }
       if (childId === snapshot.account.id && answer !== "pending") {
         const title = getMemberName(t, account, answeredById);
         const body = t(`cantGoRequest.answered.${answer}`, { time: laterTime });
-        return [{ id, title, body, link: "startklar://appointments" }];
+        return [
+          { subjectId: id, title, body, link: "startklar://appointments" },
+        ];
       }
       return [];
     });
 }
 
-function listProposalNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
+function listProposalNews({
+  t,
+  account,
+  snapshot,
+  nowMs,
+}: NewsSource): FamilyNotification[] {
   return snapshot.proposals.flatMap((proposal) => {
     const { id, status, revision } = proposal;
     const ownId = snapshot.account.id;
@@ -88,7 +119,8 @@ function listProposalNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
     }
     const otherId = getOtherPartyId(proposal, ownId);
     return {
-      id: `${id}:${revision}:${status}`,
+      subjectId: id,
+      version: `${revision}:${status}`,
       title: t(`proposal.received.${status}`, {
         name: getMemberName(t, account, otherId),
       }),
@@ -97,9 +129,9 @@ function listProposalNews({ t, account, snapshot, nowMs }: NewsSource): News[] {
   });
 }
 
-function listJoins({ t, snapshot }: NewsSource): News[] {
+function listJoins({ t, snapshot }: NewsSource): FamilyNotification[] {
   return snapshot.pendingJoins.map(({ inviteId, kind, displayName }) => ({
-    id: inviteId,
+    subjectId: inviteId,
     title: t(
       kind === "replacement"
         ? "join.request.replacementTitle"
@@ -118,35 +150,16 @@ const NEWS_LISTERS = [
   listJoins,
 ];
 
-/** A push carries generic text only, so the device words each piece of news once, from the snapshot. */
-export async function showFamilyNotifications({
-  dependencies,
-  dispatcher,
-  i18n,
-}: AppContext): Promise<void> {
-  const { account } = dispatcher.getState();
-  const { snapshot, notifiedIds } = account;
-  if (!snapshot) {
-    return;
-  }
-  const source = {
-    t: i18n.t,
-    account,
-    snapshot,
-    nowMs: dependencies.clock.getNowMs(),
-  };
-  for (const news of NEWS_LISTERS.flatMap((listNews) => listNews(source))) {
-    if (!notifiedIds.includes(news.id)) {
-      await dependencies.notifications.showNotification({
-        link: "startklar://family",
-        ...news,
-        id: `family:${news.id}`,
-        channel: "family",
-      });
-      await dispatcher.dispatch({
-        type: "familyNotificationShown",
-        id: news.id,
-      });
-    }
-  }
+/** Everything in the snapshot that is worth a notification, shown already or not. */
+export function listFamilyNotifications(
+  t: TFunction,
+  account: AccountState,
+  nowMs: number,
+): FamilyNotification[] {
+  const { snapshot } = account;
+  return snapshot
+    ? NEWS_LISTERS.flatMap((listNews) =>
+        listNews({ t, account, snapshot, nowMs }),
+      )
+    : [];
 }

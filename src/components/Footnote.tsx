@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
-import { useAppTheme } from "../../../app/theme";
-import { AppText } from "../../../components/AppText";
-import { Icon, type IconName } from "../../../components/Icon";
+import { spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 
 interface FootnoteProps {
   icon: IconName;

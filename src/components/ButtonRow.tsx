@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
-import { Button } from "../../../components/Button";
+import { spacing } from "../app/spacing";
+import { Button } from "./Button";
 
 export type RowButton = Omit<ComponentProps<typeof Button>, "size" | "style">;
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import type { IconName } from "../../../components/Icon";
-import { Row } from "../../../components/Row";
+import { ConfirmDialog } from "./ConfirmDialog";
+import type { IconName } from "./Icon";
+import { Row } from "./Row";
 
 interface ConfirmedActionRowProps {
   icon: IconName;
