@@ -13,6 +13,8 @@ import {
   saveHomeAndSchool,
   saveSchoolExample,
 } from "../../examples/schoolExample";
+import { startCompanionParent } from "../../family/familyScenes";
+import { addChild } from "../../family/sampleFamily";
 import type { Phone } from "../../preview/phone/Phone";
 import { SAMPLE_PLACES } from "../../region/samplePlaces";
 import type { CatalogueEntry } from "../CatalogueEntry";
@@ -95,6 +97,18 @@ const openManual = openSaved({
   ],
 });
 
+async function openDuringChildMorning(phone: Phone): Promise<void> {
+  await addChild(await startCompanionParent(phone), phone.runtime);
+  await saveSchoolExample(phone.runtime);
+  await phone.setTime("06:13", "2027-01-12");
+  await phone.runtime.dispatcher.dispatch({
+    type: "wakeAlarmDismissed",
+    occurrenceId: "lessons:2027-01-12",
+  });
+  await phone.settle();
+  await phone.navigate("AppointmentEditor", { appointmentId: "lessons" });
+}
+
 export const entries: CatalogueEntry[] = [
   createEntry(
     "new",
@@ -146,6 +160,7 @@ export const entries: CatalogueEntry[] = [
     "unreachable",
     openNew(({ device }) => device.network.setOnline(false)),
   ),
+  createEntry("locked", openDuringChildMorning),
   createEntry("discard", openNew(), "editor.once", "common.close"),
   createEntry("delete", openSaved({}), "editor.delete"),
   createEntry(

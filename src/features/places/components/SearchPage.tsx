@@ -2,8 +2,8 @@ import type { Coordinate } from "@startklar/api-schema/public";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Footnote } from "../../../components/Footnote";
 import { Screen } from "../../../components/Screen";
-import { Footnote } from "../../account/components/Footnote";
 import type { PlaceForm } from "../hooks/usePlaceForm";
 import { toPlaceLocation } from "../placeForm";
 import { LocationShortcuts } from "./LocationShortcuts";
