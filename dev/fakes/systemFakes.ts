@@ -62,6 +62,7 @@ export function createFakeSystemSettings(
     isCharging: false,
     isBackgroundRestricted: false,
     areAlarmsMuted: false,
+    isLocationOff: false,
   };
   const languageCodes = [languageCode];
   const openedPages: SystemSettingsPage[] = [];

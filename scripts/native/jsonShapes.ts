@@ -26,6 +26,9 @@ function describeSchema(schema: z.core.$ZodType, keyPath: string): string[] {
   if (schema instanceof z.ZodNullable) {
     return describeSchema(schema.unwrap(), `${keyPath}?`);
   }
+  if (schema instanceof z.ZodDefault) {
+    return describeSchema(schema.unwrap(), keyPath);
+  }
   if (schema instanceof z.ZodEnum) {
     return [`${keyPath}: ${[...schema.options].sort().join("|")}`];
   }

@@ -42,6 +42,8 @@ export const deviceConditionSchema = z.object({
   isBackgroundRestricted: z.boolean(),
   /** Android: the Do Not Disturb policy mutes alarms. */
   areAlarmsMuted: z.boolean(),
+  /** Android: location is switched off for all apps. The `location` permission then counts as missing. */
+  isLocationOff: z.boolean().default(false),
 });
 export type DeviceCondition = z.infer<typeof deviceConditionSchema>;
 

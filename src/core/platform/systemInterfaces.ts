@@ -54,6 +54,7 @@ export type SystemSettingsPage =
   | "notifications"
   | "alarms"
   | "fullScreenAlarms"
+  | "location"
   | "sound"
   | "doNotDisturb"
   | "battery";

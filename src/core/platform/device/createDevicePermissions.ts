@@ -10,6 +10,7 @@ import {
 } from "../../../models/DeviceStatus";
 import NativeStartklarAlarms from "../native/NativeStartklarAlarms";
 import type { Permissions } from "../systemInterfaces";
+import { deviceSystemSettings } from "./systemAdapters";
 
 interface PermissionHandler {
   checkStatus(): Promise<PermissionStatus>;
@@ -112,19 +113,36 @@ function createIosHandlers(): Record<PermissionKind, PermissionHandler> {
   };
 }
 
+async function isLocationOff(): Promise<boolean> {
+  return (await deviceSystemSettings.getCondition()).isLocationOff;
+}
+
+/** The permission stays granted while location is switched off. The switch's page then serves as the prompt. */
+const androidLocationHandler: PermissionHandler = {
+  async checkStatus() {
+    const result = await system.check(ANDROID.ACCESS_FINE_LOCATION);
+    return result === "granted" && (await isLocationOff())
+      ? "requestable"
+      : STATUS_BY_RESULT[result];
+  },
+  async showPrompt() {
+    // Android 12 ignores a request for the fine location alone.
+    const results = await system.requestMultiple([
+      ANDROID.ACCESS_FINE_LOCATION,
+      ANDROID.ACCESS_COARSE_LOCATION,
+    ]);
+    const result = results[ANDROID.ACCESS_FINE_LOCATION];
+    if (result === "granted" && (await isLocationOff())) {
+      await deviceSystemSettings.openPage("location");
+      return "requestable";
+    }
+    return STATUS_BY_RESULT[result];
+  },
+};
+
 function createAndroidHandlers(): Record<PermissionKind, PermissionHandler> {
   return {
-    location: {
-      ...createHandler(ANDROID.ACCESS_FINE_LOCATION),
-      // Android 12 ignores a request for the fine location alone.
-      async showPrompt() {
-        const results = await system.requestMultiple([
-          ANDROID.ACCESS_FINE_LOCATION,
-          ANDROID.ACCESS_COARSE_LOCATION,
-        ]);
-        return STATUS_BY_RESULT[results[ANDROID.ACCESS_FINE_LOCATION]];
-      },
-    },
+    location: androidLocationHandler,
     backgroundLocation: createHandler(ANDROID.ACCESS_BACKGROUND_LOCATION),
     notifications: notificationsHandler,
     alarms: alarmsHandler,
@@ -146,6 +164,9 @@ export function createDevicePermissions(): Permissions {
 
   async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
     const status = await handlers[kind].checkStatus();
+    if (status === "granted") {
+      refusals.delete(kind);
+    }
     return status === "requestable" ? (refusals.get(kind) ?? status) : status;
   }
 
