@@ -1,6 +1,6 @@
 import "../fakes/nativeModules";
 
-import { AppRegistry, Platform } from "react-native";
+import { AppRegistry, AppState, Platform } from "react-native";
 import BackgroundFetch from "react-native-background-fetch";
 
 import { createApp } from "../../src/app/createApp";
@@ -96,6 +96,17 @@ test("the iOS refresh task sets the schedule and then reports that it has finish
 
   expect(nativeAlarms.setSchedule).toHaveBeenCalled();
   expect(BackgroundFetch.finish).toHaveBeenCalledWith("task");
+});
+
+test("a refused iOS refresh task is requested again when the user returns", () => {
+  BackgroundFetch.configure.mockRejectedValueOnce(new Error("1"));
+  startProcess("ios");
+
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener("active"),
+  );
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
 });
 
 test("the app has no map without a Google Maps key", () => {

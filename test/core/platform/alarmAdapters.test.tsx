@@ -1,6 +1,6 @@
 import "../../fakes/nativeModules";
 
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
 import { createFakeClock } from "../../../dev/fakes/createFakeClock";
@@ -22,8 +22,14 @@ const alarm = {
   volume: "full",
 };
 
-async function setUpAlarms(platform, authorization) {
+function changeAppState(status) {
+  AppState.currentState = status;
+  AppState.addEventListener.mock.lastCall[1](status);
+}
+
+async function setUpAlarms(platform, authorization, appStatus = "active") {
   jest.clearAllMocks();
+  AppState.currentState = appStatus;
   jest.replaceProperty(Platform, "OS", platform);
   nativeAlarms.getAuthorization.mockResolvedValue(authorization);
   const clock = createFakeClock(0);
@@ -66,6 +72,24 @@ test("stops that ringing at the alarm's end", async () => {
   clock.setNowMs(alarm.endAtMs);
 
   expect(InCallManager.stopRingtone).toHaveBeenCalledTimes(1);
+});
+
+test("starts that ringing only when the app opens, for an alarm that began in the background", async () => {
+  await setUpAlarms("ios", "unavailable", "background");
+  expect(InCallManager.startRingtone).not.toHaveBeenCalled();
+
+  changeAppState("active");
+
+  expect(InCallManager.startRingtone).toHaveBeenCalledTimes(1);
+});
+
+test("restarts that ringing when the user returns to the app", async () => {
+  await setUpAlarms("ios", "unavailable");
+
+  changeAppState("background");
+  changeAppState("active");
+
+  expect(InCallManager.startRingtone).toHaveBeenCalledTimes(2);
 });
 
 test("leaves ringing to AlarmKit where it is granted", async () => {

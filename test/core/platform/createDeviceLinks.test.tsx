@@ -6,6 +6,9 @@ import { createDeviceLinks } from "../../../src/core/platform/device/createDevic
 jest.mock("@notifee/react-native", () =>
   require("@notifee/react-native/jest-mock"),
 );
+jest.mock("react-native-localize", () =>
+  require("react-native-localize/mock/jest"),
+);
 
 const notification = {
   data: { link: "startklar://plan", buttonLink: "startklar://ring" },

@@ -4,6 +4,7 @@ import notifee, {
   TriggerType,
 } from "@notifee/react-native";
 import { Platform } from "react-native";
+import { getTimeZone } from "react-native-localize";
 
 import { createFakeClock } from "../../../dev/fakes/createFakeClock";
 import { createI18n } from "../../../src/core/i18n/createI18n";
@@ -11,6 +12,9 @@ import { createDeviceNotifications } from "../../../src/core/platform/device/cre
 
 jest.mock("@notifee/react-native", () =>
   require("@notifee/react-native/jest-mock"),
+);
+jest.mock("react-native-localize", () =>
+  require("react-native-localize/mock/jest"),
 );
 
 const NOW_MS = 1_000_000;
@@ -112,6 +116,16 @@ test("schedules an unchanged notification once", async () => {
   await notifications.setScheduledNotifications([reminder]);
 
   expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
+});
+
+test("schedules it anew in another time zone", async () => {
+  const notifications = setUpNotifications({ platform: "ios" });
+  await notifications.setScheduledNotifications([reminder]);
+  getTimeZone.mockReturnValueOnce("America/New_York");
+
+  await notifications.setScheduledNotifications([reminder]);
+
+  expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
 });
 
 test("shows a notification whose time passed while it was being scheduled", async () => {

@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
 import type { ScheduledAlarm } from "../../../models/AlarmSchedule";
@@ -21,17 +21,18 @@ function isAudible(alarm: ScheduledAlarm, nowMs: number): boolean {
 }
 
 /**
- * Rings while the app runs on an iPhone without AlarmKit. The audio category `playback` ignores the
- * silent switch. Returns the function that replaces the alarms to ring.
+ * Rings while the app is open on an iPhone without AlarmKit. The audio category `playback` ignores the
+ * silent switch. iOS plays nothing in the background and does not resume, so each return starts the
+ * ringtone anew. Returns the function that replaces the alarms to ring.
  */
 function createInAppRinger(clock: Clock): (alarms: ScheduledAlarm[]) => void {
   let currentAlarms: ScheduledAlarm[] = [];
   let isRinging = false;
 
   function updateRinging(): void {
-    const shouldRing = currentAlarms.some((alarm) =>
-      isAudible(alarm, clock.getNowMs()),
-    );
+    const shouldRing =
+      AppState.currentState !== "background" &&
+      currentAlarms.some((alarm) => isAudible(alarm, clock.getNowMs()));
     if (shouldRing && !isRinging) {
       InCallManager.startRingtone(
         "_BUNDLE_",
@@ -46,6 +47,7 @@ function createInAppRinger(clock: Clock): (alarms: ScheduledAlarm[]) => void {
   }
 
   clock.onTick(updateRinging);
+  AppState.addEventListener("change", updateRinging);
   return (alarms) => {
     currentAlarms = alarms;
     updateRinging();

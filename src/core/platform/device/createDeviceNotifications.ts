@@ -14,6 +14,7 @@ import notifee, {
 import isEqual from "fast-deep-equal";
 import type { TFunction } from "i18next";
 import { Platform } from "react-native";
+import { getTimeZone } from "react-native-localize";
 
 import type {
   LocalNotification,
@@ -26,6 +27,12 @@ export const BUTTON_ACTION_ID = "button";
 const ALARM_SOUND = "alarm_sunrise";
 
 type Channel = LocalNotification["channel"];
+
+interface CreatedTrigger {
+  request: [Notification, TimestampTrigger];
+  /** On iOS, Notifee stores a trigger as local time, which another zone turns into another instant. */
+  timeZone: string;
+}
 
 const CHANNEL_OPTIONS: Record<Channel, Partial<AndroidChannel>> = {
   alarm: { importance: AndroidImportance.HIGH, sound: ALARM_SOUND },
@@ -111,7 +118,7 @@ export function createDeviceNotifications(
   t: TFunction,
 ): Notifications {
   const buttonLabels = new Set<string>();
-  let createdTriggers = new Map<string, [Notification, TimestampTrigger]>();
+  let createdTriggers = new Map<string, CreatedTrigger>();
 
   /** Android needs its channels first, and iOS a category for each button. */
   async function prepareSystem(
@@ -172,19 +179,21 @@ export function createDeviceNotifications(
       const settings = await prepareSystem(notifications);
       const previousTriggers = createdTriggers;
       createdTriggers = new Map();
+      const timeZone = getTimeZone();
       await cancelOtherTriggers(notifications);
       for (const notification of notifications) {
-        const request: [Notification, TimestampTrigger] = [
+        const request: CreatedTrigger["request"] = [
           toNotifeeNotification(notification, settings),
           toTrigger(notification.atMs, settings),
         ];
-        if (!isEqual(request, previousTriggers.get(notification.id))) {
+        const createdTrigger = { request, timeZone };
+        if (!isEqual(createdTrigger, previousTriggers.get(notification.id))) {
           // Notifee rejects a trigger whose time has passed in the meantime.
           await (notification.atMs > clock.getNowMs()
             ? notifee.createTriggerNotification(...request)
             : notifee.displayNotification(request[0]));
         }
-        createdTriggers.set(notification.id, request);
+        createdTriggers.set(notification.id, createdTrigger);
       }
     },
   };
