@@ -7,7 +7,8 @@ import { buildReleaseBundle, PROJECT_DIRECTORY } from "./buildReleaseBundle";
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "src/generated/notices.json");
 const PACKAGE_PATH_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying)([.-].*)?$/i;
-const COPYRIGHT_LINE_PATTERN = /^\s*Copyright\s+(\([cC]\)|©|\d{4}|[A-Z])/;
+const COPYRIGHT_LINE_PATTERN =
+  /^\s*Copyright\s+(\([cC]\)|©|\d{4}|(?!Holder|License)[A-Z])/;
 const TITLE_LINE_PATTERN =
   /^[\s*#(]*(the )?(mit|isc|bsd [23]-clause)( licen[cs]e)?( \((mit|expat)\))?[\s*#):]*$|^[\s#]*(licen[cs]e|all rights reserved\.?|[=-]+)\s*$/i;
 
@@ -55,11 +56,10 @@ function splitLicense(content: string): Pick<Notice, "copyright" | "text"> {
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
     .filter(Boolean)
     .join("\n\n");
-  const copyright = lines
+  const copyrightLines = lines
     .filter(isCopyright)
-    .map((line) => line.replace(/\s*<[^>]*>/g, "").trim())
-    .join("\n");
-  return { copyright, text };
+    .map((line) => line.replace(/\s*<[^>]*>/g, "").trim());
+  return { copyright: [...new Set(copyrightLines)].join("\n"), text };
 }
 
 function readNotice(directory: string): Notice {

@@ -117,7 +117,7 @@ export const entries: CatalogueEntry[] = [
   createEntry("history-plus-empty", grantPhonePlus, "History"),
   {
     name: "arrival-badge",
-    async setUp(phone) {
+    async setUp(phone: Phone): Promise<void> {
       await saveRecords(phone, Array(29).fill(7));
       await phone.setTime("06:55", "2027-01-12");
       phone.device.location.setPosition(SAMPLE_STOPS.rathaus, "walking");

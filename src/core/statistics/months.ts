@@ -1,3 +1,8 @@
+import { addMonths as addMonthsToDate } from "date-fns/addMonths";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
 import { addCalendarDays } from "../time/calendar";
 
 // A month is a `yyyy-MM` string.
@@ -7,9 +12,7 @@ export function getMonth(date: string): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  const firstDay = new Date(`${month}-01`);
-  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
-  return getMonth(firstDay.toISOString());
+  return lightFormat(addMonthsToDate(parseISO(month), monthCount), "yyyy-MM");
 }
 
 export function listDates(firstDate: string, dayCount: number): string[] {
@@ -19,7 +22,5 @@ export function listDates(firstDate: string, dayCount: number): string[] {
 }
 
 export function listDatesOfMonth(month: string): string[] {
-  return listDates(`${month}-01`, 31).filter(
-    (date) => getMonth(date) === month,
-  );
+  return listDates(`${month}-01`, getDaysInMonth(parseISO(month)));
 }

@@ -49,9 +49,11 @@ export function OpenSourceScreen(): ReactElement {
           title={openNotice.name}
           onClose={() => setOpenNotice(null)}
         >
-          <AppText variant="label" style={styles.text}>
-            {openNotice.copyright}
-          </AppText>
+          {openNotice.copyright !== "" && (
+            <AppText variant="label" style={styles.text}>
+              {openNotice.copyright}
+            </AppText>
+          )}
           <AppText variant="caption" isMuted style={styles.text}>
             {notices.texts[openNotice.textIndex]}
           </AppText>

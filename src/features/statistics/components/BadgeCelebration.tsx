@@ -46,25 +46,25 @@ export function BadgeCelebration({
 
   return (
     <Card backgroundColor={colors.primaryContainer}>
-      <View style={styles.emblems}>
+      <View style={styles.content}>
         {badges.map((badge) => (
           <Animated.View key={badge.code} style={entranceStyle}>
-            <BadgeEmblem badge={badge} size={badges.length > 3 ? 56 : 80} />
+            <BadgeEmblem badge={badge} size={72} />
           </Animated.View>
         ))}
-      </View>
-      <View aria-live="polite">
-        <AppText
-          role="heading"
-          variant="subtitle"
-          color={colors.onPrimaryContainer}
-          isCentered
-        >
-          {t("badges.new", { count: badges.length })}
-        </AppText>
-        <AppText color={colors.onPrimaryContainer} isCentered>
-          {badges.map(({ code }) => t(`badges.name.${code}`)).join(" · ")}
-        </AppText>
+
+        <View aria-live="polite">
+          <AppText
+            role="heading"
+            variant="subtitle"
+            color={colors.onPrimaryContainer}
+          >
+            {t("badges.new", { count: badges.length })}
+          </AppText>
+          <AppText color={colors.onPrimaryContainer}>
+            {badges.map(({ code }) => t(`badges.name.${code}`)).join(" · ")}
+          </AppText>
+        </View>
       </View>
       {children}
     </Card>
@@ -72,10 +72,11 @@ export function BadgeCelebration({
 }
 
 const styles = StyleSheet.create({
-  emblems: {
+  content: {
+    alignItems: "center",
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    gap: spacing.sm,
+    gap: spacing.md,
   },
 });

@@ -27,5 +27,5 @@ export function IconLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: spacing.sm },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

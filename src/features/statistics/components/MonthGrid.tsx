@@ -5,20 +5,17 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
+import {
+  CalendarGrid,
+  CELL_MAX_FONT_SCALE,
+} from "../../../components/CalendarGrid";
 import { Icon } from "../../../components/Icon";
-import { formatShortWeekday } from "../../../core/i18n/format";
-import { listDatesOfMonth } from "../../../core/statistics/months";
 import type { DaySummary } from "../../../core/statistics/summarizeRecords";
-import { getWeekday } from "../../../core/time/calendar";
 import {
   describeDay,
   getOutcomeColors,
   OUTCOME_ICONS,
 } from "../describeOutcomes";
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-/** A cell cannot grow with its text. */
-const MAX_FONT_SCALE = 1.4;
 
 interface MonthGridProps {
   month: string;
@@ -45,7 +42,7 @@ export function MonthGrid({
         }
       : { "aria-hidden": true };
     return (
-      <View key={date} style={styles.cell} {...accessibilityProps}>
+      <View style={styles.cell} {...accessibilityProps}>
         <View
           style={[
             styles.tile,
@@ -57,7 +54,7 @@ export function MonthGrid({
             variant={day ? "label" : "caption"}
             color={colors?.color}
             isMuted
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
           >
             {Number(date.slice(-2))}
           </AppText>
@@ -73,32 +70,11 @@ export function MonthGrid({
     );
   }
 
-  return (
-    <View style={styles.grid}>
-      {WEEKDAYS.map((weekday) => (
-        <View key={weekday} aria-hidden style={styles.cell}>
-          <AppText
-            variant="small"
-            isMuted
-            isCentered
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {formatShortWeekday(t, weekday)}
-          </AppText>
-        </View>
-      ))}
-      {WEEKDAYS.slice(0, getWeekday(`${month}-01`) - 1).map((weekday) => (
-        <View key={weekday} style={styles.cell} />
-      ))}
-      {listDatesOfMonth(month).map(renderDate)}
-    </View>
-  );
+  return <CalendarGrid month={month} renderDate={renderDate} />;
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
-  // Slightly less than a seventh, so that rounding never wraps a week early.
-  cell: { width: "14.28%", padding: 2 },
+  cell: { flexGrow: 1, padding: 2 },
   tile: {
     flexGrow: 1,
     minHeight: 42,

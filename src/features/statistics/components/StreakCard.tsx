@@ -41,19 +41,19 @@ export function StreakCard({
         aria-label={`${currentDayCount} ${label}`}
         style={styles.count}
       >
-        <View style={styles.texts}>
+        <View style={styles.number}>
           <AppText variant="hero" color={color} isTabular>
             {currentDayCount}
           </AppText>
-          <AppText variant="subtitle" color={color}>
-            {label}
-          </AppText>
+          <Icon
+            name="fire"
+            size={76}
+            color={isActive ? buffer.tight.graphic : colors.outlineVariant}
+          />
         </View>
-        <Icon
-          name="fire"
-          size={84}
-          color={isActive ? buffer.tight.graphic : colors.outlineVariant}
-        />
+        <AppText variant="subtitle" color={color}>
+          {label}
+        </AppText>
       </View>
       <IconLine icon={SLIP_ICONS[slipStatus]} color={color}>
         {t(`statistics.streak.${slipStatus}`)}
@@ -70,11 +70,10 @@ export function StreakCard({
 }
 
 const styles = StyleSheet.create({
-  count: {
+  count: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+  number: {
     flexDirection: "row",
     alignItems: "center",
-    marginTop: -spacing.xs,
-    marginBottom: spacing.xs,
+    justifyContent: "space-between",
   },
-  texts: { flex: 1 },
 });
