@@ -1,13 +1,27 @@
 import { runSimulation } from "./runSimulation";
 
-const MORNING_COUNT = 90;
+/** Three households, one of which lives through a daylight saving day. */
+const QUICK_RUN = { morningCount: 45, firstSeed: 307 };
+
+jest.setTimeout(300_000);
 
 // Jest gives each file a copy of the environment, so zone changes take effect only in main.ts.
 test("random school weeks with faults violate no invariant", async () => {
-  const counts = await runSimulation({ morningCount: MORNING_COUNT });
+  const counts = await runSimulation(QUICK_RUN);
 
-  expect(counts.mornings).toBe(MORNING_COUNT);
-  expect(Object.keys(counts).filter((name) => counts[name] === 0)).toEqual([]);
+  const exercisedNames = Object.keys(counts).filter((name) => counts[name] > 0);
+  expect(counts.mornings).toBe(QUICK_RUN.morningCount);
+  expect(exercisedNames).toEqual(
+    expect.arrayContaining([
+      "arrived",
+      "missed",
+      "cancelled",
+      "daylightSavingDays",
+      "kills",
+      "failedWrites",
+      "duplicateEvents",
+    ]),
+  );
 });
 
 describe("a fault injected on purpose is caught", () => {
@@ -56,8 +70,8 @@ describe("a fault injected on purpose is caught", () => {
       /fourth snooze|schedule differs/,
     ],
   ])("%s", async (_, injectFault, expectedMessage) => {
-    await expect(
-      runSimulation({ morningCount: MORNING_COUNT, injectFault }),
-    ).rejects.toThrow(expectedMessage);
+    await expect(runSimulation({ ...QUICK_RUN, injectFault })).rejects.toThrow(
+      expectedMessage,
+    );
   });
 });

@@ -47,6 +47,10 @@ export function advanceOccurrence(
   occurrence: OccurrenceWithPlan,
   atMs: number,
 ): OccurrenceWithPlan {
+  // Nearly all occurrences take this path, at every event.
+  if (occurrence.status === "planned" && atMs < occurrence.plan.wakeAtMs) {
+    return occurrence;
+  }
   const status = getDueStatus(occurrence, atMs);
   if (status !== occurrence.status) {
     return advanceOccurrence({ ...occurrence, status }, atMs);
