@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   title: { flexGrow: 1 },
 });

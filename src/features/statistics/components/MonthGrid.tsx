@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 42,
     alignItems: "center",
-    paddingTop: 1,
+    justifyContent: "center",
     borderRadius: spacing.md,
     borderWidth: 2,
     borderColor: "transparent",
