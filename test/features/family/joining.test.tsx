@@ -1,5 +1,3 @@
-import QRCode from "react-native-qrcode-svg";
-
 import {
   foundFamily,
   requestJoin,
@@ -7,6 +5,7 @@ import {
   signUp,
 } from "../../../dev/family/sampleFamily";
 import { createInvite } from "../../../src/core/account/inviteService";
+import { QrCode } from "../../../src/features/family/components/QrCode";
 import { createFamilyWorld } from "../../support/createFamilyWorld";
 
 async function renderParent() {
@@ -40,7 +39,7 @@ it("founds a family, invites a child by QR code and confirms the join", async ()
   await child.press("Einladung scannen");
   await child.press("Kamera erlauben");
   await world.settle(() =>
-    child.camera.showQrCode(parent.screen.UNSAFE_getByType(QRCode).props.value),
+    child.camera.showQrCode(parent.screen.UNSAFE_getByType(QrCode).props.text),
   );
   await child.typeText("Name", "Mia");
   await child.typeText("Geburtsjahr", "2015");
@@ -177,7 +176,7 @@ it("connects a child's new phone without asking for a name", async () => {
   await parent.press("Neues Handy verbinden");
   await parent.press("Code zeigen");
   const newPhone = await renderApp({
-    initialLink: parent.screen.UNSAFE_getByType(QRCode).props.value,
+    initialLink: parent.screen.UNSAFE_getByType(QrCode).props.text,
   });
   await newPhone.press("Familie beitreten");
   await parent.press("Bestätigen");

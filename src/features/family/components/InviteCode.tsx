@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { radii, spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { Footnote } from "../../account/components/Footnote";
+import { Footnote } from "../../../components/Footnote";
+import { QrCode } from "./QrCode";
 
 /** With its quiet zone it fits into a card on a 320 dp screen. */
 const QR_CODE_SIZE = 216;
@@ -26,7 +26,7 @@ export function InviteCode({ link }: InviteCodeProps): ReactElement {
           aria-label={t("invite.qrCode")}
           style={styles.quietZone}
         >
-          <QRCode value={link} size={QR_CODE_SIZE} ecl="L" />
+          <QrCode text={link} size={QR_CODE_SIZE} />
         </View>
         <AppText isCentered>{t("invite.instruction")}</AppText>
       </Card>
