@@ -1,24 +1,17 @@
-import "./pickerTranslations";
-
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Calendar } from "react-native-paper-dates";
 
 import { useAppTheme } from "../app/theme";
 import { formatDate } from "../core/i18n/format";
 import { useBackPress } from "../hooks/useBackPress";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { MonthCalendar } from "./MonthCalendar";
 import { Overlay } from "./Overlay";
 import { Screen } from "./Screen";
 
-// The app's dates are `yyyy-MM-dd`. The calendar works with days in the device's zone.
-
-const FUTURE_YEAR_COUNT = 2;
-
+/** `yyyy-MM-dd`, both included. */
 interface DateRange {
   startDate: string;
   endDate: string;
@@ -34,15 +27,6 @@ interface PickerProps<Value> {
   onCancel: () => void;
 }
 
-interface Selection {
-  startDate: Date | undefined;
-  endDate?: Date;
-}
-
-function toIsoDate(localDate: Date): string {
-  return lightFormat(localDate, "yyyy-MM-dd");
-}
-
 function CalendarPage({
   isRange,
   title,
@@ -51,26 +35,20 @@ function CalendarPage({
   onConfirm,
   onCancel,
 }: PickerProps<DateRange> & { isRange: boolean }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [selection, setSelection] = useState<Selection>({
-    startDate: parseISO(value?.startDate ?? minDate),
-    endDate: isRange ? parseISO(value?.endDate ?? minDate) : undefined,
-  });
+  const [{ startDate, endDate }, setSelection] = useState(
+    value ?? { startDate: minDate, endDate: minDate },
+  );
+  const [isEndAwaited, setIsEndAwaited] = useState(false);
   useBackPress(true, onCancel);
 
-  const startDate = selection.startDate
-    ? toIsoDate(selection.startDate)
-    : minDate;
-  const endDate = selection.endDate ? toIsoDate(selection.endDate) : startDate;
-  const startYear = Number(minDate.slice(0, 4));
-  const calendarProps = {
-    locale: i18n.language,
-    startWeekOnMonday: true,
-    startYear,
-    endYear: startYear + FUTURE_YEAR_COUNT,
-    validRange: { startDate: parseISO(minDate) },
-  };
+  /** In a range, a press sets the start, and the next one on a later date sets the end. */
+  function selectDate(date: string): void {
+    const isEnd = isEndAwaited && date > startDate;
+    setSelection({ startDate: isEnd ? startDate : date, endDate: date });
+    setIsEndAwaited(isRange && !isEnd);
+  }
 
   return (
     <Overlay>
@@ -84,7 +62,6 @@ function CalendarPage({
           title={title}
           leading="close"
           onLeadingPress={onCancel}
-          isScrollable={false}
           backgroundColor={colors.surface}
           footer={
             <>
@@ -100,22 +77,12 @@ function CalendarPage({
             </>
           }
         >
-          {isRange ? (
-            <Calendar
-              {...calendarProps}
-              mode="range"
-              startDate={selection.startDate}
-              endDate={selection.endDate}
-              onChange={setSelection}
-            />
-          ) : (
-            <Calendar
-              {...calendarProps}
-              mode="single"
-              date={selection.startDate}
-              onChange={({ date }) => setSelection({ startDate: date })}
-            />
-          )}
+          <MonthCalendar
+            startDate={startDate}
+            endDate={endDate}
+            minDate={minDate}
+            onDatePress={selectDate}
+          />
         </Screen>
       </View>
     </Overlay>

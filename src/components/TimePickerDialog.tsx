@@ -1,9 +1,15 @@
-import "./pickerTranslations";
-
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TimePickerModal } from "react-native-paper-dates";
+import {
+  de,
+  enGB,
+  registerTranslation,
+  TimePickerModal,
+} from "react-native-paper-dates";
+
+registerTranslation("de", de);
+registerTranslation("en", enGB);
 
 interface TimePickerDialogProps {
   isVisible: boolean;

@@ -1,0 +1,114 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { radii, sizes, spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import {
+  formatFullDate,
+  formatMonth,
+  formatWeekday,
+} from "../core/i18n/format";
+import { addMonths, getMonth } from "../core/statistics/months";
+import { getWeekday } from "../core/time/calendar";
+import { AppText } from "./AppText";
+import { CalendarGrid, CELL_MAX_FONT_SCALE } from "./CalendarGrid";
+import { IconButton } from "./IconButton";
+import { Touchable } from "./Touchable";
+
+const FUTURE_MONTH_COUNT = 24;
+
+interface MonthCalendarProps {
+  /** The selected dates, both included. */
+  startDate: string;
+  endDate: string;
+  /** The earliest date that can be pressed. */
+  minDate: string;
+  onDatePress: (date: string) => void;
+}
+
+/** One month at a time, at first that of `startDate`. */
+export function MonthCalendar({
+  startDate,
+  endDate,
+  minDate,
+  onDatePress,
+}: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [month, setMonth] = useState(getMonth(startDate));
+  const minMonth = getMonth(minDate);
+
+  function renderDate(date: string): ReactElement {
+    const isSelected = startDate <= date && date <= endDate;
+    const isBoundary = date === startDate || date === endDate;
+    const isDisabled = date < minDate;
+    return (
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={`${formatWeekday(t, getWeekday(date))}, ${formatFullDate(t, date)}`}
+        disabled={isDisabled}
+        onPress={() => onDatePress(date)}
+        style={styles.target}
+      >
+        <View
+          style={[
+            styles.date,
+            isSelected && { backgroundColor: colors.primaryContainer },
+            isBoundary && { backgroundColor: colors.primary },
+            isDisabled && styles.disabled,
+          ]}
+        >
+          <AppText
+            variant={isSelected ? "bodyBold" : "body"}
+            color={isBoundary ? colors.onPrimary : undefined}
+            maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+          >
+            {Number(date.slice(-2))}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t("history.previousMonth")}
+          isDisabled={month <= minMonth}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <AppText aria-live="polite" variant="subtitle" isCentered>
+          {formatMonth(t, month)}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t("history.nextMonth")}
+          isDisabled={month >= addMonths(minMonth, FUTURE_MONTH_COUNT)}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <CalendarGrid month={month} renderDate={renderDate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: spacing.sm },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  target: { minHeight: sizes.touchTarget, padding: 2 },
+  date: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
+  disabled: { opacity: 0.38 },
+});
