@@ -2,7 +2,6 @@ import SpeechEngine from "@mhpdev/react-native-speech";
 import {
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
 } from "@react-native-documents/picker";
 import { Base64, Utf8 } from "crypto-es";
@@ -32,16 +31,9 @@ export const deviceHaptics: Haptics = {
   playFeedback: (kind) => trigger(HAPTIC_TYPES[kind]),
 };
 
-/** A picked document may live at a cloud provider, so it is copied before it is read. */
+/** `fetch` reads `content:` and `file:` URIs, so the app keeps no copy of the user's data. */
 async function readDocument(uri: string): Promise<string> {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: "import.json" }],
-    destination: "cachesDirectory",
-  });
-  if (copy.status === "error") {
-    throw new Error(`Cannot copy the picked file: ${copy.copyError}`);
-  }
-  return (await fetch(copy.localUri)).text();
+  return (await fetch(uri)).text();
 }
 
 export const deviceSharing: Sharing = {
