@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../app/spacing";
 import { type AppTheme, useAppTheme } from "../app/theme";
+import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -49,6 +50,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { color, container } = getToneColors(tone, useAppTheme());
+  useLiveRegionFallback(tone === "error" ? (title ?? message) : undefined);
 
   return (
     <View

@@ -29,7 +29,7 @@ export function Chip({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={accessibilityLabel ?? label}
       style={[
         styles.chip,

@@ -19,7 +19,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   return (
     <AppText
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="caption"
       color={colors.error}
       style={styles.error}

@@ -1,18 +1,24 @@
 import { useAtom } from "jotai";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
-import { radii } from "../app/spacing";
+import { radii, spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
 import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { messageAtom } from "../hooks/useShowMessage";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { IconButton } from "./IconButton";
 
 /** Clears the tab bar and a footer's button. */
 const BOTTOM_OFFSET = 80;
 
+/** Draws its own buttons, because those of Paper's snackbar are lower than a touch target. */
 export function MessageSnackbar(): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const [message, setMessage] = useAtom(messageAtom);
   useLiveRegionFallback(message?.text);
 
@@ -26,19 +32,46 @@ export function MessageSnackbar(): ReactElement | null {
   if (!message) {
     return null;
   }
+  const { text, action } = message;
+  const hideMessage = () => setMessage(null);
+
   return (
     <Snackbar
-      key={message.text}
+      key={text}
       visible
-      action={message.action}
-      icon="close"
-      onIconPress={() => setMessage(null)}
-      iconAccessibilityLabel={t("common.hideMessage")}
-      onDismiss={() => setMessage(null)}
+      onDismiss={hideMessage}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
+      contentStyle={styles.content}
     >
-      {message.text}
+      <View style={styles.line}>
+        <AppText
+          variant="caption"
+          color={colors.inverseOnSurface}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={t("common.hideMessage")}
+          color={colors.inverseOnSurface}
+          onPress={hideMessage}
+        />
+      </View>
+      {action && (
+        <Button
+          variant="text"
+          size="compact"
+          label={action.label}
+          color={colors.inversePrimary}
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+          style={styles.action}
+        />
+      )}
     </Snackbar>
   );
 }
@@ -46,4 +79,8 @@ export function MessageSnackbar(): ReactElement | null {
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { borderRadius: radii.tile },
+  content: { marginVertical: spacing.xs, marginRight: spacing.xs },
+  line: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, marginVertical: spacing.sm },
+  action: { alignSelf: "flex-end" },
 });

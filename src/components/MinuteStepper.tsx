@@ -7,6 +7,7 @@ import { useAppTheme } from "../app/theme";
 import { formatDuration } from "../core/i18n/format";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { LiveText } from "./LiveText";
 
 interface MinuteStepperProps {
   label: string;
@@ -48,14 +49,13 @@ export function MinuteStepper({
             onChange(Math.max(valueMin - incrementMin, minimumMin))
           }
         />
-        <AppText
-          aria-live="polite"
+        <LiveText
           variant={isLabelHidden ? "title" : "bodyBold"}
           isCentered
           style={styles.value}
         >
           {formatDuration(t, valueMin)}
-        </AppText>
+        </LiveText>
         <IconButton
           {...buttonColors}
           icon="plus"

@@ -8,7 +8,7 @@ import {
   useEffect,
   useState,
 } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
 const OverlayCountContext = createContext<Dispatch<
@@ -18,14 +18,13 @@ const OverlayCountContext = createContext<Dispatch<
 /** Wraps a screen, and draws its overlays above it. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlayCount, setOverlayCount] = useState(0);
-  // VoiceOver stays inside a view with `aria-modal`; TalkBack needs the rest hidden.
-  const isScreenHidden = Platform.OS === "android" && overlayCount > 0;
   return (
     <OverlayCountContext value={setOverlayCount}>
       <Portal.Host>
         <View
           collapsable={false}
-          aria-hidden={isScreenHidden}
+          // A `View` ignores `aria-modal` on both platforms, so only this confines a screen reader.
+          aria-hidden={overlayCount > 0}
           style={styles.screen}
         >
           {children}
@@ -40,6 +39,8 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
   const setOverlayCount = useContext(OverlayCountContext);
 
   useEffect(() => {
+    // The keyboard of a field on the screen would cover the overlay.
+    Keyboard.dismiss();
     setOverlayCount?.((count) => count + 1);
     return () => setOverlayCount?.((count) => count - 1);
   }, [setOverlayCount]);

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import {
-  KeyboardAvoidingView,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -39,7 +38,7 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The frame of every screen, and the only place that handles safe areas and the keyboard. */
+/** The frame of every screen, which keeps its content inside the safe area. */
 export function Screen({
   children,
   title,
@@ -60,10 +59,7 @@ export function Screen({
   const contentBottomInset = footer ? 0 : bottomInset;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the bottom inset, which the content and the footer already keep clear.
-      keyboardVerticalOffset={-bottomInset}
+    <View
       style={[
         styles.fill,
         {
@@ -142,7 +138,7 @@ export function Screen({
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

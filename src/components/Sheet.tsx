@@ -72,7 +72,11 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
+              {
+                paddingBottom: insets.bottom + spacing.lg,
+                paddingLeft: insets.left + spacing.lg,
+                paddingRight: insets.right + spacing.lg,
+              },
             ]}
           >
             <View style={styles.header}>
@@ -113,7 +117,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   handleBar: { width: 32, height: 4, borderRadius: radii.pill },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -29,7 +29,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
@@ -56,6 +56,7 @@ export function TextField({
           maxFontSizeMultiplier={getMaxFontScale(typeScale.body.fontSize)}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
+          keyboardAppearance={dark ? "dark" : "light"}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -34,7 +34,7 @@ export function TimeText({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={t("common.changedTime", { time, previousTime })}
       style={styles.times}
     >

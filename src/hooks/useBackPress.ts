@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
 /** Takes over Android's back button while `isEnabled` and the screen is in front. */
@@ -8,6 +8,8 @@ export function useBackPress(
   onBackPress: () => void,
 ): void {
   const isFocused = useIsFocused();
+  // The newest subscription wins, so subscribing again on a render would overtake an open sheet.
+  const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
     if (!isEnabled || !isFocused) {
@@ -16,10 +18,10 @@ export function useBackPress(
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
-        onBackPress();
+        handleBackPress();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [isEnabled, isFocused, onBackPress]);
+  }, [isEnabled, isFocused]);
 }

@@ -1,11 +1,18 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Announces the text of a view with `aria-live` on iOS, which has no live regions. */
+/** Announces `text` on iOS, which has no live regions. */
+export function announceWithoutLiveRegion(text: string): void {
+  if (Platform.OS === "ios") {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+}
+
+/** For a live region that appears together with its `text`. */
 export function useLiveRegionFallback(text: string | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibility(text);
+    if (text) {
+      announceWithoutLiveRegion(text);
     }
   }, [text]);
 }

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { settingsAtom } from "../atoms/stateAtoms";
-import { OverlayHost } from "../components/Overlay";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
+import { RouteLayout } from "./RouteLayout";
 import { editorRoutes } from "./routes/editorRoutes";
 import { familyRoutes } from "./routes/familyRoutes";
 import { morningRoutes } from "./routes/morningRoutes";
@@ -15,13 +15,12 @@ import { settingsRoutes } from "./routes/settingsRoutes";
 import { Stack } from "./Stack";
 import { TabNavigator } from "./TabNavigator";
 
-/** Sheets and dialogs belong to their screen, so an alarm that opens covers them too. */
 function renderScreenLayout({
   children,
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <OverlayHost>{children}</OverlayHost>;
+  return <RouteLayout>{children}</RouteLayout>;
 }
 
 export function StackNavigator(): ReactElement {
@@ -35,6 +34,8 @@ export function StackNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? "fade" : "default",
+        // iOS does not reduce the slide of `MODAL_OPTIONS` by itself.
+        animationDuration: isMotionReduced ? 0 : undefined,
       }}
       // A link that arrives during onboarding, such as an invite, opens once it is complete.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

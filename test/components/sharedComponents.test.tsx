@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { BackHandler } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard } from "react-native";
 
 import { ErrorBoundary } from "../../src/app/ErrorBoundary";
 import { AppText } from "../../src/components/AppText";
@@ -17,6 +18,7 @@ import { TimePickerDialog } from "../../src/components/TimePickerDialog";
 import { TimeText } from "../../src/components/TimeText";
 import { WeekdayPicker } from "../../src/components/WeekdayPicker";
 import { toBerlinInstant } from "../../src/core/time/berlinTime";
+import { useBackPress } from "../../src/hooks/useBackPress";
 import { createUserActions } from "../support/createUserActions";
 import { renderComponent } from "../support/renderComponent";
 
@@ -72,6 +74,30 @@ test("a stepper stops at its limits", async () => {
   await press("Fußweg: weniger");
 
   expect(onChange.mock.calls).toEqual([[0]]);
+});
+
+test("a stepper announces each changed value on iOS, but not its first", async () => {
+  function Stepper() {
+    const [valueMin, setValueMin] = useState(2);
+    return (
+      <MinuteStepper
+        label="Fußweg"
+        valueMin={valueMin}
+        onChange={setValueMin}
+      />
+    );
+  }
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  announce.mockClear();
+  await renderComponent(<Stepper />);
+
+  await press("Fußweg: mehr");
+  await press("Fußweg: weniger");
+
+  expect(announce.mock.calls).toEqual([
+    [expect.stringMatching(/^3\sMin/)],
+    [expect.stringMatching(/^2\sMin/)],
+  ]);
 });
 
 test("the weekday picker toggles a day and keeps the days sorted", async () => {
@@ -136,6 +162,36 @@ test("Android's back button closes a sheet and not its screen", async () => {
 
   expect(isHandled).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("an open sheet takes the back button before its screen's own handler", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  const onClose = jest.fn();
+  function Page() {
+    const [isVisible, setIsVisible] = useState(false);
+    useBackPress(true, () => undefined);
+    return (
+      <>
+        <Button label="Öffnen" onPress={() => setIsVisible(true)} />
+        <Sheet isVisible={isVisible} title="Schritt" onClose={onClose} />
+      </>
+    );
+  }
+  await renderComponent(<Page />);
+  await press("Öffnen");
+
+  const [, newestListener] = addListener.mock.lastCall;
+  newestListener();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("a sheet closes the keyboard that would cover it", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+
+  await renderComponent(<Sheet isVisible title="Schritt" />);
+
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test("a field in a sheet keeps its text and shows the translated error", async () => {
