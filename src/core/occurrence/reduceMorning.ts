@@ -108,6 +108,8 @@ export function reduceMorning(
   const advanced = advanceOccurrences(state, nowMs);
   const updated = applyEvent(advanced, event, nowMs);
   return deleteIdleFixes(
-    updated === advanced ? advanced : advanceOccurrences(updated, nowMs),
+    updated.occurrences === advanced.occurrences
+      ? updated
+      : advanceOccurrences(updated, nowMs),
   );
 }
