@@ -13,11 +13,14 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 interface WeekdayPickerProps {
   /** ISO weekdays, sorted. */
   value: number[];
+  /** The weekdays to offer; all unless given. */
+  options?: number[];
   onChange: (weekdays: number[]) => void;
 }
 
 export function WeekdayPicker({
   value,
+  options = WEEKDAYS,
   onChange,
 }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ export function WeekdayPicker({
 
   function toggleWeekday(toggledWeekday: number): void {
     onChange(
-      WEEKDAYS.filter(
+      options.filter(
         (weekday) => value.includes(weekday) !== (weekday === toggledWeekday),
       ),
     );
@@ -33,7 +36,7 @@ export function WeekdayPicker({
 
   return (
     <View style={styles.weekdays}>
-      {WEEKDAYS.map((weekday) => {
+      {options.map((weekday) => {
         const isSelected = value.includes(weekday);
         return (
           <Touchable

@@ -7,7 +7,7 @@ import {
   timeOfDaySchema,
   weekdaySchema,
 } from "./primitives";
-import { routeSchema } from "./Route";
+import { bikeRouteSchema, routeSchema } from "./Route";
 import { stepSchema } from "./Step";
 
 export const wakeModeSchema = z.enum(["alarm", "notification"]);
@@ -28,6 +28,8 @@ const dateChangeSchema = dayOverrideSchema.extend({
   ringMode: z.enum(["default", "skip", "ring"]),
   /** The departure of the connection that the user chose for this date. */
   departAt: timeOfDaySchema.nullable(),
+  /** Null follows the weekdays of the origin's bike route. */
+  isByBike: z.boolean().nullable().default(null),
 });
 export type DateChange = z.infer<typeof dateChangeSchema>;
 
@@ -64,6 +66,8 @@ export const appointmentSchema = z.object({
   pauses: z.array(pauseSchema),
   /** At most one per origin. Replanning chooses one for an origin that has none. */
   routes: z.array(routeSchema),
+  /** At most one per origin, for someone who cycles on some days only. */
+  bikeRoutes: z.array(bikeRouteSchema).default([]),
   /** Leaves out long-distance trains. */
   localOnly: z.boolean(),
   preferredDepartures: z.array(preferredDepartureSchema),
@@ -86,6 +90,7 @@ export const APPOINTMENT_DEFAULTS = {
   dateChanges: [],
   pauses: [],
   routes: [],
+  bikeRoutes: [],
   localOnly: false,
   preferredDepartures: [],
   shareWith: [],

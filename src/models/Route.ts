@@ -2,7 +2,11 @@ import { transitModeSchema } from "@startklar/api-schema/public";
 import { z } from "zod";
 
 import { stopReferenceSchema } from "./Connection";
-import { durationMinSchema, timeOfDaySchema } from "./primitives";
+import {
+  durationMinSchema,
+  timeOfDaySchema,
+  weekdaySchema,
+} from "./primitives";
 
 /** `walkMin` is the walk between the stop and its place. */
 const routeStopSchema = stopReferenceSchema.extend({
@@ -10,13 +14,15 @@ const routeStopSchema = stopReferenceSchema.extend({
 });
 export type RouteStop = z.infer<typeof routeStopSchema>;
 
-const endpointsSchema = z.object({
+const routeBaseSchema = z.object({
   originPlaceId: z.string(),
   destinationPlaceId: z.string(),
+  /** True if the planner chose the route and the user has not edited it. */
+  isProposed: z.boolean().optional(),
 });
 
 /** The first stop of each list is the chosen one; the others serve dates on which it fails. */
-const transitRouteSchema = endpointsSchema.extend({
+const transitRouteSchema = routeBaseSchema.extend({
   mode: z.literal("transit"),
   originStops: z.tuple([routeStopSchema], routeStopSchema),
   destinationStops: z.tuple([routeStopSchema], routeStopSchema),
@@ -24,11 +30,17 @@ const transitRouteSchema = endpointsSchema.extend({
 export type TransitRoute = z.infer<typeof transitRouteSchema>;
 
 /** Door to door. */
-const directRouteSchema = endpointsSchema.extend({
+const directRouteSchema = routeBaseSchema.extend({
   mode: z.enum(["walk", "bike"]),
   durationMin: durationMinSchema,
 });
 export type DirectRoute = z.infer<typeof directRouteSchema>;
+
+/** Takes the place of its origin's route on `weekdays`, and on dates that ask for the bike. */
+export const bikeRouteSchema = directRouteSchema.extend({
+  weekdays: z.array(weekdaySchema),
+});
+export type BikeRoute = z.infer<typeof bikeRouteSchema>;
 
 const manualRideSchema = z.object({
   departAt: timeOfDaySchema,
@@ -36,7 +48,7 @@ const manualRideSchema = z.object({
 });
 
 /** A line that the timetable lacks. Its rides run on every date of the appointment. */
-const manualRouteSchema = endpointsSchema.extend({
+const manualRouteSchema = routeBaseSchema.extend({
   mode: z.literal("manual"),
   vehicle: transitModeSchema,
   routeName: z.string(),

@@ -185,17 +185,17 @@ export const entries: CatalogueEntry[] = [
   createEntry("steps-empty", openSaved({ steps: [] }), "editor.steps.label"),
   createEntry("step", openNew(), "editor.steps.label", "stepKind.breakfast"),
   createEntry("wake", openNew(), "editor.wake.alarm.label"),
-  createEntry("travel-transit", openNew(), "editor.travel.link"),
+  createEntry("travel-transit", openNew(), "editor.travel.label"),
   createEntry(
     "travel-stops",
     openTwoHomes,
-    "editor.travel.link",
+    "editor.travel.label",
     "editor.travel.origin.stop",
   ),
   createEntry(
     "travel-bike",
     openSaved({ routes: [{ ...ENDPOINTS, mode: "bike", durationMin: 21 }] }),
-    "editor.travel.link",
+    "editor.travel.label",
   ),
-  createEntry("travel-manual", openManual, "editor.travel.link"),
+  createEntry("travel-manual", openManual, "editor.travel.label"),
 ];

@@ -16,8 +16,12 @@ export type PlanningEvent =
   | { type: "placeSaved"; place: Place }
   /** Also deletes the appointments whose destination or main origin it is. */
   | { type: "placeDeleted"; placeId: string }
-  /** Adds the appointment, or replaces the one with its ID. */
-  | { type: "appointmentSaved"; appointment: Appointment }
+  /** Adds the appointment, or replaces the one with its ID. Deletes the one with `supersededId`. */
+  | {
+      type: "appointmentSaved";
+      appointment: Appointment;
+      supersededId?: string;
+    }
   | { type: "appointmentDeleted"; appointmentId: string }
   | {
       type: "dateChanged";

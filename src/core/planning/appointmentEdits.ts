@@ -9,6 +9,7 @@ export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
   originPlaceId: null,
   ringMode: "default",
   departAt: null,
+  isByBike: null,
 };
 
 /** A new arrival time or origin also discards the connection that was chosen for the date. */
@@ -67,9 +68,19 @@ export function removePause(
   };
 }
 
+/** Also revokes each "ring anyway" within the pause, which would override it. */
 export function addPause(appointment: Appointment, pause: Pause): Appointment {
+  const silenced = appointment.dateChanges
+    .filter(
+      ({ date, ringMode }) =>
+        ringMode === "ring" && pause.startDate <= date && date <= pause.endDate,
+    )
+    .reduce(
+      (current, { date }) => changeDate(current, date, { ringMode: "default" }),
+      appointment,
+    );
   return {
-    ...appointment,
+    ...silenced,
     pauses: [...removePause(appointment, pause).pauses, pause],
   };
 }

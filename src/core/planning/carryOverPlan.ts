@@ -2,7 +2,7 @@ import type { Appointment } from "../../models/Appointment";
 import type { Plan } from "../../models/Plan";
 import { getBerlinTime, toBerlinInstant } from "../time/berlinTime";
 import { getWeekday } from "../time/calendar";
-import { moveConnection } from "./connections";
+import { isSelfPaced, moveConnection } from "./connections";
 import { buildPlan, getWakeLeadMin } from "./planFormulas";
 import type { ScheduledDay } from "./scheduledDays";
 
@@ -20,6 +20,8 @@ function rateSource(source: PlanSource, day: ScheduledDay): number {
   return [
     source.origin.id === day.origin.id &&
       source.destination.id === day.destination.id,
+    // Only a date with a ride lacks data, and a bike day's times say nothing about a ride.
+    !isSelfPaced(source.plan.connection.legs[0]),
     getBerlinTime(source.arriveByMs) === day.arriveAt,
     getWeekday(source.date) === getWeekday(day.date),
     source.plan.isConfirmed,

@@ -5,6 +5,7 @@ import type { Route, RouteStop } from "../../models/Route";
 import type { PublicApi } from "../api/PublicApi";
 import { getBerlinDate } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
+import { countTransfers } from "./connections";
 import { fetchSearch } from "./createSearchLoader";
 import { getStopArriveByMs } from "./planDay";
 import { resolveOrNull } from "./resolveOrNull";
@@ -29,6 +30,8 @@ const SHORT_WALK_MIN = 5;
 const MAX_FALLBACK_WALK_MIN = 30;
 const MAX_STOP_WALK_MIN = 45;
 const COMPARED_STOP_COUNT = 4;
+/** A transfer is proposed where it saves a longer walk than this. */
+const TRANSFER_EFFORT_MIN = 10;
 /** A date without an on-time ride costs one request per pair of stops that the route keeps. */
 const OTHER_STOP_COUNT = 2;
 
@@ -37,13 +40,15 @@ interface RouteRequest {
   destination: Place;
   arriveByMs: number;
   localOnly: boolean;
+  /** Its walk times, which may have been learned, replace the estimates. */
+  formerRoute?: Route;
 }
 
 export type RouteFailure =
   | { outcome: "noStopNearby"; placeId: string }
   | { outcome: "sameLocation" | "noConnection" | "unreachable" };
 
-type RouteChoice = { outcome: "chosen"; route: Route } | RouteFailure;
+export type RouteChoice = { outcome: "chosen"; route: Route } | RouteFailure;
 
 export function isSameLocation(origin: Place, destination: Place): boolean {
   return getDistanceMeters(origin, destination) < SAME_LOCATION_METERS;
@@ -62,6 +67,14 @@ export async function findRouteStops(
     }))
     .filter(({ walkMin }) => walkMin <= MAX_STOP_WALK_MIN)
     .sort((first, second) => first.walkMin - second.walkMin);
+}
+
+function getEffortMin({ connection, walkTimes }: Candidate): number {
+  return (
+    walkTimes.walkToStopMin +
+    walkTimes.walkFromStopMin +
+    countTransfers(connection.template) * TRANSFER_EFFORT_MIN
+  );
 }
 
 async function findBestRide(
@@ -85,12 +98,26 @@ async function findBestRide(
       );
     }),
   );
-  return selectCandidate(groups.flat(), arriveByMs);
+  const rides = groups.flatMap(
+    (group) => selectCandidate(group, arriveByMs) ?? [],
+  );
+  const latestRide = selectCandidate(rides, arriveByMs);
+  if (!latestRide || latestRide.arriveEstimateMs > arriveByMs) {
+    return latestRide;
+  }
+  // Pairs that share the first vehicle leave together, however far from the destination they end.
+  return rides
+    .filter(
+      ({ leaveAtMs, arriveEstimateMs }) =>
+        leaveAtMs === latestRide.leaveAtMs && arriveEstimateMs <= arriveByMs,
+    )
+    .sort((first, second) => getEffortMin(first) - getEffortMin(second))[0];
 }
 
-function listKeptStops(
-  stop: RouteStop,
+/** Makes `stop` the chosen one, and keeps the first others of `stops` as fallbacks. */
+export function chooseStop(
   stops: RouteStop[],
+  stop: RouteStop,
 ): [RouteStop, ...RouteStop[]] {
   return [
     stop,
@@ -102,12 +129,19 @@ async function compareStopPairs(
   publicApi: PublicApi,
   request: RouteRequest,
 ): Promise<RouteChoice> {
-  const { origin, destination, arriveByMs } = request;
-  const findNearestStops = async (place: Place) =>
-    (await findRouteStops(publicApi, place)).slice(0, COMPARED_STOP_COUNT);
+  const { origin, destination, arriveByMs, formerRoute } = request;
+  const formerTransitRoute =
+    formerRoute?.mode === "transit" ? formerRoute : undefined;
+  const findNearestStops = async (
+    place: Place,
+    formerStops: RouteStop[] = [],
+  ) =>
+    (await findRouteStops(publicApi, place))
+      .slice(0, COMPARED_STOP_COUNT)
+      .map((stop) => formerStops.find(({ id }) => id === stop.id) ?? stop);
   const [originStops, destinationStops] = await Promise.all([
-    findNearestStops(origin),
-    findNearestStops(destination),
+    findNearestStops(origin, formerTransitRoute?.originStops),
+    findNearestStops(destination, formerTransitRoute?.destinationStops),
   ]);
   const ride = await findBestRide(
     publicApi,
@@ -137,14 +171,14 @@ async function compareStopPairs(
       mode: "transit",
       originPlaceId: origin.id,
       destinationPlaceId: destination.id,
-      originStops: listKeptStops(ride.from, originStops),
-      destinationStops: listKeptStops(ride.to, destinationStops),
+      originStops: chooseStop(originStops, ride.from),
+      destinationStops: chooseStop(destinationStops, ride.to),
     },
   };
 }
 
 /** The stop pair with the latest leave time, or a walk where that is faster. */
-export async function chooseRoute(
+async function chooseRoute(
   publicApi: PublicApi,
   request: RouteRequest,
 ): Promise<RouteChoice> {
@@ -166,11 +200,18 @@ export async function chooseRoute(
 export async function chooseDayRoute(
   publicApi: PublicApi,
   day: ScheduledDay,
-  { localOnly, nowMs }: { localOnly: boolean; nowMs: number },
+  {
+    nowMs,
+    ...options
+  }: Pick<RouteRequest, "localOnly" | "formerRoute"> & { nowMs: number },
 ): Promise<RouteChoice> {
-  const choice = await chooseRoute(publicApi, { ...day, localOnly });
+  const dayChoice = await chooseRoute(publicApi, { ...day, ...options });
   const proxyDay = getProxyDay(day, nowMs);
-  return choice.outcome === "noConnection" && proxyDay.date !== day.date
-    ? chooseRoute(publicApi, { ...proxyDay, localOnly })
+  const choice =
+    dayChoice.outcome === "noConnection" && proxyDay.date !== day.date
+      ? await chooseRoute(publicApi, { ...proxyDay, ...options })
+      : dayChoice;
+  return choice.outcome === "chosen"
+    ? { ...choice, route: { ...choice.route, isProposed: true } }
     : choice;
 }

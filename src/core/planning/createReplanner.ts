@@ -1,6 +1,7 @@
 import type { Appointment } from "../../models/Appointment";
 import type { AppState } from "../../models/AppState";
 import type { TimetableStatus } from "../../models/PlanningState";
+import { createSerializer } from "../state/createSerializer";
 import type { AppContext } from "../state/Reconciler";
 import type { CachedSearch } from "./CachedSearch";
 import { getLastUnlockedDate } from "./freeTier";
@@ -43,18 +44,12 @@ export function createReplanner({
   dependencies,
   dispatcher,
 }: AppContext): Replanner {
-  let queue: Promise<unknown> = Promise.resolve();
-
-  /** Keeps a replan that has read the old cache from following one that has written the new. */
-  function enqueue(replan: () => Promise<void>): Promise<void> {
-    const result = queue.then(replan);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
+  // Keeps a replan that has read the old cache from following one that has written the new.
+  const runSerially = createSerializer();
 
   return {
     replanFromCache: (appointmentId) =>
-      enqueue(async () => {
+      runSerially(dispatcher, async () => {
         const searches = await readSearches(
           dependencies.storage,
           appointmentId,
@@ -67,7 +62,7 @@ export function createReplanner({
         });
       }),
     replanFromUpdate: (appointmentId, update) =>
-      enqueue(async () => {
+      runSerially(dispatcher, async () => {
         if (
           dispatcher
             .getState()

@@ -1,6 +1,7 @@
 import type { Appointment } from "../../models/Appointment";
 import type { Place } from "../../models/Place";
 import type { Route } from "../../models/Route";
+import { findPlace } from "../places/placeSelectors";
 import { buildDirectRoute, listOriginPlaceIds } from "./routes";
 
 /** What deleting the place does: `changed` use it as an origin on some days only. */
@@ -41,6 +42,7 @@ export function removeOrigin(
     dateChanges: appointment.dateChanges.map(clearOrigin),
     preferredDepartures: appointment.preferredDepartures.filter(isOtherOrigin),
     routes: appointment.routes.filter(isOtherOrigin),
+    bikeRoutes: appointment.bikeRoutes.filter(isOtherOrigin),
   };
 }
 
@@ -53,21 +55,23 @@ export function resetRoutesOfPlace(
   const isAffected = (route: Route) =>
     route.mode !== "manual" &&
     (route.originPlaceId === placeId || route.destinationPlaceId === placeId);
-  if (!appointment.routes.some(isAffected)) {
+  if (![...appointment.routes, ...appointment.bikeRoutes].some(isAffected)) {
     return appointment;
   }
-  const routes = appointment.routes.flatMap((route): Route[] => {
+  function resetRoute<Item extends Route>(route: Item): Item[] {
     if (!isAffected(route)) {
       return [route];
     }
-    const origin = places.find(({ id }) => id === route.originPlaceId);
-    const destination = places.find(
-      ({ id }) => id === route.destinationPlaceId,
-    );
+    const origin = findPlace(places, route.originPlaceId);
+    const destination = findPlace(places, route.destinationPlaceId);
     // A walk may have been chosen only because it was faster, so it is decided again too.
     return route.mode === "bike" && origin && destination
-      ? [buildDirectRoute("bike", origin, destination)]
+      ? [{ ...route, ...buildDirectRoute("bike", origin, destination) }]
       : [];
-  });
-  return { ...appointment, routes };
+  }
+  return {
+    ...appointment,
+    routes: appointment.routes.flatMap(resetRoute),
+    bikeRoutes: appointment.bikeRoutes.flatMap(resetRoute),
+  };
 }

@@ -16,6 +16,7 @@ import {
 import { buildPlan, getWakeLeadMin, RELAXED_BUFFER_MIN } from "./planFormulas";
 import {
   findRoute,
+  getBikeRoute,
   getWalkTimes,
   listStopPairs,
   type StopPair,
@@ -72,6 +73,16 @@ function listPairCandidates(
       coversArrival(item, getStopArriveByMs(day.arriveByMs, pair)),
   );
   return buildCandidates(cachedSearch?.connections ?? [], getWalkTimes(pair));
+}
+
+function findDayRoute(
+  appointment: Appointment,
+  { origin, destination, isByBike }: ScheduledDay,
+): Route | undefined {
+  const route = findRoute(appointment, origin.id);
+  return isByBike && route?.mode !== "bike"
+    ? getBikeRoute(appointment, origin, destination)
+    : route;
 }
 
 /** One group per stop pair, in the order in which they are tried. */
@@ -134,7 +145,7 @@ export function planDay(
   isReachable: (candidate: Candidate) => boolean = () => true,
 ): Plan | null {
   const { appointment, excludedLegs } = input;
-  const route = findRoute(appointment, day.origin.id);
+  const route = findDayRoute(appointment, day);
   const lateGroups: Candidate[][] = [];
   for (const candidates of route
     ? iterateCandidateGroups(input, day, route)

@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 import type { Appointment } from "../../models/Appointment";
 import type { Plan } from "../../models/Plan";
 import type { Route } from "../../models/Route";
@@ -5,8 +7,10 @@ import type { AppContext } from "../state/Reconciler";
 import {
   chooseDayRoute,
   isSameLocation,
+  type RouteChoice,
   type RouteFailure,
 } from "./chooseRoute";
+import { findClosedOccurrence, needsNewAppointmentId } from "./closedDates";
 import { createSearchLoader, loadDaySearches } from "./createSearchLoader";
 import { refreshAppointmentHolidays } from "./loadTimetable";
 import { planUnconfirmedDay } from "./planAppointment";
@@ -29,24 +33,67 @@ export type AppointmentPreview =
   | { outcome: "noDate" }
   | RouteFailure;
 
+/** What the comparison of the stops depends on, besides the two places. */
+function listRouteInputs({
+  arriveAt,
+  weekdays,
+  oneOffDate,
+  weekdayOverrides,
+  localOnly,
+}: Appointment): unknown[] {
+  const weekdayTimes = weekdays.map((weekday) => [
+    weekday,
+    weekdayOverrides.find((override) => override.weekday === weekday)
+      ?.arriveAt ?? arriveAt,
+  ]);
+  return [arriveAt, weekdayTimes, oneOffDate, localOnly];
+}
+
+/** Keeps the draft's route, unless the planner proposed it for other times and finds a new one. */
+async function resolveRoute(
+  { dependencies, dispatcher }: AppContext,
+  draft: Appointment,
+  day: ScheduledDay,
+): Promise<RouteChoice> {
+  const formerRoute = findRoute(draft, day.origin.id);
+  const chooseNewRoute = () =>
+    chooseDayRoute(dependencies.publicApi, day, {
+      localOnly: draft.localOnly,
+      nowMs: dependencies.clock.getNowMs(),
+      formerRoute,
+    });
+  if (!formerRoute) {
+    return chooseNewRoute();
+  }
+  const saved = dispatcher
+    .getState()
+    .appointments.find(({ id }) => id === draft.id);
+  const isOutdated =
+    formerRoute.isProposed &&
+    !(saved && isEqual(listRouteInputs(saved), listRouteInputs(draft)));
+  const choice = isOutdated ? await chooseNewRoute() : null;
+  return choice?.outcome === "chosen"
+    ? choice
+    : { outcome: "chosen", route: formerRoute };
+}
+
 async function previewDay(
-  { dependencies }: AppContext,
+  context: AppContext,
   draft: Appointment,
   day: ScheduledDay,
 ): Promise<AppointmentPreview> {
   if (isSameLocation(day.origin, day.destination)) {
     return { outcome: "sameLocation" };
   }
+  const choice = await resolveRoute(context, draft, day);
+  if (choice.outcome !== "chosen") {
+    return choice;
+  }
+  const { route } = choice;
+  const { dependencies } = context;
   const nowMs = dependencies.clock.getNowMs();
   const options = { localOnly: draft.localOnly, nowMs };
-  let route = findRoute(draft, day.origin.id);
-  if (!route) {
-    const choice = await chooseDayRoute(dependencies.publicApi, day, options);
-    if (choice.outcome !== "chosen") {
-      return choice;
-    }
-    route = choice.route;
-  }
+
   const loader = createSearchLoader(dependencies.publicApi, nowMs);
   if (
     route.mode === "transit" &&
@@ -76,8 +123,10 @@ export async function previewAppointment(
   const nowMs = context.dependencies.clock.getNowMs();
   // As the only appointment, the draft is never locked by the free tier.
   const state = { ...context.dispatcher.getState(), appointments: [draft] };
+  const isNew = needsNewAppointmentId(state, draft);
   const days = listScheduledDays(state, draft, nowMs).filter(
-    ({ silence }) => !silence,
+    ({ date, silence }) =>
+      !silence && (isNew || !findClosedOccurrence(state, draft.id, date)),
   );
   let result: AppointmentPreview = { outcome: "noDate" };
   for (const day of days.slice(0, MAX_PREVIEW_DAY_COUNT)) {

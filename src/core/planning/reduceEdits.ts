@@ -62,6 +62,23 @@ function deleteAppointment(
   };
 }
 
+function saveAppointment(
+  state: AppState,
+  {
+    appointment,
+    supersededId,
+  }: Extract<AppEvent, { type: "appointmentSaved" }>,
+  nowMs: number,
+): AppState {
+  const saved = {
+    ...state,
+    appointments: upsertById(state.appointments, appointment),
+  };
+  return supersededId === undefined
+    ? saved
+    : deleteAppointment(saved, supersededId, nowMs);
+}
+
 function deleteForecast(state: AppState, placeId: string): AppState {
   return {
     ...state,
@@ -130,10 +147,7 @@ export function reduceEdits(
     case "placeDeleted":
       return deletePlace(state, event.placeId, nowMs);
     case "appointmentSaved":
-      return {
-        ...state,
-        appointments: upsertById(state.appointments, event.appointment),
-      };
+      return saveAppointment(state, event, nowMs);
     case "appointmentDeleted":
       return deleteAppointment(state, event.appointmentId, nowMs);
     case "dateChanged":

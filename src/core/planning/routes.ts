@@ -1,12 +1,42 @@
 import type { Appointment } from "../../models/Appointment";
 import type { Place } from "../../models/Place";
-import type { DirectRoute, Route, RouteStop } from "../../models/Route";
+import type {
+  BikeRoute,
+  DirectRoute,
+  Route,
+  RouteStop,
+} from "../../models/Route";
 import type { WalkTimes } from "./planFormulas";
 import { estimateTravelMin } from "./travelEstimates";
 
 export interface StopPair {
   from: RouteStop;
   to: RouteStop;
+}
+
+function findOriginRoute<Item extends Route>(
+  routes: Item[],
+  originPlaceId: string,
+  destinationPlaceId: string,
+): Item | undefined {
+  return routes.find(
+    (route) =>
+      route.originPlaceId === originPlaceId &&
+      route.destinationPlaceId === destinationPlaceId,
+  );
+}
+
+/** Adds `route`, or replaces the one with its origin. */
+export function upsertRoute<Item extends Route>(
+  routes: Item[],
+  route: Item,
+): Item[] {
+  return [
+    ...routes.filter(
+      ({ originPlaceId }) => originPlaceId !== route.originPlaceId,
+    ),
+    route,
+  ];
 }
 
 export function findRoute(
@@ -16,18 +46,32 @@ export function findRoute(
   }: Pick<Appointment, "routes" | "destinationPlaceId">,
   originPlaceId: string,
 ): Route | undefined {
-  return routes.find(
-    (route) =>
-      route.originPlaceId === originPlaceId &&
-      route.destinationPlaceId === destinationPlaceId,
-  );
+  return findOriginRoute(routes, originPlaceId, destinationPlaceId);
 }
 
 export function setRoute(appointment: Appointment, route: Route): Appointment {
-  const otherRoutes = appointment.routes.filter(
-    ({ originPlaceId }) => originPlaceId !== route.originPlaceId,
+  return { ...appointment, routes: upsertRoute(appointment.routes, route) };
+}
+
+export function findBikeRoute(
+  { bikeRoutes, destinationPlaceId }: Appointment,
+  originPlaceId: string,
+): BikeRoute | undefined {
+  return findOriginRoute(bikeRoutes, originPlaceId, destinationPlaceId);
+}
+
+/** The stored bike route, else an estimate that applies on no weekday. */
+export function getBikeRoute(
+  appointment: Appointment,
+  origin: Place,
+  destination: Place,
+): BikeRoute {
+  return (
+    findBikeRoute(appointment, origin.id) ?? {
+      ...buildDirectRoute("bike", origin, destination),
+      weekdays: [],
+    }
   );
-  return { ...appointment, routes: [...otherRoutes, route] };
 }
 
 export function buildDirectRoute(

@@ -17,21 +17,29 @@ import {
   getWeekStart,
 } from "../time/calendar";
 import { getLastUnlockedDate } from "./freeTier";
+import { findBikeRoute } from "./routes";
 
 export const PLANNING_WINDOW_DAY_COUNT = 14;
 const MIN_RINGING_DAY_COUNT = 10;
 /** Ends the search for ringing days behind a pause of years. */
 const MAX_SEARCH_DAY_COUNT = 3 * 366;
 
-/** What an appointment's rules say about one date, before any connection is known. */
-export interface ScheduledDay {
-  date: string;
+/** What an appointment's rules say about one date. */
+interface DateRules {
   arriveAt: string;
+  originPlaceId: string;
+  /** The departure of the connection that the user chose. */
+  departAt: string | null;
+  /** Whether the bike takes the place of the origin's route. */
+  isByBike: boolean;
+}
+
+/** One date of an appointment, before any connection is known. */
+export interface ScheduledDay extends Omit<DateRules, "originPlaceId"> {
+  date: string;
   arriveByMs: number;
   origin: Place;
   destination: Place;
-  /** The departure of the connection that the user chose. */
-  departAt: string | null;
   silence: Silence | null;
 }
 
@@ -52,7 +60,7 @@ function findAlternatingOriginId(
 export function resolveDateRules(
   appointment: Appointment,
   date: string,
-): { arriveAt: string; originPlaceId: string; departAt: string | null } {
+): DateRules {
   const weekday = getWeekday(date);
   const change = appointment.dateChanges.find((item) => item.date === date);
   const override = appointment.weekdayOverrides.find(
@@ -73,6 +81,10 @@ export function resolveDateRules(
     arriveAt,
     originPlaceId,
     departAt: change?.departAt ?? preference?.departAt ?? null,
+    isByBike:
+      change?.isByBike ??
+      findBikeRoute(appointment, originPlaceId)?.weekdays.includes(weekday) ??
+      false,
   };
 }
 
@@ -121,7 +133,7 @@ function buildScheduledDay(
   appointment: Appointment,
   date: string,
 ): ScheduledDay | null {
-  const { arriveAt, originPlaceId, departAt } = resolveDateRules(
+  const { arriveAt, originPlaceId, departAt, isByBike } = resolveDateRules(
     appointment,
     date,
   );
@@ -140,6 +152,7 @@ function buildScheduledDay(
     origin,
     destination,
     departAt,
+    isByBike,
     silence,
   };
 }

@@ -1,17 +1,22 @@
 import type { TFunction } from "i18next";
 
 import { findPlace } from "../../core/places/placeSelectors";
-import { findRoute, listOriginPlaceIds } from "../../core/planning/routes";
+import {
+  findBikeRoute,
+  findRoute,
+  listOriginPlaceIds,
+} from "../../core/planning/routes";
 import type { Appointment } from "../../models/Appointment";
 import type { Place } from "../../models/Place";
-import type { AppointmentFormValues } from "./appointmentForm";
+import {
+  type AppointmentFormValues,
+  hasMorningArrival,
+} from "./appointmentForm";
 import {
   buildTemplateStep,
   getStepLabel,
   proposeStepKinds,
 } from "./stepTemplates";
-
-const NOON = "12:00";
 
 /** The fields that the editor leaves as they are. */
 export type AppointmentBase = Omit<Appointment, keyof AppointmentFormValues>;
@@ -74,10 +79,21 @@ function selectWeekRules(
 }
 
 function removeUnusedRoutes(draft: Appointment): Appointment {
-  const routes = listOriginPlaceIds(draft).flatMap(
-    (placeId) => findRoute(draft, placeId) ?? [],
-  );
-  return { ...draft, routes };
+  const originPlaceIds = listOriginPlaceIds(draft);
+  return {
+    ...draft,
+    routes: originPlaceIds.flatMap(
+      (placeId) => findRoute(draft, placeId) ?? [],
+    ),
+    bikeRoutes: originPlaceIds
+      .flatMap((placeId) => findBikeRoute(draft, placeId) ?? [])
+      .map((route) => ({
+        ...route,
+        weekdays: route.weekdays.filter((weekday) =>
+          draft.weekdays.includes(weekday),
+        ),
+      })),
+  };
 }
 
 /** The appointment that the form describes, with a proposal for what the user has not set. */
@@ -89,9 +105,7 @@ export function buildDraft(
 ): Appointment {
   const destination = findPlace(places, values.destinationPlaceId);
   const weekRules = selectWeekRules(values);
-  const isMorning = [values, ...weekRules.weekdayOverrides].some(
-    ({ arriveAt }) => arriveAt !== null && arriveAt < NOON,
-  );
+  const isMorning = hasMorningArrival({ ...values, ...weekRules });
 
   return removeUnusedRoutes({
     ...base,

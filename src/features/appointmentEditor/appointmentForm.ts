@@ -15,8 +15,10 @@ import { hasImplausibleRide } from "./manualRoutes";
 
 /** Counts only where the steps take less. */
 export const DEFAULT_WAKE_OFFSET_MIN = 10;
+const NOON = "12:00";
 
-const { wakeMode, steps, skipSchoolHolidays } = appointmentSchema.shape;
+const { bikeRoutes, wakeMode, steps, skipSchoolHolidays } =
+  appointmentSchema.shape;
 
 /** An empty title and the three nullable fields follow the proposal until the user sets them. */
 const fieldsSchema = appointmentSchema
@@ -29,12 +31,23 @@ const fieldsSchema = appointmentSchema
   })
   .extend({
     title: z.string(),
+    bikeRoutes: bikeRoutes.unwrap(),
     wakeMode: wakeMode.nullable(),
     steps: steps.nullable(),
     skipSchoolHolidays: skipSchoolHolidays.nullable(),
   });
 
 export type AppointmentFormValues = z.infer<typeof fieldsSchema>;
+
+export function hasMorningArrival({
+  arriveAt,
+  weekdayOverrides,
+}: Pick<Appointment, "arriveAt" | "weekdayOverrides">): boolean {
+  return [
+    arriveAt,
+    ...weekdayOverrides.map((override) => override.arriveAt),
+  ].some((time) => time !== null && time < NOON);
+}
 
 export interface FormProblem {
   field: keyof AppointmentFormValues;
@@ -98,9 +111,13 @@ export function toAppointmentFormValues(
   const isDefaultTitle =
     appointment.title ===
     findPlace(places, appointment.destinationPlaceId)?.name;
+  // An appointment that moves from the afternoon to the morning must wake again.
+  const isProposedNotification =
+    appointment.wakeMode === "notification" && !hasMorningArrival(appointment);
   return fieldsSchema.parse({
     ...appointment,
     title: isDefaultTitle ? "" : appointment.title,
+    wakeMode: isProposedNotification ? null : appointment.wakeMode,
   });
 }
 

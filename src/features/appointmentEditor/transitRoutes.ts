@@ -1,5 +1,5 @@
 import { findPlace } from "../../core/places/placeSelectors";
-import { findRouteStops } from "../../core/planning/chooseRoute";
+import { chooseStop, findRouteStops } from "../../core/planning/chooseRoute";
 import { previewAppointment } from "../../core/planning/previewAppointment";
 import { resolveOrNull } from "../../core/planning/resolveOrNull";
 import type { AppContext } from "../../core/state/Reconciler";
@@ -7,10 +7,6 @@ import type { Appointment } from "../../models/Appointment";
 import type { RouteStop, TransitRoute } from "../../models/Route";
 
 const MAX_OFFERED_STOP_COUNT = 8;
-/** A date without an on-time ride costs one request per pair of stops that the route keeps. */
-const MAX_KEPT_STOP_COUNT = 3;
-
-type RouteStops = TransitRoute["originStops"];
 
 /** Nearest first. Rejects as `requestJson` does. */
 export async function listOfferedStops(
@@ -22,12 +18,6 @@ export async function listOfferedStops(
     ? await findRouteStops(dependencies.publicApi, place)
     : [];
   return stops.slice(0, MAX_OFFERED_STOP_COUNT);
-}
-
-/** Makes `stop` the chosen one, and keeps the first of `stops` as fallbacks. */
-export function chooseStop(stops: RouteStop[], stop: RouteStop): RouteStops {
-  const otherStops = stops.filter(({ id }) => id !== stop.id);
-  return [stop, ...otherStops.slice(0, MAX_KEPT_STOP_COUNT - 1)];
 }
 
 /**

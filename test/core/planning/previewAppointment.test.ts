@@ -102,3 +102,13 @@ test.each([
 ])("reports %j", async (expected, options) => {
   expect(await preview(options)).toEqual(expected);
 });
+
+test("among stop pairs that leave together, a transfer beats a long walk", async () => {
+  const { plan } = await preview({
+    home: SAMPLE_PLACES.villageHome,
+    school: SAMPLE_PLACES.sportsGround,
+    draft: { arriveAt: "17:10" },
+  });
+
+  expect(plan.walkFromStopMin).toBeLessThan(10);
+});

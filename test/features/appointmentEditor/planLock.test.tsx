@@ -63,4 +63,5 @@ test("a child who skips tomorrow asks the family, and the alarm stays", async ()
     status: "planned",
     cantGoRequest: { answer: "pending" },
   });
+  expect(child.screen.getByText("Ich frage deine Familie")).toBeVisible();
 });

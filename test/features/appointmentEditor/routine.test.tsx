@@ -118,3 +118,14 @@ test("steps are added before the shoes, moved and removed", async () => {
     "Schuhe und Jacke",
   ]);
 });
+
+test("a saved afternoon appointment that moves to the morning gets a wake alarm", async () => {
+  const app = await openSavedAppointment({
+    arriveAt: "17:00",
+    wakeMode: "notification",
+  });
+
+  await app.changeTime("Da sein um 17:00", "07:30");
+
+  expect((await app.saveAppointment()).wakeMode).toBe("alarm");
+});

@@ -11,7 +11,7 @@ test("a missing destination is explained", async () => {
 
   expect(await app.saveAppointment()).toBeUndefined();
   expect(app.screen.getByRole("alert")).toHaveTextContent(
-    "Wähl aus, wo du sein musst.",
+    "Wähle aus, wo du sein musst.",
   );
 });
 
@@ -22,7 +22,7 @@ test("a missing weekday is explained, the title is kept, and the fix can be save
 
   await app.saveAppointment();
   expect(app.screen.getByRole("alert")).toHaveTextContent(
-    "Wähl mindestens einen Tag.",
+    "Wähle mindestens einen Tag.",
   );
   await app.press("Freitag", "checkbox");
 
@@ -154,4 +154,49 @@ test("a free user cannot revive a past one-off appointment beside another", asyn
     oneOffDate: "2027-01-04",
   });
   expect(app.getRouteName()).toBe("Paywall");
+});
+
+test("the date of a one-off appointment is picked in the calendar", async () => {
+  const app = await openNewAppointment();
+
+  await app.press("Nur einmal");
+  await app.press("Morgen");
+  await app.press(/ 21\. Jan/, "checkbox");
+  await app.press("Fertig");
+
+  expect((await app.saveAppointment()).oneOffDate).toBe("2027-01-21");
+});
+
+describe("after the next date was cancelled", () => {
+  function cancelNextDate({ dispatcher }) {
+    return dispatcher.dispatch({
+      type: "cantGoReported",
+      occurrenceId: "lessons:2027-01-12",
+      reason: "noClass",
+      note: "",
+    });
+  }
+
+  test("the preview shows the date after it", async () => {
+    const app = await openSavedAppointment({}, cancelNextDate);
+
+    expect(app.screen.getByText(/^Mi, 13\. Jan\. · Ankunft/)).toBeVisible();
+  });
+
+  test("a one-off appointment that moves to later on that date rings, and keeps its record", async () => {
+    const app = await openSavedAppointment(
+      { weekdays: [], oneOffDate: "2027-01-12" },
+      cancelNextDate,
+    );
+
+    await app.changeTime("Da sein um 07:30", "10:30");
+    await app.saveAppointment();
+
+    const { appointments, occurrences } = app.getState();
+    expect(appointments).toHaveLength(1);
+    expect(occurrences.map(({ status }) => status)).toEqual([
+      "cancelled",
+      "planned",
+    ]);
+  });
 });

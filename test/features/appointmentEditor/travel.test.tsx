@@ -1,12 +1,13 @@
 import { movePlace, saveSecondHome } from "../../../dev/examples/changePlace";
-import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { SAMPLE_PLACES, SAMPLE_STOPS } from "../../../dev/region/samplePlaces";
+import { buildTransitRoute } from "../../fixtures/planningFixtures";
 import {
   getLeaveTime,
   openNewAppointment,
   openSavedAppointment,
 } from "./openEditor";
 
-const TRAVEL_LINK = /^Haltestellen ändern/;
+const TRAVEL_ROW = "Weg";
 const BY_BIKE = {
   routes: [
     {
@@ -26,7 +27,7 @@ async function finishAndSave(app) {
 test("a longer walk to the stop moves the leave time", async () => {
   const app = await openNewAppointment();
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press("Zur Haltestelle: mehr");
   await finishAndSave(app);
 
@@ -36,10 +37,12 @@ test("a longer walk to the stop moves the leave time", async () => {
 test("the plan boards at the stop that the user chose", async () => {
   const app = await openNewAppointment();
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press(/^Einsteigen/);
   await app.press(/^Goethestraße/, "radio");
-  await finishAndSave(app);
+  await app.press("Fertig");
+  await app.changeTime("Da sein um 07:30", "07:35");
+  await app.saveAppointment();
 
   expect(
     app.getPlan("2027-01-12").connection.legs[0].stopTimes[0].stopName,
@@ -48,7 +51,7 @@ test("the plan boards at the stop that the user chose", async () => {
 
 test("the best stops can be proposed again", async () => {
   const app = await openNewAppointment();
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press(/^Einsteigen/);
   await app.press(/^Goethestraße/, "radio");
 
@@ -62,7 +65,7 @@ test("the best stops can be proposed again", async () => {
 test("local transport only reaches the timetable search", async () => {
   const app = await openNewAppointment();
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press(/^Nur Nahverkehr/, "switch");
 
   expect((await finishAndSave(app)).localOnly).toBe(true);
@@ -76,7 +79,7 @@ test("local transport only reaches the timetable search", async () => {
 test("the duration of a bike ride can be corrected", async () => {
   const app = await openSavedAppointment(BY_BIKE);
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press("Von Tür zu Tür: weniger");
 
   expect((await finishAndSave(app)).routes).toMatchObject([
@@ -87,7 +90,7 @@ test("the duration of a bike ride can be corrected", async () => {
 test("back from the bike, the best stops are chosen", async () => {
   const app = await openSavedAppointment(BY_BIKE);
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press("Bus und Bahn", "radio");
   await finishAndSave(app);
 
@@ -98,7 +101,7 @@ test("back from the bike while offline, the stops are left to replanning", async
   const app = await openSavedAppointment(BY_BIKE);
   await app.world.settle(() => app.device.network.setOnline(false));
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.press("Bus und Bahn", "radio");
 
   expect((await finishAndSave(app)).routes).toEqual([]);
@@ -111,7 +114,7 @@ test("where walking is proposed, the user can still choose the bus", async () =>
       lon: SAMPLE_PLACES.musicSchool.lon + 0.003,
     }),
   );
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   expect(
     app.screen.getByRole("radio", { name: "Zu Fuß", checked: true }),
   ).toBeTruthy();
@@ -132,7 +135,7 @@ test("each origin has its own way to travel", async () => {
     saveSecondHome,
   );
 
-  await app.press(TRAVEL_LINK);
+  await app.press(TRAVEL_ROW);
   await app.pressInDialog("Papa", "radio");
   await app.press("Zu Fuß", "radio");
   await finishAndSave(app);
@@ -143,10 +146,57 @@ test("each origin has its own way to travel", async () => {
   expect(modes).toEqual(["bus", "walk"]);
 });
 
+test("a single weekday goes by bike, with its own duration", async () => {
+  const app = await openSavedAppointment();
+
+  await app.press(TRAVEL_ROW);
+  await app.press(/^An manchen Tagen mit dem Rad/, "switch");
+  await app.pressInDialog("Mittwoch", "checkbox");
+  await app.press("Mit dem Rad: mehr");
+  await app.press("Fertig");
+  expect(app.screen.getByText("Bus und Bahn, Fahrrad")).toBeVisible();
+  await app.saveAppointment();
+
+  expect(getLeaveTime(app.getPlan("2027-01-12"))).toBe("06:53");
+  expect(getLeaveTime(app.getPlan("2027-01-13"))).toBe("07:01");
+});
+
+describe("when the time of a saved appointment changes", () => {
+  /** The planner would choose Lindenplatz, to which this user has learned to walk in 5 minutes. */
+  async function changeTime(isProposed) {
+    const [goethestrasse, lindenplatz] = [
+      [SAMPLE_STOPS.goethestrasse, 20],
+      [SAMPLE_STOPS.lindenplatz, 5],
+    ].map(([{ id, name }, walkMin]) => ({ id, name, walkMin }));
+    const app = await openSavedAppointment({
+      routes: [
+        {
+          ...buildTransitRoute(),
+          originStops: [goethestrasse, lindenplatz],
+          isProposed,
+        },
+      ],
+    });
+    await app.changeTime("Da sein um 07:30", "08:10");
+    return (await app.saveAppointment()).routes[0].originStops[0];
+  }
+
+  test("proposed stops are compared again, with their known walk times", async () => {
+    expect(await changeTime(true)).toMatchObject({
+      name: "Lindenplatz",
+      walkMin: 5,
+    });
+  });
+
+  test("stops that the user chose stay", async () => {
+    expect(await changeTime(false)).toMatchObject({ name: "Goethestraße" });
+  });
+});
+
 describe("a connection typed in by hand", () => {
   async function openManualRoute() {
     const app = await openNewAppointment();
-    await app.press(TRAVEL_LINK);
+    await app.press(TRAVEL_ROW);
     await app.press("Selbst eintragen", "radio");
     return app;
   }

@@ -81,7 +81,24 @@ describe("timeline", () => {
 
     expect(app.screen.getByLabelText("3 Min. Verspätung")).toBeOnTheScreen();
     expect(app.screen.getByText("Steig B")).toBeOnTheScreen();
+    for (const label of ["07:04, vorher 07:01", "07:26, vorher 07:23"]) {
+      expect(app.screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+    expect(app.screen.getByText("4 Min. Puffer")).toBeOnTheScreen();
     expect(listLeaveTimes(app)[0]).toBe("06:53");
+  });
+
+  test("a cancelled date says that no alarm rings", async () => {
+    const app = await openPlan();
+
+    await app.dispatch({
+      type: "cantGoReported",
+      occurrenceId: "lessons:2027-01-12",
+      reason: "sick",
+      note: "",
+    });
+
+    expect(app.screen.getByText("Abgesagt")).toBeVisible();
   });
 
   test("a bike ride has no connection to change", async () => {
@@ -170,6 +187,29 @@ describe("changing one date", () => {
     await app.press("Diesen Tag ändern");
     await app.press("Wieder wie immer");
 
+    expect(listLeaveTimes(app)).toEqual(["06:53", "06:53"]);
+  });
+
+  test("a new time can be taken back from its message", async () => {
+    const app = await openPlan();
+    await app.press("Diesen Tag ändern");
+    await app.press(/^Um 08:15/);
+
+    await app.press("Rückgängig");
+
+    expect(app.getState().appointments[0].dateChanges).toEqual([]);
+  });
+
+  test("one day goes by bike, and back by bus without a network", async () => {
+    const app = await openPlan();
+
+    await app.press("Diesen Tag ändern");
+    await app.press("Mit dem Rad");
+    expect(listLeaveTimes(app)).toEqual(["07:02", "06:53"]);
+
+    await app.world.settle(() => app.device.network.setOnline(false));
+    await app.press("Diesen Tag ändern");
+    await app.press("Ohne Rad");
     expect(listLeaveTimes(app)).toEqual(["06:53", "06:53"]);
   });
 

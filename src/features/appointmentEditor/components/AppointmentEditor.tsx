@@ -26,7 +26,6 @@ import { PreviewMessage } from "./PreviewMessage";
 import { PreviewSummary } from "./PreviewSummary";
 import { RoutineRows } from "./RoutineRows";
 import { ScheduleCard } from "./ScheduleCard";
-import { TextLink } from "./TextLink";
 
 /** At the default font size. Below it the preview would crowd out the form, and scrolls with it. */
 const MIN_HEIGHT_FOR_FOOTER_PREVIEW = 600;
@@ -115,16 +114,14 @@ export function AppointmentEditor({
         }
       />
       {!hasRoomInFooter && summary}
-      <RoutineRows {...sectionProps} />
+      <RoutineRows
+        {...sectionProps}
+        previewRoute={preview.route}
+        canChangeTravel={!firstProblem || firstProblem.field === "routes"}
+      />
       <FieldError
         message={getErrorMessage("originPlaceId") ?? getErrorMessage("routes")}
       />
-      {!firstProblem || firstProblem.field === "routes" ? (
-        <TextLink
-          label={t("editor.travel.link")}
-          onPress={() => setOpenSheet("travel")}
-        />
-      ) : null}
       <FormTextField
         control={form.control}
         name="title"

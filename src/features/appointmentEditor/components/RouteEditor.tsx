@@ -7,8 +7,10 @@ import { MinuteStepper } from "../../../components/MinuteStepper";
 import { RowGroup } from "../../../components/RowGroup";
 import { Skeleton } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
+import { findRoute } from "../../../core/planning/routes";
 import type { Route } from "../../../models/Route";
 import { type RouteChoiceProps, useRouteChoice } from "../hooks/useRouteChoice";
+import { BikeDays } from "./BikeDays";
 import { ManualRouteFields } from "./ManualRouteFields";
 import { PreviewSummary } from "./PreviewSummary";
 import { StopFields } from "./StopFields";
@@ -58,7 +60,7 @@ export function RouteEditor(props: RouteChoiceProps): ReactElement {
               changeRoute({ ...route, destinationStops })
             }
           />
-          {draft.routes.includes(route) && (
+          {findRoute(draft, origin.id) && (
             <TextLink
               label={t("editor.travel.proposeStops")}
               onPress={proposeStops}
@@ -89,6 +91,7 @@ export function RouteEditor(props: RouteChoiceProps): ReactElement {
       {route?.mode === "manual" && (
         <ManualRouteFields route={route} onChange={changeRoute} />
       )}
+      {mode !== "bike" && draft.weekdays.length > 0 && <BikeDays {...props} />}
       {preview && <PreviewSummary draft={draft} preview={preview} />}
     </>
   );

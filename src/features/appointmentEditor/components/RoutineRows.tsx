@@ -12,20 +12,37 @@ import {
   getWakeLeadMin,
   sumStepDurationsMin,
 } from "../../../core/planning/planFormulas";
-import { listOriginPlaceIds } from "../../../core/planning/routes";
+import { findRoute, listOriginPlaceIds } from "../../../core/planning/routes";
+import type { Route } from "../../../models/Route";
 import type { SectionProps } from "../SectionProps";
+
+interface RoutineRowsProps extends SectionProps {
+  /** The route of the next date, once it is planned. */
+  previewRoute: Route | undefined;
+  /** False while the places or the dates are incomplete. */
+  canChangeTravel: boolean;
+}
 
 export function RoutineRows({
   draft,
   onChange,
   onOpenSheet,
-}: SectionProps): ReactElement {
+  previewRoute,
+  canChangeTravel,
+}: RoutineRowsProps): ReactElement {
   const { t } = useTranslation();
   const places = useAtomValue(placesAtom);
   const { steps, wakeMode } = draft;
   const originNames = listOriginPlaceIds({ ...draft, dateChanges: [] })
     .map((placeId) => findPlace(places, placeId)?.name)
     .join(", ");
+
+  const mode =
+    (previewRoute ?? findRoute(draft, draft.originPlaceId))?.mode ?? "transit";
+  const hasBikeDays = draft.bikeRoutes.some(
+    ({ weekdays }) => weekdays.length > 0,
+  );
+  const modes = new Set<Route["mode"]>(hasBikeDays ? [mode, "bike"] : [mode]);
 
   return (
     <RowGroup>
@@ -34,6 +51,15 @@ export function RoutineRows({
         label={t("editor.origin.label")}
         value={originNames}
         onPress={() => onOpenSheet("origin")}
+      />
+      <Row
+        icon="routes"
+        label={t("editor.travel.label")}
+        value={[...modes]
+          .map((name) => t(`editor.travel.summary.${name}`))
+          .join(", ")}
+        isDisabled={!canChangeTravel}
+        onPress={() => onOpenSheet("travel")}
       />
       <Row
         icon="format-list-checks"

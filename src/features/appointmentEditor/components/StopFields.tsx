@@ -9,9 +9,10 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
 import { formatDuration } from "../../../core/i18n/format";
+import { chooseStop } from "../../../core/planning/chooseRoute";
 import { useAsyncValue } from "../../../hooks/useAsyncValue";
 import type { TransitRoute } from "../../../models/Route";
-import { chooseStop, listOfferedStops } from "../transitRoutes";
+import { listOfferedStops } from "../transitRoutes";
 
 interface StopFieldsProps {
   end: "origin" | "destination";

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { needsNewAppointmentId } from "../../../core/planning/closedDates";
+import { createId } from "../../../core/platform/createId";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { Appointment } from "../../../models/Appointment";
 import type { ScreenProps } from "../../../navigation/routeTypes";
@@ -31,16 +33,28 @@ export function useAppointmentActions(isNew: boolean): AppointmentActions {
   }, [exit, navigation]);
 
   async function saveAppointment(appointment: Appointment): Promise<void> {
-    if (
-      !canSaveAppointment(
-        dispatcher.getState(),
-        appointment.id,
-        dependencies.clock.getNowMs(),
-      )
-    ) {
+    const state = dispatcher.getState();
+    const { id } = appointment;
+    if (!canSaveAppointment(state, id, dependencies.clock.getNowMs())) {
       navigation.navigate("Paywall", { feature: "appointments" });
-    } else if (await dispatchEvent({ type: "appointmentSaved", appointment })) {
-      setExit(isNew ? "appointmentsTab" : "back");
+      return;
+    }
+    const needsNewId = needsNewAppointmentId(state, appointment);
+    const isSaved = await dispatchEvent(
+      needsNewId
+        ? {
+            type: "appointmentSaved",
+            appointment: {
+              ...appointment,
+              id: createId(dependencies.random),
+              dateChanges: [],
+            },
+            supersededId: id,
+          }
+        : { type: "appointmentSaved", appointment },
+    );
+    if (isSaved) {
+      setExit(isNew || needsNewId ? "appointmentsTab" : "back");
     }
   }
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import {
   buildDirectRoute,
   findRoute,
-  setRoute,
+  upsertRoute,
 } from "../../../core/planning/routes";
 import { useAsyncValue } from "../../../hooks/useAsyncValue";
 import type { Place } from "../../../models/Place";
@@ -49,7 +49,11 @@ export function useRouteChoice({
   const canPlan =
     !isFindingStops && !(chosenRoute && hasImplausibleRide(chosenRoute));
   const preview = usePlanPreview(canPlan ? draft : null);
-  const route = isFindingStops ? undefined : (chosenRoute ?? preview.route);
+  const latestRoute =
+    chosenRoute && !chosenRoute.isProposed
+      ? chosenRoute
+      : (preview.route ?? chosenRoute);
+  const route = isFindingStops ? undefined : latestRoute;
 
   useEffect(() => {
     if (isFindingStops && !transitSearch.isLoading) {
@@ -70,7 +74,9 @@ export function useRouteChoice({
   ]);
 
   function changeRoute(changedRoute: Route): void {
-    onChange({ routes: setRoute(draft, changedRoute).routes });
+    onChange({
+      routes: upsertRoute(draft.routes, { ...changedRoute, isProposed: false }),
+    });
   }
 
   function buildRoute(mode: Route["mode"]): Route | undefined {

@@ -18,6 +18,7 @@ import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { OccurrenceChip } from "../../plan/components/OccurrenceChip";
 import { PlanBufferChip } from "../../plan/components/PlanBufferChip";
+import { getShownArrivalMs } from "../../plan/getShownArrivalMs";
 import { TimeTile } from "./TimeTile";
 
 /** A second digit would push the chip below the time, so a larger buffer shows its level. */
@@ -38,9 +39,10 @@ export function NextPlanCard({
   const weather = useLeaveWeather(occurrence);
   const { arriveByMs, date, plan, title, wakeMode } = occurrence;
   const [firstLeg] = plan.connection.legs;
+  const arrivalMs = getShownArrivalMs(occurrence);
   const showsMinutes =
     plan.isConfirmed &&
-    getBufferMin(arriveByMs, plan.arriveEstimateMs) <= MAX_SHOWN_BUFFER_MIN;
+    getBufferMin(arriveByMs, arrivalMs) <= MAX_SHOWN_BUFFER_MIN;
 
   return (
     <Card isMain backgroundColor={hero} onPress={onPress} style={styles.card}>
@@ -71,11 +73,7 @@ export function NextPlanCard({
         <View style={styles.leaveLine}>
           <TimeText timeMs={plan.leaveAtMs} variant="hero" color={onHero} />
           {showsMinutes ? (
-            <PlanBufferChip
-              plan={plan}
-              arriveByMs={arriveByMs}
-              shows="minutes"
-            />
+            <PlanBufferChip occurrence={occurrence} shows="minutes" />
           ) : (
             <OccurrenceChip occurrence={occurrence} />
           )}
@@ -94,7 +92,7 @@ export function NextPlanCard({
         />
         <TimeTile
           icon="flag-checkered"
-          timeMs={plan.arriveEstimateMs}
+          timeMs={arrivalMs}
           label={t("appointments.arrival")}
         />
       </View>

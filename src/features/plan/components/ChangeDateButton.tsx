@@ -8,6 +8,7 @@ import { Button } from "../../../components/Button";
 import { PlanLock } from "../../../components/PlanLock";
 import { Sheet } from "../../../components/Sheet";
 import { TimePickerDialog } from "../../../components/TimePickerDialog";
+import { NO_DATE_CHANGE } from "../../../core/planning/appointmentEdits";
 import { getBerlinTime, toBerlinInstant } from "../../../core/time/berlinTime";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { useShowMessage } from "../../../hooks/useShowMessage";
@@ -35,6 +36,10 @@ export function ChangeDateButton({
   >(null);
   const { appointmentId, arriveByMs, date } = occurrence;
 
+  function dispatchChanges(changes: Partial<DateChange>): Promise<boolean> {
+    return dispatchEvent({ type: "dateChanged", appointmentId, date, changes });
+  }
+
   async function saveChanges(changes: Partial<DateChange>): Promise<void> {
     setOpenDialog(null);
     if (
@@ -46,7 +51,19 @@ export function ChangeDateButton({
       });
       return;
     }
-    await dispatchEvent({ type: "dateChanged", appointmentId, date, changes });
+    const formerChange =
+      appointment.dateChanges.find((change) => change.date === date) ??
+      NO_DATE_CHANGE;
+    // A time that cannot be reached removes the day, and with it every other way back.
+    if ((await dispatchChanges(changes)) && changes.arriveAt) {
+      showMessage({
+        text: t("dateChange.saved"),
+        action: {
+          label: t("common.undo"),
+          onPress: () => dispatchChanges(formerChange),
+        },
+      });
+    }
   }
 
   return (

@@ -12,6 +12,7 @@ import { Skeleton } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { formatBufferMinutes, formatLine } from "../../../core/i18n/format";
 import { isSelfPaced } from "../../../core/planning/connections";
+import { listConnectionOptions } from "../../../core/planning/nextConnections";
 import {
   buildPlan,
   getBufferLevel,
@@ -19,11 +20,11 @@ import {
 } from "../../../core/planning/planFormulas";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import { getBerlinTime } from "../../../core/time/berlinTime";
+import { useAsyncValue } from "../../../hooks/useAsyncValue";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { Appointment } from "../../../models/Appointment";
 import type { Connection } from "../../../models/Connection";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import { useConnectionOptions } from "../hooks/useConnectionOptions";
 
 interface ConnectionChoiceProps {
   appointment: Appointment;
@@ -39,7 +40,10 @@ export function ConnectionChoice({
   const { t } = useTranslation();
   const { buffer } = useAppTheme();
   const dispatchEvent = useDispatchEvent();
-  const connections = useConnectionOptions(occurrence);
+  const { value: connections, isLoading } = useAsyncValue(
+    listConnectionOptions,
+    occurrence,
+  );
   const { appointmentId, arriveByMs, date, plan } = occurrence;
   const hasChoice = resolveDateRules(appointment, date).departAt !== null;
   const hasDateChoice = appointment.dateChanges.some(
@@ -84,10 +88,10 @@ export function ConnectionChoice({
     };
   }
 
-  if (!connections) {
+  if (isLoading && !connections) {
     return <Skeleton heights={[56, 280]} />;
   }
-  if (connections.length === 0) {
+  if (!connections || connections.length === 0) {
     return (
       <Banner icon="cloud-off-outline" message={t("plan.noConnections")} />
     );

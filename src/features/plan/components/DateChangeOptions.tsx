@@ -11,7 +11,7 @@ import {
   changeDate,
   NO_DATE_CHANGE,
 } from "../../../core/planning/appointmentEdits";
-import { listOriginPlaceIds } from "../../../core/planning/routes";
+import { findRoute, listOriginPlaceIds } from "../../../core/planning/routes";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import {
   getBerlinDate,
@@ -49,6 +49,8 @@ export function DateChangeOptions({
       id !== destination.id &&
       (kind === "home" || originPlaceIds.includes(id)),
   );
+  const usualMode = findRoute(appointment, origin.id)?.mode;
+  const { isByBike } = resolveDateRules(appointment, date);
   const isSchool = destination.kind === "school";
   const usualArriveAt = resolveDateRules(
     changeDate(appointment, date, NO_DATE_CHANGE),
@@ -86,6 +88,13 @@ export function DateChangeOptions({
         label={t("dateChange.otherTime")}
         onPress={onPickTime}
       />
+      {usualMode !== "bike" && (
+        <Row
+          icon={isByBike ? "bus" : "bike"}
+          label={t(isByBike ? "dateChange.withoutBike" : "dateChange.byBike")}
+          onPress={() => onChange({ isByBike: !isByBike })}
+        />
+      )}
       {otherOrigins.map(({ id, kind, name }) => (
         <Row
           key={id}

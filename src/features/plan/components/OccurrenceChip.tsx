@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAppTheme } from "../../../app/theme";
 import { Chip } from "../../../components/Chip";
+import { hasPlan } from "../../../core/occurrence/occurrenceSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
 import { PlanBufferChip } from "./PlanBufferChip";
 import { SILENCE_ICONS } from "./silenceIcons";
@@ -17,7 +18,7 @@ export function OccurrenceChip({
 }: OccurrenceChipProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { arriveByMs, plan, silence, status } = occurrence;
+  const { silence, status } = occurrence;
   const mutedColors = {
     color: colors.onSurfaceVariant,
     backgroundColor: colors.surfaceVariant,
@@ -40,7 +41,7 @@ export function OccurrenceChip({
   ) {
     return <Chip label={t(`appointments.status.${status}`)} />;
   }
-  if (!plan) {
+  if (!hasPlan(occurrence)) {
     return (
       <Chip
         icon="alarm-off"
@@ -49,7 +50,7 @@ export function OccurrenceChip({
       />
     );
   }
-  if (!plan.isConfirmed) {
+  if (!occurrence.plan.isConfirmed) {
     return (
       <Chip
         icon="help-circle-outline"
@@ -58,5 +59,5 @@ export function OccurrenceChip({
       />
     );
   }
-  return <PlanBufferChip plan={plan} arriveByMs={arriveByMs} shows="level" />;
+  return <PlanBufferChip occurrence={occurrence} shows="level" />;
 }

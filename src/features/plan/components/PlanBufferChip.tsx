@@ -5,21 +5,23 @@ import {
   getBufferLevel,
   getBufferMin,
 } from "../../../core/planning/planFormulas";
-import type { Plan } from "../../../models/Plan";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { getShownArrivalMs } from "../getShownArrivalMs";
 
 interface PlanBufferChipProps {
-  plan: Plan;
-  arriveByMs: number;
+  occurrence: OccurrenceWithPlan;
   /** A late plan always shows its minutes. */
   shows: "level" | "minutes";
 }
 
 export function PlanBufferChip({
-  plan,
-  arriveByMs,
+  occurrence,
   shows,
 }: PlanBufferChipProps): ReactElement {
-  const bufferMin = getBufferMin(arriveByMs, plan.arriveEstimateMs);
+  const bufferMin = getBufferMin(
+    occurrence.arriveByMs,
+    getShownArrivalMs(occurrence),
+  );
   return (
     <BufferChip
       level={getBufferLevel(bufferMin)}

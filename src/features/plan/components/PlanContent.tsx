@@ -16,6 +16,7 @@ import { isSelfPaced } from "../../../core/planning/connections";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import type { Appointment } from "../../../models/Appointment";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
 import { ConnectionChoice } from "./ConnectionChoice";
 import { FallbackRow } from "./FallbackRow";
 import { PlanAge } from "./PlanAge";
@@ -52,6 +53,7 @@ export function PlanContent({
 
   return (
     <>
+      <OccurrenceBanners occurrence={occurrence} />
       <NoLiveDataBanner />
       {notice && <PlanNoticeBanner notices={[notice]} />}
       {isTripChanged && (

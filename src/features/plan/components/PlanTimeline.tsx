@@ -5,13 +5,15 @@ import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { TimelineRow } from "../../../components/TimelineRow";
 import { formatDuration } from "../../../core/i18n/format";
-import { getExpectedRides } from "../../../core/occurrence/trip/tripSelectors";
-import { isSelfPaced } from "../../../core/planning/connections";
+import {
+  type ExpectedLeg,
+  getExpectedRides,
+} from "../../../core/occurrence/trip/tripSelectors";
 import { BOARDING_MARGIN_MIN } from "../../../core/planning/planFormulas";
 import { MINUTE_MS } from "../../../core/time/units";
-import type { Leg } from "../../../models/Connection";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import type { PlanNotice } from "../../../models/PlanningState";
+import { getShownArrivalMs } from "../getShownArrivalMs";
 import { PlanBufferChip } from "./PlanBufferChip";
 import { RideRows } from "./RideRows";
 
@@ -26,10 +28,9 @@ export function PlanTimeline({
   previousTimes,
 }: PlanTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const { arriveByMs, destination, plan, steps, wakeMode } = occurrence;
+  const { destination, plan, steps, wakeMode } = occurrence;
   const { legs } = plan.connection;
-  const rides = legs.filter((leg) => !isSelfPaced(leg));
-  const expectedRides = getExpectedRides(occurrence);
+  const rides = getExpectedRides(occurrence);
   const formatSpan = (startMs: number, endMs: number) =>
     formatDuration(t, Math.round((endMs - startMs) / MINUTE_MS));
   const firstWalk =
@@ -37,14 +38,20 @@ export function PlanTimeline({
       ? formatSpan(legs[0].departureAtMs, legs[0].arrivalAtMs)
       : formatDuration(t, plan.walkToStopMin);
 
-  function describeAlighting(ride: Leg, nextRide: Leg | undefined): string {
+  function describeAlighting(
+    ride: ExpectedLeg,
+    nextRide: ExpectedLeg | undefined,
+  ): string {
     if (!nextRide) {
       return t("plan.walk", {
         duration: formatDuration(t, plan.walkFromStopMin),
       });
     }
-    const hasWalk = legs[legs.indexOf(ride) + 1] !== nextRide;
-    const duration = formatSpan(ride.arrivalAtMs, nextRide.departureAtMs);
+    const hasWalk = nextRide.legIndex > ride.legIndex + 1;
+    const duration = formatSpan(
+      Math.min(ride.arrivalAtMs, nextRide.departureAtMs),
+      nextRide.departureAtMs,
+    );
     return t(hasWalk ? "plan.transferWithWalk" : "plan.transfer", { duration });
   }
 
@@ -81,8 +88,7 @@ export function PlanTimeline({
         {rides.map((ride, index) => (
           <RideRows
             key={index}
-            leg={ride}
-            expectedRide={expectedRides.find(({ leg }) => leg === ride)}
+            ride={ride}
             previousDepartureAtMs={
               index === 0 ? previousTimes?.departureAtMs : undefined
             }
@@ -90,16 +96,11 @@ export function PlanTimeline({
           />
         ))}
         <TimelineRow
-          timeMs={plan.arriveEstimateMs}
+          timeMs={getShownArrivalMs(occurrence)}
+          previousTimeMs={plan.arriveEstimateMs}
           title={destination.name}
           icon="flag-checkered"
-          trailing={
-            <PlanBufferChip
-              plan={plan}
-              arriveByMs={arriveByMs}
-              shows="minutes"
-            />
-          }
+          trailing={<PlanBufferChip occurrence={occurrence} shows="minutes" />}
         />
       </View>
     </Card>

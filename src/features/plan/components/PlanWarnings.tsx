@@ -6,17 +6,26 @@ import { formatDuration } from "../../../core/i18n/format";
 import { getBufferMin } from "../../../core/planning/planFormulas";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { getShownArrivalMs } from "../getShownArrivalMs";
 
 interface PlanWarningsProps {
   occurrence: OccurrenceWithPlan;
 }
 
-/** Renders nothing for a confirmed plan that is on time. */
-export function PlanWarnings({
-  occurrence: { arriveByMs, plan },
-}: PlanWarningsProps): ReactElement {
+/** Renders nothing for a confirmed plan that is on time and has not ended. */
+export function PlanWarnings({ occurrence }: PlanWarningsProps): ReactElement {
   const { t } = useTranslation();
-  const bufferMin = getBufferMin(arriveByMs, plan.arriveEstimateMs);
+  const { arriveByMs, plan, status } = occurrence;
+  if (status === "arrived" || status === "missed" || status === "cancelled") {
+    return (
+      <Banner
+        icon="information-outline"
+        title={t(`appointments.status.${status}`)}
+        message={t("plan.endedMessage")}
+      />
+    );
+  }
+  const bufferMin = getBufferMin(arriveByMs, getShownArrivalMs(occurrence));
   return (
     <>
       {!plan.isConfirmed && (

@@ -15,13 +15,11 @@ import { formatDuration } from "../../../core/i18n/format";
 import type { ExpectedLeg } from "../../../core/occurrence/trip/tripSelectors";
 import { getLastStop } from "../../../core/planning/connections";
 import { MINUTE_MS } from "../../../core/time/units";
-import type { Leg } from "../../../models/Connection";
 import { RealtimeChips } from "../../trip/components/RealtimeChips";
 
 interface RideRowsProps {
-  leg: Leg;
-  /** Supplies delay, cancellation and platform, which Plus has from 90 minutes before leaving. */
-  expectedRide?: ExpectedLeg;
+  ride: ExpectedLeg;
+  /** Struck through in place of the timetable's departure. */
   previousDepartureAtMs?: number;
   /** What follows after getting off. */
   alightDescription: string;
@@ -29,15 +27,20 @@ interface RideRowsProps {
 
 /** The two timeline rows of one vehicle: boarding, with its stops on request, and getting off. */
 export function RideRows({
-  leg,
-  expectedRide,
+  ride,
   previousDepartureAtMs,
   alightDescription,
 }: RideRowsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
-  const intermediateStops = leg.stopTimes.slice(1, -1);
+  const { leg, stopTimesMs } = ride;
+  const intermediateStops = leg.stopTimes
+    .map((stop, index) => ({
+      ...stop,
+      timeMs: stopTimesMs[index] ?? stop.timeMs,
+    }))
+    .slice(1, -1);
   const duration = formatDuration(
     t,
     Math.round((leg.arrivalAtMs - leg.departureAtMs) / MINUTE_MS),
@@ -46,8 +49,8 @@ export function RideRows({
   return (
     <>
       <TimelineRow
-        timeMs={leg.departureAtMs}
-        previousTimeMs={previousDepartureAtMs}
+        timeMs={ride.departureAtMs}
+        previousTimeMs={previousDepartureAtMs ?? leg.departureAtMs}
         title={leg.stopTimes[0].stopName}
         icon={LEG_MODE_ICONS[leg.mode]}
         node="line"
@@ -61,9 +64,7 @@ export function RideRows({
               ? t("plan.direction", { headsign: leg.headsign })
               : duration}
           </AppText>
-          {expectedRide && (
-            <RealtimeChips ride={expectedRide} event="boarding" />
-          )}
+          <RealtimeChips ride={ride} event="boarding" />
         </View>
         {intermediateStops.length > 0 && (
           <Touchable
@@ -88,7 +89,8 @@ export function RideRows({
         )}
       </TimelineRow>
       <TimelineRow
-        timeMs={leg.arrivalAtMs}
+        timeMs={ride.arrivalAtMs}
+        previousTimeMs={leg.arrivalAtMs}
         title={getLastStop(leg).stopName}
         description={alightDescription}
         icon="exit-run"

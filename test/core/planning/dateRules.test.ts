@@ -1,0 +1,63 @@
+import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import {
+  buildAppointment,
+  buildHome,
+  SCHOOL_DATE,
+} from "../../fixtures/planningFixtures";
+import { startPlanning, USUAL_TIMES } from "./startPlanning";
+
+test("a pause that is added later overrides ring anyway", async () => {
+  const app = await startPlanning();
+  await app.changeDate({ ringMode: "ring" });
+
+  await app.dispatch({
+    type: "pauseAdded",
+    appointmentIds: ["lessons"],
+    pause: { startDate: SCHOOL_DATE, endDate: SCHOOL_DATE },
+  });
+
+  expect(app.getOccurrence().silence.reason).toBe("paused");
+});
+
+describe("cycling on Tuesdays", () => {
+  function startCycling() {
+    const bikeRoute = {
+      mode: "bike",
+      originPlaceId: "home",
+      destinationPlaceId: "school",
+      durationMin: 15,
+      weekdays: [2],
+    };
+    return startPlanning({
+      appointments: [buildAppointment({ bikeRoutes: [bikeRoute] })],
+    });
+  }
+
+  test("leaves the other days to the bus", async () => {
+    const app = await startCycling();
+
+    expect(app.getTimes()).toBe("06:28 07:08 07:10 07:25");
+    expect(app.getTimes("2027-01-13")).toBe(USUAL_TIMES);
+  });
+
+  test("gives way to the bus on one date, also offline", async () => {
+    const app = await startCycling();
+    await app.setOnline(false);
+
+    await app.changeDate({ isByBike: false });
+
+    expect(app.getTimes()).toBe(USUAL_TIMES);
+    expect(app.getOccurrence().plan.isConfirmed).toBe(true);
+  });
+
+  test("keeps its weekdays when the home moves, and is estimated again", async () => {
+    const app = await startCycling();
+    const { lat, lon } = SAMPLE_PLACES.villageHome;
+
+    await app.dispatch({ type: "placeSaved", place: buildHome({ lat, lon }) });
+
+    const [route] = app.getState().appointments[0].bikeRoutes;
+    expect(route.weekdays).toEqual([2]);
+    expect(route.durationMin).toBeGreaterThan(30);
+  });
+});
