@@ -1,3 +1,5 @@
+const { version: runtimeVersion } = require("@babel/runtime/package.json");
+
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
   plugins: [
@@ -7,4 +9,15 @@ module.exports = {
     "@babel/plugin-transform-class-static-block",
     "react-native-worklets/plugin",
   ],
+  env: {
+    production: {
+      // Without the version, Babel assumes 7.0 and copies every newer helper into each module.
+      presets: [
+        [
+          "module:@react-native/babel-preset",
+          { enableBabelRuntime: runtimeVersion },
+        ],
+      ],
+    },
+  },
 };
