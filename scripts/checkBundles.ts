@@ -1,24 +1,62 @@
-import { buildReleaseBundle } from "./buildReleaseBundle";
+/** Builds both release bundles, checks what they contain, and launches them. Usage: npm run check:bundles */
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { setTimeout } from "node:timers/promises";
+
+import { name as appName } from "../app.json";
+import { launchBundle } from "../dev/releaseBundle/launchBundle";
+import { runMain } from "../server/src/shared/serverProcess";
+import { buildReleaseBundle, type ReleaseBundle } from "./buildReleaseBundle";
 
 const FORBIDDEN_SOURCE_PATTERN =
   /^(bench|dev|scripts|server|test|node_modules\/(react-dom|react-native-web))\//;
+const FIRST_SCREEN_TITLE = "Willkommen bei Startklar";
+const LAUNCH_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 100;
 
-for (const platform of ["android", "ios"] as const) {
-  const { sourcePaths } = buildReleaseBundle(platform);
+function checkSources({ bundlePath, sourcePaths }: ReleaseBundle): void {
+  assert.ok(
+    sourcePaths.includes("index.js"),
+    `The source map of ${bundlePath} does not list index.js`,
+  );
   const forbiddenPaths = sourcePaths.filter((sourcePath) =>
     FORBIDDEN_SOURCE_PATTERN.test(sourcePath),
   );
-  if (!sourcePaths.includes("index.js")) {
-    throw new Error(
-      `The source map of platform=${platform} does not list index.js`,
-    );
-  }
-  if (forbiddenPaths.length > 0) {
-    throw new Error(
-      `The bundle of platform=${platform} contains ${forbiddenPaths.join(", ")}`,
-    );
-  }
-  console.log(
-    `${platform}: ${sourcePaths.length} modules, none from dev/, test/ or server/`,
+  assert.ok(
+    forbiddenPaths.length === 0,
+    `${bundlePath} contains ${forbiddenPaths.join(", ")}`,
   );
 }
+
+/** The entry point itself throws unless Berlin's offsets are right. */
+async function checkLaunch({ bundlePath }: ReleaseBundle): Promise<void> {
+  const app = launchBundle(readFileSync(bundlePath, "utf8"), appName);
+  const deadlineMs = performance.now() + LAUNCH_TIMEOUT_MS;
+  while (app.texts.length === 0 && performance.now() < deadlineMs) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  app.stop();
+
+  assert.deepEqual(app.errors, []);
+  assert.ok(
+    app.texts.includes(FIRST_SCREEN_TITLE),
+    `${bundlePath} rendered texts=${JSON.stringify(app.texts)}`,
+  );
+  for (const language of ["de", "en"]) {
+    const pluralForms = app.evaluate(
+      `[0, 1, 2].map((count) => new Intl.PluralRules("${language}").select(count)).join()`,
+    );
+    assert.equal(pluralForms, "other,one,other");
+  }
+}
+
+runMain(async () => {
+  for (const platform of ["android", "ios"] as const) {
+    const bundle = buildReleaseBundle(platform);
+    checkSources(bundle);
+    await checkLaunch(bundle);
+    console.log(
+      `${platform}: ${bundle.sourcePaths.length} modules, none from dev/, test/ or server/; renders its first screen`,
+    );
+  }
+});

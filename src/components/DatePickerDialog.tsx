@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../app/theme";
 import { formatDate } from "../core/i18n/format";
 import { useBackPress } from "../hooks/useBackPress";
-import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { LiveText } from "./LiveText";
 import { MonthCalendar } from "./MonthCalendar";
 import { Overlay } from "./Overlay";
 import { Screen } from "./Screen";
@@ -65,11 +65,11 @@ function CalendarPage({
           backgroundColor={colors.surface}
           footer={
             <>
-              <AppText aria-live="polite" variant="subtitle" isCentered>
+              <LiveText variant="subtitle" isCentered>
                 {[...new Set([startDate, endDate])]
                   .map((date) => formatDate(t, date))
                   .join(" – ")}
-              </AppText>
+              </LiveText>
               <Button
                 label={t("common.done")}
                 onPress={() => onConfirm({ startDate, endDate })}

@@ -14,6 +14,7 @@ import { getWeekday } from "../core/time/calendar";
 import { AppText } from "./AppText";
 import { CalendarGrid, CELL_MAX_FONT_SCALE } from "./CalendarGrid";
 import { IconButton } from "./IconButton";
+import { LiveText } from "./LiveText";
 import { Touchable } from "./Touchable";
 
 const FUTURE_MONTH_COUNT = 24;
@@ -81,9 +82,9 @@ export function MonthCalendar({
           isDisabled={month <= minMonth}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <AppText aria-live="polite" variant="subtitle" isCentered>
+        <LiveText variant="subtitle" isCentered>
           {formatMonth(t, month)}
-        </AppText>
+        </LiveText>
         <IconButton
           icon="chevron-right"
           label={t("history.nextMonth")}
