@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { instantSchema } from "./primitives";
 
-export const legModeSchema = z.enum([
+const legModeSchema = z.enum([
   ...transitModeSchema.options,
   "walk",
   "bike",

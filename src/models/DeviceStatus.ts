@@ -27,7 +27,7 @@ export const permissionStatusSchema = z.enum([
 ]);
 export type PermissionStatus = z.infer<typeof permissionStatusSchema>;
 
-export const permissionStatusesSchema = z.record(
+const permissionStatusesSchema = z.record(
   permissionKindSchema,
   permissionStatusSchema,
 );

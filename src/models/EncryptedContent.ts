@@ -12,7 +12,6 @@ import { instantSchema } from "./primitives";
 export const sharedPositionSchema = coordinateSchema.extend({
   atMs: instantSchema,
 });
-export type SharedPosition = z.infer<typeof sharedPositionSchema>;
 
 export const sharedRouteSchema = z.object({
   origin: coordinateSchema,

@@ -10,7 +10,7 @@ export const bufferLevelSchema = z.enum(["relaxed", "tight", "hurry"]);
 export type BufferLevel = z.infer<typeof bufferLevelSchema>;
 
 /** The times of one date. Boarding and alighting are the connection's departure and arrival. */
-export const planSchema = z.object({
+const planSchema = z.object({
   wakeAtMs: instantSchema,
   leaveAtMs: instantSchema,
   arriveEstimateMs: instantSchema,

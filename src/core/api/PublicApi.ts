@@ -18,7 +18,7 @@ export type ConnectionSearch = (
   localOnly: boolean;
 };
 
-export interface ConnectionResult {
+interface ConnectionResult {
   feedVersion: string;
   connections: Connection[];
 }

@@ -36,7 +36,7 @@ function ensureCapacity<T extends Elements>(array: T, length: number): T {
  * Stores each distinct sequence once and numbers the sequences in insertion order. Unlike a `Map`,
  * it looks up a range of a buffer without allocating, and is saved and loaded as three arrays.
  */
-export class InternPool<T extends Elements> {
+class InternPool<T extends Elements> {
   size: number;
   elements: T;
   offsets: Int32Array;
