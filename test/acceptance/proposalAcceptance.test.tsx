@@ -13,10 +13,10 @@ async function sendProposal({ hasChildPlaces = true } = {}) {
   await parent.openTab("Familie");
   await parent.press(/Mia/);
   await parent.press("Termin vorschlagen");
-  await parent.typeText("Titel", "Chor");
+  await parent.typeText("Name des Termins", "Chor");
   await parent.press(/Schule/, "radio");
   await parent.press("Mittwoch", "checkbox");
-  await parent.typeText("Nachricht (freiwillig)", "Magst du?");
+  await parent.typeText("Nachricht (wenn du magst)", "Magst du?");
   await parent.press("Vorschlag senden");
   await child.openTab("Familie");
   return { parent, child };

@@ -96,7 +96,7 @@ describe("sign-in", () => {
     app.device.network.unreachableServers.add("account");
     await requestCode(app, "mama@example.org");
 
-    expect(app.screen.getByText(/Keine Verbindung/)).toBeOnTheScreen();
+    expect(app.screen.getByText(/Kein Netz/)).toBeOnTheScreen();
     expect(app.screen.getByDisplayValue("mama@example.org")).toBeOnTheScreen();
   });
 

@@ -214,7 +214,7 @@ it("names what a proposal still lacks", async () => {
   await parent.press("Vorschlag senden");
 
   for (const text of [
-    "Gib dem Termin einen Titel.",
+    "Gib dem Termin einen Namen.",
     "Wähle ein Ziel.",
     "Wähle mindestens einen Tag.",
   ]) {

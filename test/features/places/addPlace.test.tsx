@@ -164,7 +164,7 @@ describe("current location", () => {
 
     await app.press("Speichern");
     expect(app.screen.getByRole("alert")).toHaveTextContent(
-      "Wähl dein Bundesland.",
+      "Wähle dein Bundesland.",
     );
     await app.press(/^Bundesland/);
     await app.press("Saarland", "radio");
