@@ -7,6 +7,8 @@ export type StopTimeUpdate = transit_realtime.TripUpdate.IStopTimeUpdate;
 
 const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
 const HALF_DAY_MS = 12 * 3_600_000;
+/** Some publishers round `start_time` to the minute. */
+const START_TIME_TOLERANCE_MS = 60_000;
 
 export interface MatchedTripUpdate {
   tripUpdate: TripUpdate;
@@ -34,6 +36,37 @@ function isForServiceDate(
   const lastStopTime = stopTimes[stopTimes.length - 1];
   const middleMs = (stopTimes[0].departureAtMs + lastStopTime.arrivalAtMs) / 2;
   return Math.abs(middleMs - createdAtMs) < HALF_DAY_MS;
+}
+
+/** The runs of a trip of frequencies.txt share its ID and differ in `start_time`. */
+function isForStartTime(
+  { trip: descriptor }: TripUpdate,
+  { serviceDayStartMs, stopTimes: [firstStopTime] }: ScheduledTrip,
+): boolean {
+  if (!descriptor.startTime) {
+    return true;
+  }
+  const [hours, minutes, seconds] = descriptor.startTime.split(":").map(Number);
+  const startMs =
+    serviceDayStartMs + (hours * 3600 + minutes * 60 + seconds) * 1000;
+  return (
+    startMs > firstStopTime.arrivalAtMs - START_TIME_TOLERANCE_MS &&
+    startMs < firstStopTime.departureAtMs + START_TIME_TOLERANCE_MS
+  );
+}
+
+/** gtfs.de repeats a run's update under the previous `start_date`, whose stops it must not cancel. */
+function hasTimesOfAnotherDay(
+  { stopTimeUpdates }: MatchedTripUpdate,
+  { stopTimes }: ScheduledTrip,
+): boolean {
+  return [...stopTimeUpdates].some(([index, { arrival, departure }]) => {
+    const timeMs = (Number(departure?.time) || Number(arrival?.time)) * 1000;
+    return (
+      timeMs > 0 &&
+      Math.abs(timeMs - stopTimes[index].departureAtMs) > HALF_DAY_MS
+    );
+  });
 }
 
 /** An added or duplicated trip can carry the ID of a scheduled one without describing it. */
@@ -104,7 +137,9 @@ export function matchTripUpdate(
   const matches = tripUpdates
     .filter(isForScheduledRun)
     .filter((tripUpdate) => isForServiceDate(tripUpdate, trip, createdAtMs))
-    .flatMap((tripUpdate) => matchStopTimes(tripUpdate, trip) ?? []);
+    .filter((tripUpdate) => isForStartTime(tripUpdate, trip))
+    .flatMap((tripUpdate) => matchStopTimes(tripUpdate, trip) ?? [])
+    .filter((match) => !hasTimesOfAnotherDay(match, trip));
   return (
     matches.find(({ tripUpdate }) => !isCancelled(tripUpdate)) ??
     matches[0] ??

@@ -26,6 +26,8 @@ export interface ScheduledTrip {
   feedTripIds: string[];
   /** ISO date */
   serviceDate: string;
+  /** Noon minus 12 hours of `serviceDate`, from which the feed's times count. */
+  serviceDayStartMs: number;
   stopTimes: ScheduledStopTime[];
 }
 

@@ -191,6 +191,30 @@ describe("service dates", () => {
     expect(getStatus(updates)).toMatchObject(UNKNOWN);
   });
 
+  test("an update whose times lie a day after its start date cancels no stop", () => {
+    const time = Date.parse("2027-01-13T07:10:00+01:00") / 1000;
+    const update = buildTripUpdate([
+      { stopId: "a", departure: { time } },
+      { stopId: "b", scheduleRelationship: "SKIPPED" },
+    ]);
+    expect(getStatus([update])).toMatchObject(UNKNOWN);
+  });
+
+  test.each([
+    ["07:00:00", false],
+    ["07:10:00", true],
+    ["7:10:30", true],
+    ["07:11:00", false],
+  ])(
+    "the cancellation of the run that starts at %s applies to the 07:10: %s",
+    (startTime, cancelled) => {
+      const descriptor = { startTime, scheduleRelationship: "CANCELED" };
+      expect(getStatus([buildTripUpdate([], descriptor)])).toMatchObject({
+        cancelled,
+      });
+    },
+  );
+
   test("an update without a start date applies to the nearest one", () => {
     expect(getStatuses({ startDate: null })).toEqual([
       "unknown",

@@ -11,6 +11,7 @@ export function buildTrip(
   return {
     feedTripIds: ["1"],
     serviceDate,
+    serviceDayStartMs: Date.parse(`${serviceDate}T00:00:00+01:00`),
     stopTimes: feedStopIds.map((feedStopId, index) => ({
       feedStopId,
       stopSequence: index,

@@ -48,6 +48,7 @@ export class TripLookup {
         this.feedTripIds.getText(arrays.tripFeedIds[trip]),
       ),
       serviceDate: formatIsoDate(day.epochDay),
+      serviceDayStartMs: day.startEpochSec * 1000,
       stopTimes: this.buildStopTimes(parts.trip, day),
     };
   }

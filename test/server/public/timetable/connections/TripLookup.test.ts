@@ -29,6 +29,7 @@ it("resolves a trip ID to the feed's IDs, service date and exact times", async (
   expect(timetable.getTrip(findTripId(timetable))).toEqual({
     feedTripIds: ["T1", "Copy"],
     serviceDate: "2027-01-11",
+    serviceDayStartMs: Date.parse("2027-01-11T00:00:00+01:00"),
     stopTimes: [
       {
         feedStopId: "A",
