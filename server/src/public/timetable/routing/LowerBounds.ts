@@ -3,6 +3,9 @@ import type { TimetableArrays } from "../storage/TimetableData";
 import { RoundLabels, UNREACHABLE_SEC } from "./RoundLabels";
 import type { SearchScope } from "./SearchScope";
 
+/** A stop that is further than this from the destination counts as unreachable. */
+const MAX_BOUND_SEC = 24 * 3600;
+
 /**
  * Lower bounds of the time left to the destination, from a backward RAPTOR that ignores waiting.
  * A bound's round is the number of transfers that may still follow.
@@ -131,7 +134,7 @@ export class LowerBounds {
       const stop = callStops[call];
       const boundSec = totalSec - callMinElapsedSec[call];
       if (
-        boundSec <= this.scope.durationSec &&
+        boundSec <= MAX_BOUND_SEC &&
         this.afterCall.improve(call, round, boundSec) &&
         callBoardingFlags[call] &&
         this.afterBoarding.improve(stop, round, boundSec)

@@ -2,7 +2,7 @@ import type { TimetableArrays } from "../storage/TimetableData";
 import { floorToMinute, type Journey } from "./Journey";
 import { LowerBounds } from "./LowerBounds";
 import { RangeRaptor } from "./RangeRaptor";
-import { MAX_RIDE_COUNT } from "./RoundLabels";
+import { MAX_RIDE_COUNT, UNREACHABLE_SEC } from "./RoundLabels";
 import { type SearchRequest, SearchScope } from "./SearchScope";
 import type { ServiceCalendar } from "./ServiceCalendar";
 
@@ -34,9 +34,14 @@ export class Router {
       .listCalls(scope.originStops)
       .filter(
         (call) =>
-          callBoardingFlags[call] &&
-          bounds.afterCall.get(call, MAX_RIDE_COUNT - 1) <= scope.durationSec,
+          callBoardingFlags[call] && this.getBoundSec(call) < UNREACHABLE_SEC,
       );
+  }
+
+  /** A lower bound of any journey's duration, without waiting; null if there is no journey. */
+  getMinDurationSec(): number | null {
+    const boundsSec = this.originCalls.map((call) => this.getBoundSec(call));
+    return boundsSec.length > 0 ? Math.min(...boundsSec) : null;
   }
 
   /**
@@ -59,17 +64,16 @@ export class Router {
     }
   }
 
+  private getBoundSec(call: number): number {
+    return this.bounds.afterCall.get(call, MAX_RIDE_COUNT - 1);
+  }
+
   /** One run stands for all departures from `startSec` on, which may dominate earlier ones. */
   private runLaterDepartures(startSec: number): void {
-    const { bounds, originCalls, raptor, scope } = this;
+    const { originCalls, raptor, scope } = this;
     // A tight limit prunes far more, and in a city it usually suffices.
-    const minDurationSec = originCalls.reduce(
-      (minSec, call) =>
-        Math.min(minSec, bounds.afterCall.get(call, MAX_RIDE_COUNT - 1)),
-      scope.durationSec,
-    );
     const tightLimitSec = floorToMinute(
-      startSec + minDurationSec + EXPECTED_WAIT_SEC,
+      startSec + (this.getMinDurationSec() ?? 0) + EXPECTED_WAIT_SEC,
     );
     raptor.reset(Math.min(tightLimitSec, scope.durationSec));
     if (raptor.run(startSec, originCalls).length === 0) {

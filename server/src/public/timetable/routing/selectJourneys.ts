@@ -5,16 +5,21 @@ import type { SearchRequest } from "./SearchScope";
 type JourneyRequest = Omit<SearchRequest, "startEpochSec" | "durationSec">;
 
 const WINDOW_SEC = 6 * 3600;
+const LONG_JOURNEY_SEC = WINDOW_SEC / 2;
 /** The latest on-time journey and three before it. */
 const MAX_ON_TIME_COUNT = 4;
 const MAX_LATER_COUNT = 12;
 const DEFAULT_HEADWAY_SEC = 300;
-const RANGE_MARGIN_FACTOR = 1.5;
+const RANGE_MARGIN_FACTOR = 1.2;
 const RANGE_GROWTH_FACTOR = 3;
+
+function estimateRangeSec(journeyCount: number, headwaySec: number): number {
+  return ceilToMinute(journeyCount * headwaySec * RANGE_MARGIN_FACTOR);
+}
 
 /**
  * The first `count` departures from `startSec` to `endSec`, each with its fewest transfers. A range
- * is searched from its end, so the first is only as long as `expectedHeadwaySec` suggests.
+ * is searched from its end, so each is only as long as the headway suggests.
  */
 function findNextJourneys(
   router: Router,
@@ -24,16 +29,30 @@ function findNextJourneys(
   expectedHeadwaySec: number,
 ): Journey[] {
   const journeys: Journey[] = [];
-  let rangeSec = ceilToMinute(count * expectedHeadwaySec * RANGE_MARGIN_FACTOR);
+  let rangeSec = estimateRangeSec(count, expectedHeadwaySec);
   let rangeStartSec = startSec;
   while (journeys.length < count && rangeStartSec <= endSec) {
     const rangeEndSec = Math.min(rangeStartSec + rangeSec, endSec + 60);
     const departures = [...router.findDepartures(rangeStartSec, rangeEndSec)];
     journeys.push(...departures.reverse().map(([journey]) => journey));
     rangeStartSec = rangeEndSec;
-    rangeSec *= RANGE_GROWTH_FACTOR;
+    const headwaySec = (rangeEndSec - startSec) / journeys.length;
+    rangeSec =
+      departures.length === 0
+        ? rangeSec * RANGE_GROWTH_FACTOR
+        : estimateRangeSec(count - journeys.length + 1, headwaySec);
   }
   return journeys.slice(0, count);
+}
+
+/**
+ * The time by which the started search's window must grow. The window covers a journey from
+ * departure to arrival, which bounds the wait at a transfer stop, but a long journey would
+ * not fit.
+ */
+function getWindowExtensionSec(router: Router): number {
+  const minDurationSec = router.getMinDurationSec() ?? 0;
+  return minDurationSec > LONG_JOURNEY_SEC ? floorToMinute(minDurationSec) : 0;
 }
 
 /** The latest on-time journey with up to 3 before and 12 after it, sorted by departure. */
@@ -42,10 +61,17 @@ export function findJourneysArrivingBy(
   request: JourneyRequest,
   arriveByEpochSec: number,
 ): Journey[] {
-  const startEpochSec = ceilToMinute(arriveByEpochSec) - WINDOW_SEC;
-  const deadlineSec = floorToMinute(arriveByEpochSec) - startEpochSec;
-  const durationSec = deadlineSec + WINDOW_SEC;
+  const deadlineEpochSec = floorToMinute(arriveByEpochSec);
+  let startEpochSec = ceilToMinute(arriveByEpochSec) - WINDOW_SEC;
+  let durationSec = deadlineEpochSec + WINDOW_SEC - startEpochSec;
   router.startSearch({ ...request, startEpochSec, durationSec });
+  const extensionSec = getWindowExtensionSec(router);
+  if (extensionSec > 0) {
+    startEpochSec -= extensionSec;
+    durationSec += extensionSec;
+    router.startSearch({ ...request, startEpochSec, durationSec });
+  }
+  const deadlineSec = deadlineEpochSec - startEpochSec;
 
   const onTimeJourneys: Journey[] = [];
   const lateJourneys: Journey[] = [];
@@ -88,6 +114,11 @@ export function findJourneysDepartingAt(
   const durationSec =
     floorToMinute(departAtEpochSec) + WINDOW_SEC - startEpochSec;
   router.startSearch({ ...request, startEpochSec, durationSec });
+  const extensionSec = getWindowExtensionSec(router);
+  if (extensionSec > 0) {
+    const extendedSec = durationSec + extensionSec;
+    router.startSearch({ ...request, startEpochSec, durationSec: extendedSec });
+  }
   return findNextJourneys(
     router,
     0,

@@ -87,6 +87,44 @@ describe("arriveBy", () => {
   });
 });
 
+describe("a journey of more than 6 hours", () => {
+  const LONG_TRIPS = {
+    trips: {
+      T1: "A 01:30, B 09:30",
+      T2: "A 02:00, B 10:00",
+      T3: "A 07:30, B 15:30",
+      T4: "A 14:00, B 22:00",
+      T5: "A 14:30, B 22:30",
+    },
+  };
+
+  it("is offered if it arrives within 6 hours of arriveBy", async () => {
+    expect(
+      describeConnections(await loadFeed(LONG_TRIPS), "A", "B", {
+        arriveBy: "16:00",
+      }),
+    ).toEqual(["02:00-10:00 T2", "07:30-15:30 T3", "14:00-22:00 T4"]);
+  });
+
+  it("is offered if it departs within 6 hours after departAt", async () => {
+    expect(
+      describeConnections(await loadFeed(LONG_TRIPS), "A", "B", {
+        departAt: "02:00",
+      }),
+    ).toEqual(["02:00-10:00 T2", "07:30-15:30 T3"]);
+  });
+
+  it("is not offered as on time if it is a short one with a night's wait", async () => {
+    const timetable = await loadFeed({
+      trips: { T1: "A 00:30, B 00:45", T2: "B 07:00, C 07:15" },
+    });
+
+    expect(
+      describeConnections(timetable, "A", "C", { arriveBy: "07:30" }),
+    ).toEqual([]);
+  });
+});
+
 describe("departAt", () => {
   it("gives the next 12 connections", async () => {
     const connections = describeConnections(
