@@ -13,6 +13,12 @@ import {
   toStationEntry,
 } from "./placeEntries";
 import type { PostcodeArea } from "./postcodes";
+import {
+  isPostcode,
+  listJoinedVariants,
+  listTownSplits,
+  startsWithWords,
+} from "./queryWords";
 import { splitNormalizedWords, splitWords } from "./searchTerms";
 import { buildTermIndex, type TermIndex } from "./termIndex";
 import { WordMatcher } from "./WordMatcher";
@@ -81,11 +87,17 @@ export class PlaceIndex {
     const words = splitNormalizedWords(text).slice(0, MAX_QUERY_WORD_COUNT);
     // Neither a house number nor a postcode beside other words is part of a stop's name.
     const nameWords = words.filter((word) => !/^\d/.test(word));
-    const postcodes = words.filter((word) => /^\d{5}$/.test(word));
+    const postcodes = words.filter(isPostcode);
+    const postcodeEntries = this.rankEntries(postcodes, position, false);
     const strategies = [
       () => this.rankEntries(words, position, false),
+      () => this.findAreasNamed([...postcodes, ...nameWords], position),
+      () => this.findWithinTown(nameWords, postcodeEntries[0] ?? position),
       () => this.findWithinTown([...postcodes, ...nameWords], position),
-      () => this.rankEntries(postcodes, position, false),
+      ...listJoinedVariants(nameWords).map(
+        (joinedWords) => () => this.rankEntries(joinedWords, position, false),
+      ),
+      () => postcodeEntries,
       () => this.rankEntries(nameWords, position, true),
     ];
     for (const findEntries of strategies) {
@@ -97,28 +109,35 @@ export class PlaceIndex {
     return [];
   }
 
+  /** The towns and postcodes whose name starts with `words`. A postcode is indexed without its town. */
+  private findAreasNamed(
+    words: string[],
+    position: Coordinate | null,
+  ): PlaceEntry[] {
+    const indexedWords = isPostcode(words[0]) ? [words[0]] : words;
+    return this.rankEntries(indexedWords, position, false).filter(
+      ({ kind, name }) =>
+        kind !== "stop" && startsWithWords(splitNormalizedWords(name), words),
+    );
+  }
+
   /** Many feeds leave the town out of a stop's name, while people type it first or last. */
   private findWithinTown(
     words: string[],
     position: Coordinate | null,
   ): PlaceEntry[] {
-    if (words.length < 2) {
-      return [];
-    }
-    return [0, words.length - 1].flatMap((townWordIndex) => {
-      const townWord = words[townWordIndex];
-      const town = this.rankEntries([townWord], position, false).find(
-        ({ kind, name }) =>
-          kind !== "stop" && splitNormalizedWords(name)[0] === townWord,
-      );
-      if (!town) {
-        return [];
+    for (const { townWords, otherWords } of listTownSplits(words)) {
+      const [town] = this.findAreasNamed(townWords, position);
+      const entries = town
+        ? this.rankEntries(otherWords, town, false).filter(
+            (entry) => getDistanceMeters(entry, town) <= TOWN_RADIUS_METERS,
+          )
+        : [];
+      if (entries.length > 0) {
+        return entries;
       }
-      const otherWords = words.toSpliced(townWordIndex, 1);
-      return this.rankEntries(otherWords, town, false).filter(
-        (entry) => getDistanceMeters(entry, town) <= TOWN_RADIUS_METERS,
-      );
-    });
+    }
+    return [];
   }
 
   private rankEntries(
@@ -126,6 +145,9 @@ export class PlaceIndex {
     position: Coordinate | null,
     allowsTypos: boolean,
   ): PlaceEntry[] {
+    if (words.length === 0) {
+      return [];
+    }
     const { lats, lons, importances } = this.columns;
     const { wordCounts } = this.termIndex;
     const { entryIndexes, penalties } = this.matcher.matchWords(

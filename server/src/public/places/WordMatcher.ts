@@ -17,7 +17,7 @@ interface WordMatches {
 }
 
 interface PostingList {
-  entries: Uint32Array;
+  entries: Int32Array;
   penalty: number;
 }
 

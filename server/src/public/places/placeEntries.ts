@@ -1,5 +1,6 @@
 import type { Coordinate } from "@startklar/api-schema/public";
 
+import { getCentroid } from "../getCentroid";
 import type { Station } from "../timetable/Timetable";
 import type { Place } from "./Place";
 import type { PostcodeArea } from "./postcodes";
@@ -26,13 +27,9 @@ export function toPostcodeEntry(area: PostcodeArea): PlaceEntry {
   return { kind: "postcode", name, detail, lat, lon, importance: 0 };
 }
 
-function getCentroid(points: Coordinate[]): Coordinate {
-  const getMean = (key: keyof Coordinate) =>
-    points.reduce((sum, point) => sum + point[key], 0) / points.length;
-  return {
-    lat: Number(getMean("lat").toFixed(5)),
-    lon: Number(getMean("lon").toFixed(5)),
-  };
+function getTownCenter(areas: PostcodeArea[]): Coordinate {
+  const { lat, lon } = getCentroid(areas);
+  return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) };
 }
 
 /** One entry per town and district. The number of postcodes stands in for the population. */
@@ -46,7 +43,7 @@ export function buildTownEntries(areas: PostcodeArea[]): PlaceEntry[] {
     kind: "town",
     name: townAreas[0].townName,
     detail: townAreas[0].districtName,
-    ...getCentroid(townAreas),
+    ...getTownCenter(townAreas),
     importance:
       TOWN_BASE_IMPORTANCE +
       TOWN_IMPORTANCE_PER_DECADE * Math.log10(townAreas.length),

@@ -2,6 +2,7 @@ import type { Coordinate } from "@startklar/api-schema/public";
 import { z } from "zod";
 
 import { parseCsvRows } from "../io/operatorFiles";
+import { splitWords } from "./searchTerms";
 
 export interface PostcodeArea extends Coordinate {
   postcode: string;
@@ -17,12 +18,17 @@ const ORGANISATION_PATTERNS = [
   /(amt|gericht|verwaltung|behörde|ministerium|regierung|direktion|präsidium|kammer|anwaltschaft)(en|n)?\b/i,
   /(kasse|bank|versicherung|verlag|zeitung|rundfunk|agentur|anstalt|verband|vereinigung|stadtwerke)(en|n|s)?\b/i,
   /(klinik|klinikum|krankenhaus|universität|hochschule|zentrum|center|service|gesellschaft|genossenschaft|niederlassung|deutsche)(en|s)?\b/i,
+  /(bibliothek|büro|leitstelle|versand|shop|discount|distribution|produktion|express|group)\b/i,
+  /^(Kreis|StädteRegion) |^\p{Ll}|[&+]|B\.V\./u,
 ];
-const TOWNS_NAMED_LIKE_INSTITUTIONS = [
+const INDEPENDENT_CITY_PATTERN = /^(?:Kreisfreie Stadt|Stadtkreis) (\p{L}+)/u;
+const TOWNS_NAMED_LIKE_ORGANISATIONS = [
   "Freiamt",
   "Freigericht",
   "Hohenkammer",
   "Linsengericht",
+  "Mainz-Kastel",
+  "Mainz-Kostheim",
 ];
 
 const degreesSchema = z
@@ -46,9 +52,24 @@ type Row = z.output<typeof rowSchema>;
 
 function hasOrganisationName({ place }: Row): boolean {
   return (
-    !TOWNS_NAMED_LIKE_INSTITUTIONS.includes(place) &&
+    !TOWNS_NAMED_LIKE_ORGANISATIONS.includes(place) &&
     ORGANISATION_PATTERNS.some((pattern) => pattern.test(place))
   );
+}
+
+/** A city that is its own district has no other towns, and its quarters start with its name. */
+function isForeignToCity({ community, place }: Row): boolean {
+  const cityName = INDEPENDENT_CITY_PATTERN.exec(community)?.[1];
+  return (
+    cityName !== undefined &&
+    splitWords(place)[0] !== cityName &&
+    !TOWNS_NAMED_LIKE_ORGANISATIONS.includes(place)
+  );
+}
+
+/** GeoNames writes "Stuttgart Stuttgart-Mitte" and "Braunfels Braunfels". */
+function removeRepeatedTown(placeName: string): string {
+  return placeName.replace(/^(\S+) (?=\1(-|$))/, "");
 }
 
 /**
@@ -63,13 +84,15 @@ export function parsePostcodes(text: string): PostcodeArea[] {
   );
   return rows
     .filter(
-      ({ province_code: provinceCode, zipcode }) =>
-        /^0+$/.test(provinceCode ?? "") ||
-        (provinceCode !== "" && !recipientPostcodes.has(zipcode)),
+      (row) =>
+        /^0+$/.test(row.province_code ?? "") ||
+        (row.province_code !== "" &&
+          !recipientPostcodes.has(row.zipcode) &&
+          !isForeignToCity(row)),
     )
     .map((row) => ({
       postcode: row.zipcode,
-      townName: row.place,
+      townName: removeRepeatedTown(row.place),
       districtName: row.community,
       lat: row.latitude,
       lon: row.longitude,

@@ -41,7 +41,7 @@ export function splitNormalizedWords(text: string): string[] {
 export function expandAbbreviation(normalizedWord: string): string {
   return (
     ABBREVIATIONS.get(normalizedWord) ??
-    normalizedWord.replace(/str$/, "strasse")
+    normalizedWord.replace(/str$/, "strasse").replace(/bh?f$/, "bahnhof")
   );
 }
 
@@ -53,10 +53,14 @@ export function isCompoundHead(term: string): boolean {
 export function getIndexTerms(normalizedWord: string): string[] {
   const fullForm = expandAbbreviation(normalizedWord);
   const head = COMPOUND_HEADS.find((suffix) => fullForm.endsWith(suffix));
-  const abbreviation = fullForm.startsWith(normalizedWord)
-    ? null
-    : normalizedWord;
-  return [...new Set([fullForm, head ?? fullForm, abbreviation ?? fullForm])];
+  const terms = [fullForm];
+  if (head && head !== fullForm) {
+    terms.push(head);
+  }
+  if (!fullForm.startsWith(normalizedWord)) {
+    terms.push(normalizedWord);
+  }
+  return terms;
 }
 
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";

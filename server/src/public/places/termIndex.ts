@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 
 import { findLowerBound } from "../findLowerBound";
+import { getGroup, groupIndexes } from "../timetable/collections/groupIndexes";
 import {
   getIndexTerms,
   isCompoundHead,
@@ -9,7 +10,8 @@ import {
 } from "./searchTerms";
 
 /** The build yields to the event loop after this many entries, so that requests are served meanwhile. */
-const ENTRIES_PER_SLICE = 2_000;
+const ENTRIES_PER_SLICE = 500;
+const CHAR_CODE_COUNT = 0x10000;
 
 /**
  * An inverted index. The entries that hold `terms[i]` are `postings[postingOffsets[i]]` up to
@@ -18,8 +20,8 @@ const ENTRIES_PER_SLICE = 2_000;
  */
 export interface TermIndex {
   terms: string[];
-  postingOffsets: Uint32Array;
-  postings: Uint32Array;
+  postingOffsets: Int32Array;
+  postings: Int32Array;
   /** By entry. */
   wordCounts: Uint8ClampedArray;
 }
@@ -27,36 +29,45 @@ export interface TermIndex {
 interface IndexedWord {
   fullForm: string;
   isHead: boolean;
-  postingLists: number[][];
+  termIds: number[];
 }
 
-/** Collects the entries of each term. */
+/** Collects the pairs of term and entry in two flat lists: an array per term would burden the garbage collector. */
 class PostingCollector {
-  readonly entriesByTerm = new Map<string, number[]>();
+  /** In order of first use; a term's ID is its index. */
+  readonly terms: string[] = [];
+  readonly postingTermIds: number[] = [];
+  readonly postingEntries: number[] = [];
+  private readonly idsByTerm = new Map<string, number>();
   /** Words repeat, so each distinct spelling is normalized and looked up once. */
   private readonly wordsBySpelling = new Map<string, IndexedWord>();
 
   addEntry(entryIndex: number, spellings: string[]): void {
     let previousForm = "";
     for (const spelling of spellings) {
-      const { fullForm, isHead, postingLists } = this.getWord(spelling);
-      for (const entries of postingLists) {
-        entries.push(entryIndex);
+      const { fullForm, isHead, termIds } = this.getWord(spelling);
+      for (const termId of termIds) {
+        this.addPosting(termId, entryIndex);
       }
       if (isHead && previousForm) {
-        this.getEntries(previousForm + fullForm).push(entryIndex);
+        this.addPosting(this.getTermId(previousForm + fullForm), entryIndex);
       }
       previousForm = fullForm;
     }
   }
 
-  private getEntries(term: string): number[] {
-    let entries = this.entriesByTerm.get(term);
-    if (!entries) {
-      entries = [];
-      this.entriesByTerm.set(term, entries);
+  private addPosting(termId: number, entryIndex: number): void {
+    this.postingTermIds.push(termId);
+    this.postingEntries.push(entryIndex);
+  }
+
+  private getTermId(term: string): number {
+    let termId = this.idsByTerm.get(term);
+    if (termId === undefined) {
+      termId = this.terms.push(term) - 1;
+      this.idsByTerm.set(term, termId);
     }
-    return entries;
+    return termId;
   }
 
   private getWord(spelling: string): IndexedWord {
@@ -66,7 +77,7 @@ class PostingCollector {
       word = {
         fullForm: terms[0],
         isHead: isCompoundHead(terms[0]),
-        postingLists: terms.map((term) => this.getEntries(term)),
+        termIds: terms.map((term) => this.getTermId(term)),
       };
       this.wordsBySpelling.set(spelling, word);
     }
@@ -74,18 +85,39 @@ class PostingCollector {
   }
 }
 
-function packPostings(entriesByTerm: Map<string, number[]>) {
-  const terms = [...entriesByTerm.keys()].sort();
-  const postingLists = terms.map((term) => entriesByTerm.get(term)!);
-  const postingOffsets = new Uint32Array(terms.length + 1);
-  postingLists.forEach((entries, termIndex) => {
-    postingOffsets[termIndex + 1] = postingOffsets[termIndex] + entries.length;
+/** Sorts the terms of one first character at a time, and yields in between. */
+async function sortTermIds(terms: string[]): Promise<number[]> {
+  const { offsets, members } = groupIndexes(
+    terms.map((term) => term.charCodeAt(0) || 0),
+    CHAR_CODE_COUNT,
+  );
+  for (let charCode = 0; charCode < CHAR_CODE_COUNT; charCode++) {
+    if (offsets[charCode + 1] - offsets[charCode] > 1) {
+      getGroup({ offsets, members }, charCode).sort((first, second) =>
+        terms[first] < terms[second] ? -1 : 1,
+      );
+      await setImmediate();
+    }
+  }
+  return Array.from(members);
+}
+
+async function packPostings(collector: PostingCollector) {
+  const { terms, postingTermIds, postingEntries } = collector;
+  const sortedTermIds = await sortTermIds(terms);
+  const ranks = new Int32Array(terms.length);
+  sortedTermIds.forEach((termId, rank) => {
+    ranks[termId] = rank;
   });
-  const postings = new Uint32Array(postingOffsets[terms.length]);
-  postingLists.forEach((entries, termIndex) => {
-    postings.set(entries, postingOffsets[termIndex]);
-  });
-  return { terms, postingOffsets, postings };
+  const postingRanks = postingTermIds.map((termId) => ranks[termId]);
+  await setImmediate();
+  const { offsets, members } = groupIndexes(postingRanks, terms.length);
+  await setImmediate();
+  return {
+    terms: sortedTermIds.map((termId) => terms[termId]),
+    postingOffsets: offsets,
+    postings: members.map((posting) => postingEntries[posting]),
+  };
 }
 
 export async function buildTermIndex(
@@ -102,7 +134,7 @@ export async function buildTermIndex(
       await setImmediate();
     }
   }
-  return { ...packPostings(collector.entriesByTerm), wordCounts };
+  return { ...(await packPostings(collector)), wordCounts };
 }
 
 function slicePostings(index: TermIndex, firstTerm: string, endTerm: string) {
@@ -117,13 +149,13 @@ export function hasPrefix({ terms }: TermIndex, prefix: string): boolean {
   return terms[findLowerBound(terms, prefix)]?.startsWith(prefix) ?? false;
 }
 
-export function findEntriesByTerm(index: TermIndex, term: string): Uint32Array {
+export function findEntriesByTerm(index: TermIndex, term: string): Int32Array {
   return slicePostings(index, term, `${term}\u0000`);
 }
 
 export function findEntriesByPrefix(
   index: TermIndex,
   prefix: string,
-): Uint32Array {
+): Int32Array {
   return slicePostings(index, prefix, `${prefix}\uffff`);
 }

@@ -26,11 +26,27 @@ test("the postcodes of organisations are left out, and towns with similar names 
 70001,"Beispiel GmbH & Co. KG",081,48.7,9.1
 70001,Zweitmarke,081,48.7,9.1
 70002,Finanzamt Stuttgart,081,48.7,9.1
+96222,Muster Versand,094,50.1,11.2
+36338,Meier & Sohn,065,50.7,9.4
 67487,Maikammer,00,49.3,8.1
 79348,Freiamt,083,48.1,7.9`);
   expect(areas.map(({ townName }) => townName)).toEqual([
     "Maikammer",
     "Freiamt",
+  ]);
+});
+
+test("an independent city has only its own quarters, each named once", () => {
+  const areas =
+    parsePostcodes(`zipcode,place,province_code,community,latitude,longitude
+70173,Stuttgart Stuttgart-Mitte,081,Stadtkreis Stuttgart,48.7,9.1
+70199,Stuttgart Heslach,081,Stadtkreis Stuttgart,48.7,9.1
+70500,Stuttgarter Brezel,081,Stadtkreis Stuttgart,48.7,9.1
+55252,Mainz-Kastel,064,Kreisfreie Stadt Wiesbaden,50.0,8.3`);
+  expect(areas.map(({ townName }) => townName)).toEqual([
+    "Stuttgart-Mitte",
+    "Stuttgart Heslach",
+    "Mainz-Kastel",
   ]);
 });
 

@@ -5,6 +5,7 @@ import {
   parseStopId,
 } from "@startklar/api-schema/public";
 
+import { getCentroid } from "../../getCentroid";
 import { SpatialIndex } from "../collections/SpatialIndex";
 import { FeedError } from "../gtfs/FeedError";
 import type { FeedStop, FeedStops } from "../gtfs/readStops";
@@ -25,13 +26,6 @@ const LOOSE_STOP_RADIUS_METERS = 300;
 const DUPLICATE_STATION_RADIUS_METERS = 100;
 /** Transfers grow with the square of this count. */
 const MAX_NEIGHBOUR_STOP_COUNT = 2000;
-
-function getCentroid(points: Coordinate[]): Coordinate {
-  return {
-    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
-    lon: points.reduce((sum, { lon }) => sum + lon, 0) / points.length,
-  };
-}
 
 function getStationKey({ id, parentId }: FeedStop): string | undefined {
   return parentId || NATIONAL_ID_PATTERN.exec(id)?.[0];
