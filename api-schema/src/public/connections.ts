@@ -51,6 +51,12 @@ export type ApiConnection = z.infer<typeof connectionSchema>;
 
 const stopNameSchema = z.string().max(200);
 
+/** A bare `+` in a query decodes to a space, which is the usual cause of a failure here. */
+const instantParameterSchema = z.union(
+  [isoInstantSchema, z.iso.datetime({ offset: true, precision: -1 })],
+  'must be an ISO 8601 instant with an offset, such as "2027-01-12T07:30:00+01:00", with "+" encoded as %2B',
+);
+
 /** `GET /connections` */
 export const connectionsQuerySchema = z
   .object({
@@ -58,8 +64,8 @@ export const connectionsQuerySchema = z
     to: stopIdSchema,
     fromName: stopNameSchema.optional(),
     toName: stopNameSchema.optional(),
-    arriveBy: isoInstantSchema.optional(),
-    departAt: isoInstantSchema.optional(),
+    arriveBy: instantParameterSchema.optional(),
+    departAt: instantParameterSchema.optional(),
     localOnly: z.stringbool().default(false),
   })
   .refine(

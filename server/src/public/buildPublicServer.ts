@@ -1,3 +1,5 @@
+import { constants } from "node:zlib";
+
 import compress from "@fastify/compress";
 import etag from "@fastify/etag";
 import rateLimit from "@fastify/rate-limit";
@@ -12,6 +14,9 @@ import { registerWeatherRoute } from "./routes/weatherRoute";
 
 /** No route takes a body. */
 const BODY_LIMIT_BYTES = 1024;
+/** Up to this size one synchronous call costs less than a stream, which also waits for the event loop several times. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 256 * 1024;
+const BROTLI_QUALITY = 2;
 
 export async function buildPublicServer(
   dependencies: PublicServerDependencies,
@@ -32,7 +37,11 @@ export async function buildPublicServer(
   await server.register(etag, { weak: true });
   await server.register(compress, {
     encodings: ["br", "gzip"],
+    brotliOptions: {
+      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
+    },
     globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
   });
 
   registerTimetableRoutes(server, dependencies);

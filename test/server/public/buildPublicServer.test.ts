@@ -92,6 +92,17 @@ describe("/connections", () => {
     expect((await api.server.inject(revalidation)).statusCode).toBe(200);
   });
 
+  test("reads an instant without seconds", async () => {
+    expect(
+      await getJson(CONNECTIONS_URL.replace("06:26:00Z", "07:26%2B01:00")),
+    ).toEqual(await getJson(CONNECTIONS_URL));
+  });
+
+  test("explains a + that was not encoded", async () => {
+    const { message } = await getJson(CONNECTIONS_URL.replace("Z", "+01:00"));
+    expect(message).toMatch(/^arriveBy: .*encoded as %2B$/);
+  });
+
   test("is compressed on request", async () => {
     const response = await api.server.inject({
       url: CONNECTIONS_URL,
