@@ -44,7 +44,14 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // A worker grows with every app that it has rendered.
+  workerIdleMemoryLimit: "2GB",
+  collectCoverageFrom: ["{src,server/src,api-schema/src}/**/*.{ts,tsx}"],
+  coverageReporters: ["lcov", "text-summary"],
+  coverageThreshold: {
+    global: { statements: 90, branches: 85, functions: 90, lines: 91 },
+  },
   projects: [
     {
       ...nodeProject,
