@@ -38,7 +38,10 @@ export function useLeaveWeather(
   }
   const condition = forecast.condition ?? "unknown";
   const temperatureCelsius = Math.round(forecast.temperatureCelsius);
-  const advice = getWeatherAdvice(forecast);
+  const advice = getWeatherAdvice(
+    forecast,
+    occurrence.plan?.connection.legs[0].mode === "bike",
+  );
   return {
     icon: WEATHER_ICONS[condition],
     temperatureCelsius,

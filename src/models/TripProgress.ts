@@ -32,6 +32,8 @@ export const tripProgressSchema = z.object({
     .nullable(),
   measuredWalkToStopMs: z.number().nullable(),
   measuredWalkFromStopMs: z.number().nullable(),
+  /** Door to door, where the whole trip is a walk or a bike ride. */
+  measuredDirectTripMs: z.number().nullable().default(null),
 });
 export type TripProgress = z.infer<typeof tripProgressSchema>;
 

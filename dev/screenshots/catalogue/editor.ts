@@ -197,5 +197,15 @@ export const entries: CatalogueEntry[] = [
     openSaved({ routes: [{ ...ENDPOINTS, mode: "bike", durationMin: 21 }] }),
     "editor.travel.label",
   ),
+  createEntry(
+    "travel-bike-days",
+    openSaved({
+      routes: [{ ...ENDPOINTS, mode: "walk", durationMin: 45 }],
+      bikeRoutes: [
+        { ...ENDPOINTS, mode: "bike", durationMin: 15, weekdays: [2, 5] },
+      ],
+    }),
+    "editor.travel.label",
+  ),
   createEntry("travel-manual", openManual, "editor.travel.label"),
 ];

@@ -3,7 +3,7 @@ import type { Occurrence, OccurrenceWithPlan } from "../../models/Occurrence";
 import { hasPlan } from "../occurrence/occurrenceSelectors";
 import { getArriveEstimateMs, getWakeLeadMin } from "../planning/planFormulas";
 import type { Suggestion } from "./findSuggestions";
-import { getOccurrenceWalkKey, setTargetDuration } from "./learningTargets";
+import { getOccurrenceTravelKey, setTargetDuration } from "./learningTargets";
 
 export interface SuggestionEffect {
   /** Negative is earlier. Null if the choice of connection can change. */
@@ -34,6 +34,8 @@ function getWakeShiftMin(
         getWakeLeadMin(setTargetDuration(appointment, target.key, proposedMin))
       );
     case "walkToStop":
+    case "walk":
+    case "bike":
       return target.currentMin - proposedMin;
     case "walkFromStop":
       return occurrence && isConnectionKept(occurrence, proposedMin) ? 0 : null;
@@ -54,7 +56,7 @@ export function getSuggestionEffect(
         candidate.status === "planned" &&
         candidate.appointmentId === appointment.id &&
         (target.kind === "step" ||
-          getOccurrenceWalkKey(candidate, target.kind) === target.key),
+          getOccurrenceTravelKey(candidate, target.kind) === target.key),
     );
   return {
     wakeShiftMin: getWakeShiftMin(suggestion, appointment, occurrence),

@@ -1,7 +1,12 @@
 import type { Appointment } from "../../models/Appointment";
 import type { Measurement } from "../../models/HistoryRecord";
 import type { Occurrence } from "../../models/Occurrence";
-import type { Route, RouteStop, TransitRoute } from "../../models/Route";
+import type {
+  DirectRoute,
+  Route,
+  RouteStop,
+  TransitRoute,
+} from "../../models/Route";
 import type { StepKind } from "../../models/Step";
 import { getMeasuredSteps } from "../occurrence/routine/routineSelectors";
 import { DAY_MS, SECOND_MS } from "../time/units";
@@ -9,12 +14,15 @@ import { DAY_MS, SECOND_MS } from "../time/units";
 const WALK_KINDS = ["walkToStop", "walkFromStop"] as const;
 type WalkKind = (typeof WALK_KINDS)[number];
 
-/** A duration of an appointment that the app measures. `label` names the step or the stop. */
+/** A duration of an appointment that the app measures. `label` names the step or the stop, if there is one. */
 export type LearningTarget = {
   key: string;
   label: string;
   currentMin: number;
-} & ({ kind: "step"; stepKind: StepKind } | { kind: WalkKind });
+} & (
+  | { kind: "step"; stepKind: StepKind }
+  | { kind: WalkKind | DirectRoute["mode"] }
+);
 
 function getStepKey(stepId: string): string {
   return `step:${stepId}`;
@@ -34,6 +42,14 @@ function getRouteWalkKey(
   return getWalkKey(kind, placeId, stop.id);
 }
 
+function getDirectKey({
+  mode,
+  originPlaceId,
+  destinationPlaceId,
+}: Omit<DirectRoute, "durationMin">): string {
+  return `${mode}:${originPlaceId}:${destinationPlaceId}`;
+}
+
 function getStops(
   route: TransitRoute,
   kind: WalkKind,
@@ -41,13 +57,22 @@ function getStops(
   return kind === "walkToStop" ? route.originStops : route.destinationStops;
 }
 
-/** Empty without a plan. */
-export function getOccurrenceWalkKey(
+/** Empty without a plan, and for a walk or bike ride that the plan does not have. */
+export function getOccurrenceTravelKey(
   { plan, origin, destination }: Occurrence,
-  kind: WalkKind,
+  kind: WalkKind | DirectRoute["mode"],
 ): string {
   if (!plan) {
     return "";
+  }
+  if (kind === "walk" || kind === "bike") {
+    return plan.connection.legs[0].mode === kind
+      ? getDirectKey({
+          mode: kind,
+          originPlaceId: origin.id,
+          destinationPlaceId: destination.id,
+        })
+      : "";
   }
   return kind === "walkToStop"
     ? getWalkKey(kind, origin.id, plan.connection.fromStopId)
@@ -55,7 +80,10 @@ export function getOccurrenceWalkKey(
 }
 
 export function listMeasurements(occurrence: Occurrence): Measurement[] {
-  const { measuredWalkToStopMs, measuredWalkFromStopMs } = occurrence.trip;
+  const { measuredWalkToStopMs, measuredWalkFromStopMs, measuredDirectTripMs } =
+    occurrence.trip;
+  const directMode =
+    occurrence.plan?.connection.legs[0].mode === "bike" ? "bike" : "walk";
   const durations: [targetKey: string, durationMs: number | null][] = [
     ...getMeasuredSteps(occurrence).map(
       ({ stepId, durationMs }): [string, number] => [
@@ -63,8 +91,12 @@ export function listMeasurements(occurrence: Occurrence): Measurement[] {
         durationMs,
       ],
     ),
-    [getOccurrenceWalkKey(occurrence, "walkToStop"), measuredWalkToStopMs],
-    [getOccurrenceWalkKey(occurrence, "walkFromStop"), measuredWalkFromStopMs],
+    [getOccurrenceTravelKey(occurrence, "walkToStop"), measuredWalkToStopMs],
+    [
+      getOccurrenceTravelKey(occurrence, "walkFromStop"),
+      measuredWalkFromStopMs,
+    ],
+    [getOccurrenceTravelKey(occurrence, directMode), measuredDirectTripMs],
   ];
   // A change of the clock can yield any duration.
   return durations.flatMap(([targetKey, durationMs]) =>
@@ -74,9 +106,19 @@ export function listMeasurements(occurrence: Occurrence): Measurement[] {
   );
 }
 
-function listWalkTargets(route: Route): LearningTarget[] {
-  if (route.mode !== "transit") {
+function listRouteTargets(route: Route): LearningTarget[] {
+  if (route.mode === "manual") {
     return [];
+  }
+  if (route.mode !== "transit") {
+    return [
+      {
+        kind: route.mode,
+        key: getDirectKey(route),
+        label: "",
+        currentMin: route.durationMin,
+      },
+    ];
   }
   return WALK_KINDS.flatMap((kind) =>
     getStops(route, kind).map((stop) => ({
@@ -91,10 +133,13 @@ function listWalkTargets(route: Route): LearningTarget[] {
 export function listLearningTargets({
   steps,
   routes,
+  bikeRoutes,
 }: Appointment): LearningTarget[] {
   // The routes from two origins can share the walk to the destination.
-  const walkTargets = new Map(
-    routes.flatMap(listWalkTargets).map((target) => [target.key, target]),
+  const routeTargets = new Map(
+    [...bikeRoutes, ...routes]
+      .flatMap(listRouteTargets)
+      .map((target) => [target.key, target]),
   );
   return [
     ...steps.map(({ id, kind, label, durationMin }): LearningTarget => ({
@@ -104,7 +149,7 @@ export function listLearningTargets({
       label,
       currentMin: durationMin,
     })),
-    ...walkTargets.values(),
+    ...routeTargets.values(),
   ];
 }
 
@@ -134,15 +179,24 @@ export function setTargetDuration(
   targetKey: string,
   durationMin: number,
 ): Appointment {
+  const updateDirectRoute = <Item extends DirectRoute>(route: Item): Item =>
+    getDirectKey(route) === targetKey ? { ...route, durationMin } : route;
+
+  function updateRoute(route: Route): Route {
+    if (route.mode === "manual") {
+      return route;
+    }
+    return route.mode === "transit"
+      ? setWalkDuration(route, targetKey, durationMin)
+      : updateDirectRoute(route);
+  }
+
   return {
     ...appointment,
     steps: appointment.steps.map((step) =>
       getStepKey(step.id) === targetKey ? { ...step, durationMin } : step,
     ),
-    routes: appointment.routes.map((route) =>
-      route.mode === "transit"
-        ? setWalkDuration(route, targetKey, durationMin)
-        : route,
-    ),
+    routes: appointment.routes.map(updateRoute),
+    bikeRoutes: appointment.bikeRoutes.map(updateDirectRoute),
   };
 }

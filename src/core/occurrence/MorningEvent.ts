@@ -14,6 +14,8 @@ export type OccurrenceEvent =
   | { type: "snoozePressed" }
   /** "I'm up". */
   | { type: "wakeAlarmDismissed" }
+  /** "I'm already up", shortly before the wake alarm. */
+  | { type: "wakeAlarmSkipped" }
   | { type: "routineStarted" }
   | { type: "stepCompleted"; stepId: string }
   | { type: "stepReopened"; stepId: string }

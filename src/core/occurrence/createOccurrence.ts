@@ -19,6 +19,7 @@ export const INITIAL_TRIP_PROGRESS: TripProgress = {
   walkStart: null,
   measuredWalkToStopMs: null,
   measuredWalkFromStopMs: null,
+  measuredDirectTripMs: null,
 };
 
 /** An occurrence on which nothing has happened yet. An `Occurrence` as `planned` loses its progress. */

@@ -1,6 +1,8 @@
+import { getDistanceMeters } from "@startklar/api-schema/public";
+
 import type { OccurrenceWithPlan } from "../../models/Occurrence";
 import type { BufferLevel } from "../../models/Plan";
-import { isSelfPaced } from "../planning/connections";
+import { getBoardingStop, isSelfPaced } from "../planning/connections";
 import {
   getArriveEstimateMs,
   getBufferLevel,
@@ -20,6 +22,8 @@ export interface LiveBuffer {
   projectedArrivalMs: number | null;
   /** Negative once the planned ride cannot be reached. Null without a ride, and after the departure. */
   departureSlackMin: number | null;
+  /** Whether the planned ride has left without the user. */
+  isRideGone: boolean;
   /** How late the connection after the planned one arrives; zero or less if it is on time. */
   nextConnectionLateMin: number | null;
 }
@@ -37,8 +41,32 @@ function buildBuffer(
     bufferMin,
     projectedArrivalMs,
     departureSlackMin: null,
+    isRideGone: false,
     nextConnectionLateMin: null,
   };
+}
+
+/** The leave alarm rings for the first 150 m, so the part of the walk that is done must count. */
+function getAtStopMs(occurrence: OccurrenceWithPlan, atMs: number): number {
+  const { origin, plan, trip } = occurrence;
+  const walkMs = plan.walkToStopMin * MINUTE_MS;
+  const fromDoorMs = getReadyAtMs(occurrence, atMs) + walkMs;
+  if (occurrence.originProximity !== "movingOut") {
+    return fromDoorMs;
+  }
+  if (trip.reachedLegIndex >= 0) {
+    return atMs;
+  }
+  if (!trip.walkStart) {
+    return fromDoorMs;
+  }
+  const remainingRatio =
+    trip.walkStart.remainingMeters /
+    getDistanceMeters(origin, getBoardingStop(plan.connection));
+  return Math.min(
+    fromDoorMs,
+    Math.max(atMs, trip.walkStart.atMs + walkMs * remainingRatio),
+  );
 }
 
 /** The slack ignores a delay of the departure, because a bus can make up time. */
@@ -46,9 +74,8 @@ function getBufferAtOrigin(
   occurrence: OccurrenceWithPlan,
   atMs: number,
 ): LiveBuffer {
-  const { connection, laterConnections, walkToStopMin, walkFromStopMin } =
-    occurrence.plan;
-  const atStopMs = getReadyAtMs(occurrence, atMs) + walkToStopMin * MINUTE_MS;
+  const { connection, laterConnections, walkFromStopMin } = occurrence.plan;
+  const atStopMs = getAtStopMs(occurrence, atMs);
   const slackMs = connection.departureAtMs - atStopMs;
   const estimateMs = getEstimatedArrivalMs(occurrence);
   if (isSelfPaced(connection.legs[0])) {
@@ -63,6 +90,7 @@ function getBufferAtOrigin(
   return {
     ...buildBuffer(occurrence, slackMs >= 0 ? estimateMs : nextArrivalMs),
     departureSlackMin: Math.floor(slackMs / MINUTE_MS),
+    isRideGone: atMs > connection.departureAtMs,
     nextConnectionLateMin:
       nextArrivalMs === null
         ? null

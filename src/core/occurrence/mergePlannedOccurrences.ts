@@ -15,8 +15,9 @@ function isKeptWithoutPlanning(
   if (occurrence.status === "skippedHoliday") {
     return occurrence.arriveByMs <= nowMs;
   }
+  // Planning lists no date whose arrival time has passed. Any other was removed by an edit.
   return isAtOrigin(occurrence)
-    ? !isAppointmentDeleted
+    ? !isAppointmentDeleted && occurrence.arriveByMs <= nowMs
     : occurrence.status !== "planned";
 }
 

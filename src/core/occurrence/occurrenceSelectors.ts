@@ -6,6 +6,13 @@ import { getEstimatedArrivalMs } from "./trip/tripSelectors";
 export const ALARM_TIMEOUT_MS = 60 * MINUTE_MS;
 const ARRIVAL_TIMEOUT_MS = 30 * MINUTE_MS;
 
+export function getOccurrenceId({
+  appointmentId,
+  date,
+}: Pick<Occurrence, "appointmentId" | "date">): string {
+  return `${appointmentId}:${date}`;
+}
+
 export function hasPlan(
   occurrence: Occurrence,
 ): occurrence is OccurrenceWithPlan {

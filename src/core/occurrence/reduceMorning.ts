@@ -80,6 +80,7 @@ function applyEvent(state: AppState, event: AppEvent, nowMs: number): AppState {
       return applyCantGoAnswer(state, event, nowMs);
     case "snoozePressed":
     case "wakeAlarmDismissed":
+    case "wakeAlarmSkipped":
     case "routineStarted":
     case "stepCompleted":
     case "stepReopened":

@@ -1,5 +1,10 @@
 import type { OccurrenceWithPlan } from "../../models/Occurrence";
-import { dismissDueAlarm, snoozeDueAlarm } from "./alarms/alarmTransitions";
+import { canSkipWakeAlarm } from "./alarms/alarmSelectors";
+import {
+  dismissDueAlarm,
+  dismissWakeAlarms,
+  snoozeDueAlarm,
+} from "./alarms/alarmTransitions";
 import {
   canConfirmDeparture,
   type DetectionStatus,
@@ -48,6 +53,10 @@ export function reduceOccurrence(
       return snoozeDueAlarm(occurrence, atMs);
     case "wakeAlarmDismissed":
       return dismissDueAlarm(occurrence, atMs);
+    case "wakeAlarmSkipped":
+      return canSkipWakeAlarm(occurrence, atMs)
+        ? dismissWakeAlarms(occurrence, atMs)
+        : occurrence;
     case "routineStarted":
       return startRoutine(occurrence, atMs);
     case "stepCompleted":

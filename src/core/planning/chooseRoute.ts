@@ -1,7 +1,7 @@
 import { getDistanceMeters } from "@startklar/api-schema/public";
 
 import type { Place } from "../../models/Place";
-import type { Route, RouteStop } from "../../models/Route";
+import type { DirectRoute, Route, RouteStop } from "../../models/Route";
 import type { PublicApi } from "../api/PublicApi";
 import { getBerlinDate } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
@@ -125,6 +125,16 @@ export function chooseStop(
   ];
 }
 
+function getWalkRoute({
+  origin,
+  destination,
+  formerRoute,
+}: RouteRequest): DirectRoute {
+  return formerRoute?.mode === "walk"
+    ? formerRoute
+    : buildDirectRoute("walk", origin, destination);
+}
+
 async function compareStopPairs(
   publicApi: PublicApi,
   request: RouteRequest,
@@ -148,7 +158,7 @@ async function compareStopPairs(
     listStopPairs({ originStops, destinationStops }),
     request,
   );
-  const walk = buildDirectRoute("walk", origin, destination);
+  const walk = getWalkRoute(request);
   const maxWalkMin =
     ride && ride.arriveEstimateMs <= arriveByMs
       ? (ride.arriveEstimateMs - ride.leaveAtMs) / MINUTE_MS
@@ -185,7 +195,7 @@ async function chooseRoute(
   if (isSameLocation(request.origin, request.destination)) {
     return { outcome: "sameLocation" };
   }
-  const walk = buildDirectRoute("walk", request.origin, request.destination);
+  const walk = getWalkRoute(request);
   if (walk.durationMin <= SHORT_WALK_MIN) {
     return { outcome: "chosen", route: walk };
   }

@@ -2,6 +2,7 @@ import type { Appointment } from "../../models/Appointment";
 import type { AppState } from "../../models/AppState";
 import type { Place } from "../../models/Place";
 import type { Plan, PlannedOccurrence } from "../../models/Plan";
+import { getOccurrenceId } from "../occurrence/occurrenceSelectors";
 import { MINUTE_MS } from "../time/units";
 import type { CachedSearch } from "./CachedSearch";
 import { carryOverPlan, type PlanSource } from "./carryOverPlan";
@@ -13,10 +14,6 @@ import {
   type ScheduledDay,
 } from "./scheduledDays";
 import type { Candidate } from "./selectConnection";
-
-function getOccurrenceId(appointmentId: string, date: string): string {
-  return `${appointmentId}:${date}`;
-}
 
 function toEndpoint({
   id,
@@ -34,7 +31,7 @@ function buildOccurrence(
   plan: Plan | null,
 ): PlannedOccurrence {
   return {
-    id: getOccurrenceId(appointment.id, day.date),
+    id: getOccurrenceId({ appointmentId: appointment.id, date: day.date }),
     appointmentId: appointment.id,
     date: day.date,
     title: appointment.title,

@@ -5,6 +5,7 @@ import type { Silence } from "../../models/Plan";
 import { findHolidayRegion } from "../holidays/holidayRegion";
 import { findPublicHoliday } from "../holidays/publicHolidays";
 import { findSchoolHoliday } from "../holidays/schoolHolidays";
+import { findPlace } from "../places/placeSelectors";
 import {
   getBerlinDate,
   getBerlinTime,
@@ -137,10 +138,8 @@ function buildScheduledDay(
     appointment,
     date,
   );
-  const origin = state.places.find(({ id }) => id === originPlaceId);
-  const destination = state.places.find(
-    ({ id }) => id === appointment.destinationPlaceId,
-  );
+  const origin = findPlace(state.places, originPlaceId);
+  const destination = findPlace(state.places, appointment.destinationPlaceId);
   if (!origin || !destination) {
     return null;
   }

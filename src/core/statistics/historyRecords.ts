@@ -1,15 +1,9 @@
 import type { HistoryRecord, Outcome } from "../../models/HistoryRecord";
 import type { Occurrence } from "../../models/Occurrence";
 import { listMeasurements } from "../learning/learningTargets";
+import { getOccurrenceId } from "../occurrence/occurrenceSelectors";
 import { getBufferMin } from "../planning/planFormulas";
 import { getBerlinTime } from "../time/berlinTime";
-
-type RecordIdentity = Pick<HistoryRecord, "appointmentId" | "date">;
-
-/** The same as the ID of its occurrence. */
-export function getRecordId({ appointmentId, date }: RecordIdentity): string {
-  return `${appointmentId}:${date}`;
-}
 
 function getOutcome(occurrence: Occurrence): Outcome | null {
   const { status, arrivedAtMs, arriveByMs } = occurrence;
@@ -64,7 +58,7 @@ export function mergeOccurrences(
   const newerRecords = [
     ...records
       .slice(olderRecords.length)
-      .filter((record) => !occurrenceIds.has(getRecordId(record))),
+      .filter((record) => !occurrenceIds.has(getOccurrenceId(record))),
     ...occurrences.flatMap((occurrence) => toHistoryRecord(occurrence) ?? []),
   ];
   return olderRecords.concat(newerRecords.sort(compareRecords));

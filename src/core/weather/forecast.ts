@@ -6,7 +6,7 @@ const LIKELY_RAIN_PERCENT = 50;
 const COLD_CELSIUS = 3;
 const HOT_CELSIUS = 28;
 
-type WeatherAdvice = "ice" | "snow" | "umbrella" | "cold" | "heat";
+type WeatherAdvice = "ice" | "snow" | "umbrella" | "raincoat" | "cold" | "heat";
 
 /** The forecast for the origin in the hour nearest to leaving. */
 export function findLeaveForecast(
@@ -23,11 +23,14 @@ export function findLeaveForecast(
   );
 }
 
-export function getWeatherAdvice({
-  condition,
-  precipitationProbabilityPercent,
-  temperatureCelsius,
-}: ForecastHour): WeatherAdvice | null {
+export function getWeatherAdvice(
+  {
+    condition,
+    precipitationProbabilityPercent,
+    temperatureCelsius,
+  }: ForecastHour,
+  isByBike = false,
+): WeatherAdvice | null {
   if (condition === "freezingRain") {
     return "ice";
   }
@@ -39,7 +42,7 @@ export function getWeatherAdvice({
     condition === "thunderstorm" ||
     (precipitationProbabilityPercent ?? 0) >= LIKELY_RAIN_PERCENT
   ) {
-    return "umbrella";
+    return isByBike ? "raincoat" : "umbrella";
   }
   if (temperatureCelsius <= COLD_CELSIUS) {
     return "cold";

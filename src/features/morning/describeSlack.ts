@@ -18,7 +18,7 @@ function describeNextConnection(t: TFunction, lateMin: number | null): string {
 export function describeSlack(
   t: TFunction,
   { connection }: Plan,
-  { departureSlackMin, nextConnectionLateMin }: LiveBuffer,
+  { departureSlackMin, isRideGone, nextConnectionLateMin }: LiveBuffer,
 ): string | null {
   if (departureSlackMin === null) {
     return null;
@@ -28,7 +28,15 @@ export function describeSlack(
     time: getBerlinTime(connection.departureAtMs),
     duration: formatDuration(t, departureSlackMin),
   };
+  const nextText = describeNextConnection(t, nextConnectionLateMin);
+  if (isRideGone) {
+    const goneText = t("morning.slack.gone", values);
+    // The alarm screen already says that no later connection is known.
+    return nextConnectionLateMin === null
+      ? goneText
+      : `${goneText} ${nextText}`;
+  }
   const key =
     departureSlackMin > 0 ? "left" : departureSlackMin === 0 ? "none" : "lost";
-  return `${t(`morning.slack.${key}`, values)} ${describeNextConnection(t, nextConnectionLateMin)}`;
+  return `${t(`morning.slack.${key}`, values)} ${nextText}`;
 }

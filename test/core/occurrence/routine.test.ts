@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { SAMPLE_STOPS } from "../../../dev/region/samplePlaces";
 import { getLiveBuffer } from "../../../src/core/occurrence/getLiveBuffer";
 import { findRecoveryPlan } from "../../../src/core/occurrence/routine/findRecoveryPlan";
 import {
@@ -8,7 +9,7 @@ import {
 } from "../../../src/core/occurrence/routine/routineSelectors";
 import { MINUTE_MS } from "../../../src/core/time/units";
 import { createMorning, toInstant } from "../../fixtures/morningFixtures";
-import { buildStep } from "../../fixtures/planningFixtures";
+import { buildHome, buildStep } from "../../fixtures/planningFixtures";
 
 // The default steps: shower 10 min (optional), dress 10, breakfast 15, teeth 5.
 
@@ -45,6 +46,41 @@ describe("the live buffer", () => {
       level: "hurry",
       bufferMin: -13,
       departureSlackMin: -1,
+    });
+  });
+
+  describe("counts the walk that is done while the leave alarm still rings", () => {
+    const home = buildHome();
+    const stop = SAMPLE_STOPS.lindenplatz;
+    const WALKING = { speedMetersPerSec: 1.3 };
+    const getPositionOnWalk = (ratio) => ({
+      lat: home.lat + (stop.lat - home.lat) * ratio,
+      lon: home.lon + (stop.lon - home.lon) * ratio,
+    });
+
+    test("on the way to the stop", () => {
+      const morning = createMorning()
+        .setTime("06:55")
+        .reportFix(getPositionOnWalk(0.3), "walking", WALKING)
+        .setTime("06:56");
+
+      expect(morning.occurrence.status).toBe("ringing");
+      expect(morning.getBuffer()).toMatchObject({
+        level: "relaxed",
+        departureSlackMin: 1,
+      });
+    });
+
+    test("at a stop within 150 m of the door", () => {
+      const morning = createMorning({
+        origin: { ...home, ...getPositionOnWalk(0.7) },
+      })
+        .setTime("06:57")
+        .reportFix(stop, "walking", WALKING)
+        .setTime("07:00");
+
+      expect(morning.occurrence.status).toBe("ringing");
+      expect(morning.getBuffer().level).toBe("relaxed");
     });
   });
 

@@ -206,6 +206,7 @@ describe("changing one date", () => {
     await app.press("Diesen Tag ändern");
     await app.press("Mit dem Rad");
     expect(listLeaveTimes(app)).toEqual(["07:02", "06:53"]);
+    expect(app.screen.getByText(/Regenjacke/)).toBeVisible();
 
     await app.world.settle(() => app.device.network.setOnline(false));
     await app.press("Diesen Tag ändern");

@@ -15,6 +15,8 @@ import {
 export const SNOOZE_LIMIT = 3;
 export const SNOOZE_DURATION_SEC = 60;
 const WAKE_REPEAT_DELAY_MS = 5 * MINUTE_MS;
+/** Someone who is awake earlier than this may fall asleep again. */
+const MAX_WAKE_SKIP_LEAD_MS = 60 * MINUTE_MS;
 /** An alarm that fires later than this counts as not fired. */
 const FIRING_TOLERANCE_MS = 2 * MINUTE_MS;
 
@@ -63,6 +65,17 @@ export function getWakeWindow(
     endAtMs: Math.min(plan.leaveAtMs, startAtMs + ALARM_TIMEOUT_MS),
     snoozeLimit: isRepeat ? SNOOZE_LIMIT - snoozeCount : SNOOZE_LIMIT,
   };
+}
+
+export function canSkipWakeAlarm(
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): boolean {
+  return (
+    occurrence.status === "planned" &&
+    getWakeWindow(occurrence) !== null &&
+    atMs >= occurrence.plan.wakeAtMs - MAX_WAKE_SKIP_LEAD_MS
+  );
 }
 
 /** The alarms that are due or still to come, earliest first. */

@@ -12,7 +12,11 @@ import {
   type Observation,
 } from "./sensorRules";
 import { findMissedRide } from "./stopDetection";
-import { observeWalkFromStop, observeWalkToStop } from "./walkMeasurement";
+import {
+  observeDirectTrip,
+  observeWalkFromStop,
+  observeWalkToStop,
+} from "./walkMeasurement";
 
 function isAtDestination(
   { origin, destination }: OccurrenceWithPlan,
@@ -58,7 +62,10 @@ export function observeTrip(
     : occurrence;
   const hasArrived = isAtDestination(occurrence, latestFix);
   const observed = observeWalkFromStop(
-    observeWalkToStop(checked, observation),
+    observeWalkToStop(
+      observeDirectTrip(checked, observation, hasArrived),
+      observation,
+    ),
     observation,
     hasArrived,
   );

@@ -57,7 +57,10 @@ export function getMinDistanceMeters(
   return Math.max(0, getDistanceMeters(fix, position) - fix.accuracyMeters);
 }
 
-function getActivity({ motion, latestFix }: Observation): MotionActivity {
+export function getActivity({
+  motion,
+  latestFix,
+}: Observation): MotionActivity {
   return motion && Math.abs(latestFix.atMs - motion.atMs) <= MAX_ACTIVITY_AGE_MS
     ? motion.activity
     : "unknown";

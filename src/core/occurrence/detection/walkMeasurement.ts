@@ -5,10 +5,11 @@ import {
 
 import type { LocationFix } from "../../../models/DeviceEvent";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import { getLastStop } from "../../planning/connections";
+import { getLastStop, isSelfPaced } from "../../planning/connections";
 import { updateTrip } from "../trip/tripTransitions";
 import {
   GEOFENCE_RADIUS_METERS,
+  getActivity,
   isAccurate,
   isInVehicle,
   isWithin,
@@ -18,6 +19,7 @@ import { getLocatedRides, recordReachedStop } from "./stopDetection";
 
 /** Over a shorter distance the error of the fixes outweighs the measurement. */
 const MIN_MEASURED_METERS = 50;
+const MIN_MEASURED_RATIO = 0.5;
 
 function startWalk(
   occurrence: OccurrenceWithPlan,
@@ -117,4 +119,33 @@ export function observeWalkFromStop(
   return isWithin(latestFix, stop, GEOFENCE_RADIUS_METERS)
     ? startWalk(occurrence, latestFix, occurrence.destination)
     : occurrence;
+}
+
+/** Measures a walk or a bike ride from door to door. */
+export function observeDirectTrip(
+  occurrence: OccurrenceWithPlan,
+  observation: Observation,
+  hasArrived: boolean,
+): OccurrenceWithPlan {
+  const { origin, destination, plan, trip } = occurrence;
+  const { latestFix } = observation;
+  if (!isSelfPaced(plan.connection.legs[0])) {
+    return occurrence;
+  }
+  if (getActivity(observation) === "vehicle") {
+    return discardWalk(occurrence);
+  }
+  if (!hasArrived) {
+    return startWalk(occurrence, latestFix, destination);
+  }
+  // The last meters after a lift say nothing about the pace.
+  const isRepresentative =
+    (trip.walkStart?.remainingMeters ?? 0) >=
+    getDistanceMeters(origin, destination) * MIN_MEASURED_RATIO;
+  return updateTrip(occurrence, {
+    walkStart: null,
+    measuredDirectTripMs: isRepresentative
+      ? estimateWalkMs(occurrence, latestFix, origin, destination)
+      : null,
+  });
 }

@@ -33,7 +33,7 @@ export function DepartureLine({
   const ride = isSelfPaced(firstLeg)
     ? undefined
     : [firstLeg, ...laterConnections].find(
-        ({ departureAtMs }) => departureAtMs > nowMs,
+        ({ departureAtMs }) => departureAtMs >= nowMs,
       );
 
   function getText(): string {

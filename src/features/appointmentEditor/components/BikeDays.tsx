@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { MinuteStepper } from "../../../components/MinuteStepper";
 import { RowGroup } from "../../../components/RowGroup";
 import { SwitchRow } from "../../../components/SwitchRow";
@@ -42,11 +44,13 @@ export function BikeDays({
         onChange={toggleCycling}
       />
       {isExpanded && (
-        <WeekdayPicker
-          options={draft.weekdays}
-          value={route.weekdays}
-          onChange={(weekdays) => changeRoute({ weekdays })}
-        />
+        <View style={styles.weekdays}>
+          <WeekdayPicker
+            options={draft.weekdays}
+            value={route.weekdays}
+            onChange={(weekdays) => changeRoute({ weekdays })}
+          />
+        </View>
       )}
       {isExpanded && (
         <MinuteStepper
@@ -59,3 +63,5 @@ export function BikeDays({
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ weekdays: { paddingVertical: spacing.sm } });

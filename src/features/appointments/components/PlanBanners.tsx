@@ -7,6 +7,7 @@ import {
 } from "../../../atoms/planningAtoms";
 import { NoLiveDataBanner } from "../../../components/NoLiveDataBanner";
 import { groupNotices } from "../../../core/planning/planNotices";
+import { TimeZoneBanner } from "../../morning/components/TimeZoneBanner";
 import { PlanNoticeBanner } from "../../plan/components/PlanNoticeBanner";
 import { PlanProblemBanner } from "../../plan/components/PlanProblemBanner";
 import { SilenceBanners } from "./SilenceBanners";
@@ -31,6 +32,7 @@ export function PlanBanners(): ReactElement {
         <PlanNoticeBanner key={group[0].appointmentId} notices={group} />
       ))}
       <SilenceBanners />
+      <TimeZoneBanner />
     </>
   );
 }

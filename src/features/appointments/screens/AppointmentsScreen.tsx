@@ -10,6 +10,7 @@ import type { IconAction } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
 import { RunningOccurrenceCard } from "../../morning/components/RunningOccurrenceCard";
+import { SkipWakeAlarmButton } from "../../morning/components/SkipWakeAlarmButton";
 import { ReadinessCard } from "../../readiness/components/ReadinessCard";
 import { AppointmentList } from "../components/AppointmentList";
 import { NextPlanCard } from "../components/NextPlanCard";
@@ -76,6 +77,7 @@ export function AppointmentsScreen(): ReactElement {
           }
         />
       )}
+      {nextOccurrence && <SkipWakeAlarmButton occurrence={nextOccurrence} />}
       <ReadinessCard />
       <AppointmentList />
       {nextOccurrence && <PlanSources occurrence={nextOccurrence} />}

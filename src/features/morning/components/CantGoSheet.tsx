@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { mustAskAdminAtom } from "../../../atoms/morningAtoms";
+import { settingsAtom } from "../../../atoms/stateAtoms";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { FieldError } from "../../../components/FieldError";
@@ -51,6 +52,10 @@ export function CantGoSheet({
 }: CantGoSheetProps): ReactElement {
   const { t } = useTranslation();
   const mustAskAdmin = useAtomValue(mustAskAdminAtom);
+  const { isChildMode } = useAtomValue(settingsAtom);
+  const reasons = cancelReasonSchema.options.filter(
+    (reason) => reason !== "homeOffice" || !(isChildMode || mustAskAdmin),
+  );
   const dispatch = useOccurrenceDispatch(occurrenceId);
   const showMessage = useShowMessage();
   const { control, handleSubmit, reset } = useForm({
@@ -76,7 +81,7 @@ export function CantGoSheet({
     <Sheet isVisible={isVisible} title={t("cantGo.title")} onClose={onClose}>
       <RadioList
         label={t("cantGo.title")}
-        options={cancelReasonSchema.options.map((value) => ({
+        options={reasons.map((value) => ({
           value,
           label: t(`cantGo.reason.${value}`),
           icon: REASON_ICONS[value],

@@ -12,7 +12,7 @@ import { isAlarmView } from "../../../core/occurrence/selectMorningViews";
 const ROUTE_NAME = "Morning";
 
 /** Adds the route on top, or removes it, and leaves the other screens as they are. */
-function placeRoute(state: NavigationState, isShown: boolean) {
+function buildResetAction(state: NavigationState, isShown: boolean) {
   const routes = [
     ...state.routes.filter(({ name }) => name !== ROUTE_NAME),
     ...(isShown ? [{ name: ROUTE_NAME }] : []),
@@ -45,7 +45,7 @@ export function MorningPresenter(): null {
           ? routeNames.includes(ROUTE_NAME)
           : shouldOpen && routeNames.at(-1) !== ROUTE_NAME;
       if (state && isMisplaced) {
-        navigation?.dispatch(placeRoute(state, views.length > 0));
+        navigation?.dispatch(buildResetAction(state, views.length > 0));
       }
     }
 

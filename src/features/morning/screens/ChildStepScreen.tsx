@@ -11,8 +11,10 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
+import { LiveText } from "../../../components/LiveText";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Screen } from "../../../components/Screen";
+import { WeatherHint } from "../../../components/WeatherHint";
 import { getCurrentStep } from "../../../core/occurrence/routine/routineSelectors";
 import { CantGoButton } from "../components/CantGoButton";
 import { EarlyDepartureBanner } from "../components/EarlyDepartureBanner";
@@ -134,20 +136,20 @@ export function ChildStepScreen({
           maxSize={MAX_RING_SIZE}
           renderPicture={renderRing}
         />
-        <AppText
+        <LiveText
           role="heading"
-          aria-live="polite"
           variant="display"
           color={color}
           isCentered
           style={styles.title}
         >
           {title}
-        </AppText>
+        </LiveText>
         <AppText variant="title" color={color} isCentered>
           {timeText}
         </AppText>
       </View>
+      {!step && <WeatherHint occurrence={occurrence} />}
       <EarlyDepartureBanner occurrence={occurrence} />
     </Screen>
   );

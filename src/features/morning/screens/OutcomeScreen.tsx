@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
 import { nextPlannedOccurrenceAtom } from "../../../atoms/planningAtoms";
+import { newBadgesAtom } from "../../../atoms/progressAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -18,6 +19,7 @@ import {
 import { getBufferMin } from "../../../core/planning/planFormulas";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import { useBackPress } from "../../../hooks/useBackPress";
+import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { ArrivalRewards } from "../../statistics/components/ArrivalRewards";
 import { OccurrenceBanners } from "../components/OccurrenceBanners";
 import { describeOutcome } from "../describeOutcome";
@@ -33,7 +35,24 @@ export function OutcomeScreen({
   const today = useAtomValue(todayAtom);
   const next = useAtomValue(nextPlannedOccurrenceAtom);
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const acknowledge = () => dispatch({ type: "outcomeAcknowledged" });
+  const dispatchEvent = useDispatchEvent();
+  const hasArrived = occurrence.status === "arrived";
+  const badges = useAtomValue(newBadgesAtom).filter(
+    ({ earnedDate }) => hasArrived && earnedDate === occurrence.date,
+  );
+
+  async function acknowledge(): Promise<void> {
+    if (
+      (await dispatch({ type: "outcomeAcknowledged" })) &&
+      badges.length > 0
+    ) {
+      await dispatchEvent({
+        type: "badgesCelebrated",
+        codes: badges.map(({ code }) => code),
+      });
+    }
+  }
+
   useBackPress(true, acknowledge);
   const { arriveByMs, arrivedAtMs } = occurrence;
 
@@ -68,8 +87,8 @@ export function OutcomeScreen({
             style={styles.chip}
           />
         )}
-        {occurrence.status === "arrived" && (
-          <ArrivalRewards date={occurrence.date} />
+        {hasArrived && (
+          <ArrivalRewards date={occurrence.date} badges={badges} />
         )}
         <OccurrenceBanners occurrence={occurrence} />
       </EmptyState>

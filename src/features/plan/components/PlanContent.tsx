@@ -16,7 +16,8 @@ import { isSelfPaced } from "../../../core/planning/connections";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import type { Appointment } from "../../../models/Appointment";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
-import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
+import { CantGoBanner } from "../../morning/components/CantGoBanner";
+import { TimeZoneBanner } from "../../morning/components/TimeZoneBanner";
 import { ConnectionChoice } from "./ConnectionChoice";
 import { FallbackRow } from "./FallbackRow";
 import { PlanAge } from "./PlanAge";
@@ -53,7 +54,8 @@ export function PlanContent({
 
   return (
     <>
-      <OccurrenceBanners occurrence={occurrence} />
+      <CantGoBanner occurrence={occurrence} />
+      <TimeZoneBanner />
       <NoLiveDataBanner />
       {notice && <PlanNoticeBanner notices={[notice]} />}
       {isTripChanged && (

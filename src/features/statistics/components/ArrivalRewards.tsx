@@ -4,22 +4,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
-import { newBadgesAtom, statisticsAtom } from "../../../atoms/progressAtoms";
+import { statisticsAtom } from "../../../atoms/progressAtoms";
 import { Chip } from "../../../components/Chip";
+import type { Badge } from "../../../core/statistics/listBadges";
 import { BadgeCelebration } from "./BadgeCelebration";
 
 interface ArrivalRewardsProps {
   date: string;
+  /** Those that were earned on `date` and are not yet celebrated. */
+  badges: Badge[];
 }
 
 /** The streak, if `date` has extended it, and the badges earned on that date. */
-export function ArrivalRewards({ date }: ArrivalRewardsProps): ReactElement {
+export function ArrivalRewards({
+  date,
+  badges,
+}: ArrivalRewardsProps): ReactElement {
   const { t } = useTranslation();
   const { tight } = useAppTheme().buffer;
   const statistics = useAtomValue(statisticsAtom);
-  const badges = useAtomValue(newBadgesAtom).filter(
-    ({ earnedDate }) => earnedDate === date,
-  );
+
   const day = statistics?.recentDays.find((recent) => recent.date === date);
   const count = statistics?.streak.currentDayCount ?? 0;
 

@@ -12,8 +12,10 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Sheet } from "../../../components/Sheet";
 import { formatRelativeDate } from "../../../core/i18n/format";
-import { isArrivalUnconfirmed } from "../../../core/occurrence/occurrenceSelectors";
-import { getRecordId } from "../../../core/statistics/historyRecords";
+import {
+  getOccurrenceId,
+  isArrivalUnconfirmed,
+} from "../../../core/occurrence/occurrenceSelectors";
 import type { DaySummary } from "../../../core/statistics/summarizeRecords";
 import type { HistoryRecord } from "../../../models/HistoryRecord";
 import { ArrivalQuestion } from "../../morning/components/ArrivalQuestion";
@@ -35,7 +37,7 @@ export function DayList({ days, header, footer }: DayListProps): ReactElement {
   const questionOccurrence = unconfirmed.find(({ id }) => id === questionId);
 
   function renderRecord(record: HistoryRecord): ReactElement {
-    const recordId = getRecordId(record);
+    const recordId = getOccurrenceId(record);
     const canConfirm = unconfirmed.some(({ id }) => id === recordId);
     return (
       <RecordRow

@@ -1,0 +1,45 @@
+import { type ReactElement, useCallback } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useClockSelector } from "../../../atoms/morningAtoms";
+import { Button } from "../../../components/Button";
+import { canSkipWakeAlarm } from "../../../core/occurrence/alarms/alarmSelectors";
+import { getBerlinTime } from "../../../core/time/berlinTime";
+import { useShowMessage } from "../../../hooks/useShowMessage";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
+
+interface SkipWakeAlarmButtonProps {
+  occurrence: OccurrenceWithPlan;
+}
+
+/** Renders only shortly before the wake alarm. */
+export function SkipWakeAlarmButton({
+  occurrence,
+}: SkipWakeAlarmButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useOccurrenceDispatch(occurrence.id);
+  const showMessage = useShowMessage();
+  const isOffered = useClockSelector(
+    useCallback((nowMs) => canSkipWakeAlarm(occurrence, nowMs), [occurrence]),
+  );
+
+  async function skipWakeAlarm(): Promise<void> {
+    if (await dispatch({ type: "wakeAlarmSkipped" })) {
+      showMessage({
+        text: t("alarm.wakeSkipped", {
+          time: getBerlinTime(occurrence.plan.leaveAtMs),
+        }),
+      });
+    }
+  }
+
+  return isOffered ? (
+    <Button
+      variant="tonal"
+      icon="weather-sunset-up"
+      label={t("alarm.skipWake")}
+      onPress={skipWakeAlarm}
+    />
+  ) : null;
+}
