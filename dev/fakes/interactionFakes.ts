@@ -44,7 +44,12 @@ export interface FakeHaptics extends Haptics {
 
 export function createFakeHaptics(): FakeHaptics {
   const playedKinds: string[] = [];
-  return { playedKinds, playFeedback: (kind) => void playedKinds.push(kind) };
+  return {
+    playedKinds,
+    playFeedback: (kind) => {
+      playedKinds.push(kind);
+    },
+  };
 }
 
 export interface FakeLinks extends Links {

@@ -15,14 +15,14 @@ async function setUpProblems({ device, runtime }: Phone): Promise<void> {
 export const entries: CatalogueEntry[] = [
   {
     name: "ready",
-    async setUp(phone) {
+    async setUp(phone: Phone): Promise<void> {
       await saveSchoolExample(phone.runtime);
       await phone.navigate("Readiness");
     },
   },
   {
     name: "problems",
-    async setUp(phone) {
+    async setUp(phone: Phone): Promise<void> {
       await setUpProblems(phone);
       await phone.navigate("Readiness");
     },

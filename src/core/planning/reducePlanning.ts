@@ -7,7 +7,6 @@ import type {
 } from "../../models/PlanningState";
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
 import type { AppEvent } from "../state/AppEvent";
-
 import { DAY_MS } from "../time/units";
 import { trackPlusStatus } from "./freeTier";
 import { planAppointment } from "./planAppointment";

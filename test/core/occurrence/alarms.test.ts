@@ -166,13 +166,11 @@ describe("the wake alarm", () => {
   });
 
   test("stops when a step is ticked off on the watch", () => {
-    const morning = createMorning()
-      .setTime("06:14")
-      .report({
-        type: "watchStepCompleted",
-        occurrenceId: "lessons:2027-01-12",
-        stepId: "shower",
-      });
+    const morning = createMorning().setTime("06:14").report({
+      type: "watchStepCompleted",
+      occurrenceId: "lessons:2027-01-12",
+      stepId: "shower",
+    });
 
     expect(morning.getDueAlarmName()).toBeNull();
   });
