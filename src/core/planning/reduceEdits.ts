@@ -74,9 +74,18 @@ function saveAppointment(
     ...state,
     appointments: upsertById(state.appointments, appointment),
   };
-  return supersededId === undefined
-    ? saved
-    : deleteAppointment(saved, supersededId, nowMs);
+  if (supersededId === undefined) {
+    return saved;
+  }
+  const freeTier =
+    state.planning.freeTier.appointmentId === supersededId
+      ? { ...state.planning.freeTier, appointmentId: appointment.id }
+      : state.planning.freeTier;
+  return deleteAppointment(
+    { ...saved, planning: { ...state.planning, freeTier } },
+    supersededId,
+    nowMs,
+  );
 }
 
 function deleteForecast(state: AppState, placeId: string): AppState {

@@ -67,6 +67,13 @@ describe("a child's request", () => {
     expect(morning.setTime("07:53").occurrence.status).toBe("missed");
   });
 
+  test("from the evening before leaves both alarms loud", () => {
+    expect(getVolumes(createMorning({}, CHILD).dispatch(REPORT))).toEqual([
+      "full",
+      "full",
+    ]);
+  });
+
   test("makes it vibrate only once per occurrence", () => {
     const morning = answer(askAdults(), { answer: "goNow" });
 

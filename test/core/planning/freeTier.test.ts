@@ -109,3 +109,26 @@ test.each([
     ),
   ).toBe(expected);
 });
+
+test("an appointment that supersedes the chosen one rings in its place", async () => {
+  const oneOff = buildAppointment({
+    id: "dentist",
+    weekdays: [],
+    oneOffDate: "2027-01-12",
+  });
+  const app = await startPlanning({
+    appointments: [buildAppointment(), oneOff],
+  });
+  await app.dispatch({
+    type: "freeAppointmentChosen",
+    appointmentId: "dentist",
+  });
+
+  await app.dispatch({
+    type: "appointmentSaved",
+    appointment: { ...oneOff, id: "laterDentist" },
+    supersededId: "dentist",
+  });
+
+  expect(app.getOccurrence("2027-01-12", "laterDentist").silence).toBeNull();
+});

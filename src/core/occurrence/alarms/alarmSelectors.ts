@@ -112,11 +112,22 @@ export function countSnoozesLeft(
   return Math.max(0, snoozeLimit - alarms[name].snoozeCount);
 }
 
+/** A request from before the wake time mutes nothing: unanswered, it would let the child sleep on. */
+export function isMutedByRequest({ cantGoRequest, plan }: Occurrence): boolean {
+  return (
+    cantGoRequest?.answer === "pending" &&
+    cantGoRequest.requestCount === 1 &&
+    plan !== null &&
+    cantGoRequest.requestedAtMs >= plan.wakeAtMs
+  );
+}
+
 export function getAlarmVolume(
-  { cantGoRequest, originProximity }: Occurrence,
+  occurrence: Occurrence,
   name: AlarmName,
 ): ScheduledAlarm["volume"] {
-  if (cantGoRequest?.answer === "pending" && cantGoRequest.requestCount === 1) {
+  const { originProximity } = occurrence;
+  if (isMutedByRequest(occurrence)) {
     return "vibrateOnly";
   }
   if (name === "leave" && originProximity === "far") {

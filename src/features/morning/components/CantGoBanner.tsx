@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../../components/Banner";
+import { isMutedByRequest } from "../../../core/occurrence/alarms/alarmSelectors";
 import { isBeforeDeparture } from "../../../core/occurrence/occurrenceSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
 
@@ -14,12 +15,10 @@ export function CantGoBanner({
   occurrence,
 }: CantGoBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const { cantGoRequest, status } = occurrence;
+  const { cantGoRequest } = occurrence;
   if (cantGoRequest?.answer === "pending") {
     const isQuiet =
-      cantGoRequest.requestCount === 1 &&
-      status !== "underway" &&
-      status !== "missed";
+      isMutedByRequest(occurrence) && isBeforeDeparture(occurrence);
     return (
       <Banner
         tone="info"
