@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../app/spacing";
 import { type AppTheme, useAppTheme } from "../app/theme";
-import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import { CaptionIcon } from "./CaptionIcon";
+import type { IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 
 type BannerTone = "neutral" | "info" | "success" | "warning" | "error";
@@ -50,7 +50,6 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { color, container } = getToneColors(tone, useAppTheme());
-  useLiveRegionFallback(tone === "error" ? (title ?? message) : undefined);
 
   return (
     <View
@@ -58,7 +57,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: container }]}
     >
       <View style={styles.content}>
-        <Icon name={icon} size={20} color={color} />
+        <CaptionIcon name={icon} size={20} color={color} />
         <View style={styles.texts}>
           {title ? (
             <AppText variant="label" color={color}>
@@ -96,18 +95,28 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.tile },
+  // The action stands beside a short text and below a long one.
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    rowGap: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.tile,
+  },
   content: {
     flexDirection: "row",
     gap: spacing.md,
+    flexGrow: 1,
+    maxWidth: "100%",
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   dismissButton: {
     marginVertical: -14,
     marginRight: -14,
     marginLeft: -spacing.md,
   },
-  action: { alignSelf: "flex-end", marginTop: -spacing.md },
+  action: { marginVertical: -spacing.md },
 });

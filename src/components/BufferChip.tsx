@@ -8,6 +8,9 @@ import type { BufferLevel } from "../models/Plan";
 import { Chip } from "./Chip";
 import { BUFFER_LEVEL_ICONS } from "./icons";
 
+/** Makes a chip that wraps break between the level and the minutes. */
+const NO_BREAK_SPACE = "\u00a0";
+
 interface BufferChipProps {
   level: BufferLevel;
   bufferMin?: number;
@@ -33,7 +36,9 @@ export function BufferChip({
   const levelText = t(`bufferLevel.${level}`);
   const minutesText =
     bufferMin === undefined ? null : formatBufferMinutes(t, bufferMin);
-  const fullText = minutesText ? `${levelText} · ${minutesText}` : levelText;
+  const fullText = minutesText
+    ? `${levelText} · ${minutesText.replaceAll(" ", NO_BREAK_SPACE)}`
+    : levelText;
   const visibleText = {
     level: levelText,
     minutes: minutesText ?? levelText,

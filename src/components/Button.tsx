@@ -34,7 +34,7 @@ const SIZES = {
   compact: {
     textVariant: "bodyBold",
     iconSize: 20,
-    style: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+    style: { minHeight: sizes.touchTarget },
   },
   regular: {
     textVariant: "subtitle",
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: sizes.button / 2,
   },

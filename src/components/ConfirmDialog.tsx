@@ -46,15 +46,16 @@ export function ConfirmDialog({
           { backgroundColor: colors.elevation.level3 },
         ]}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText isMuted>{message}</AppText>
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.texts}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText isMuted>{message}</AppText>
+          </ScrollView>
           <View style={styles.buttons}>
             <Button
               variant="text"
@@ -69,7 +70,7 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </Overlay>
   );
@@ -81,11 +82,12 @@ const styles = StyleSheet.create({
     maxHeight: "90%",
     borderRadius: radii.mainCard,
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  body: { flexShrink: 1, paddingTop: spacing.xl },
+  texts: { gap: spacing.md, paddingHorizontal: spacing.xl },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
-    marginRight: -spacing.md,
+    padding: spacing.md,
   },
 });

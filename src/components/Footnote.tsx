@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { CaptionIcon } from "./CaptionIcon";
+import type { IconName } from "./Icon";
 
 interface FootnoteProps {
   icon: IconName;
@@ -15,7 +16,7 @@ export function Footnote({ icon, children }: FootnoteProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={styles.footnote}>
-      <Icon name={icon} size={18} color={colors.onSurfaceVariant} />
+      <CaptionIcon name={icon} size={18} color={colors.onSurfaceVariant} />
       <AppText variant="caption" isMuted style={styles.text}>
         {children}
       </AppText>

@@ -44,7 +44,7 @@ export function MessageSnackbar(): ReactElement | null {
       style={styles.snackbar}
       contentStyle={styles.content}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, action && styles.wrappingLine]}>
         <AppText
           variant="caption"
           color={colors.inverseOnSurface}
@@ -52,26 +52,28 @@ export function MessageSnackbar(): ReactElement | null {
         >
           {text}
         </AppText>
-        <IconButton
-          icon="close"
-          label={t("common.hideMessage")}
-          color={colors.inverseOnSurface}
-          onPress={hideMessage}
-        />
+        <View style={styles.line}>
+          {action && (
+            <Button
+              variant="text"
+              size="compact"
+              label={action.label}
+              color={colors.inversePrimary}
+              onPress={() => {
+                hideMessage();
+                action.onPress();
+              }}
+              style={styles.action}
+            />
+          )}
+          <IconButton
+            icon="close"
+            label={t("common.hideMessage")}
+            color={colors.inverseOnSurface}
+            onPress={hideMessage}
+          />
+        </View>
       </View>
-      {action && (
-        <Button
-          variant="text"
-          size="compact"
-          label={action.label}
-          color={colors.inversePrimary}
-          onPress={() => {
-            hideMessage();
-            action.onPress();
-          }}
-          style={styles.action}
-        />
-      )}
     </Snackbar>
   );
 }
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
   snackbar: { borderRadius: radii.tile },
   content: { marginVertical: spacing.xs, marginRight: spacing.xs },
   line: { flexDirection: "row", alignItems: "center" },
-  text: { flex: 1, marginVertical: spacing.sm },
-  action: { alignSelf: "flex-end" },
+  wrappingLine: { flexWrap: "wrap", justifyContent: "flex-end" },
+  text: { flexGrow: 1, marginVertical: spacing.sm },
+  action: { paddingHorizontal: spacing.sm },
 });

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     flexShrink: 1,
+    marginLeft: "auto",
     gap: spacing.xs,
   },
   wideControl: { flexGrow: 1, justifyContent: "space-between" },

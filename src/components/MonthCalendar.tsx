@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, sizes, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
@@ -39,6 +39,9 @@ export function MonthCalendar({
   const { colors } = useAppTheme();
   const [month, setMonth] = useState(getMonth(startDate));
   const minMonth = getMonth(minDate);
+  // On a narrow phone, a week of touch targets takes the screen's side padding too.
+  const needsSidePadding =
+    useWindowDimensions().width < 7 * sizes.touchTarget + 2 * spacing.lg;
 
   function renderDate(date: string): ReactElement {
     const isSelected = startDate <= date && date <= endDate;
@@ -74,7 +77,7 @@ export function MonthCalendar({
   }
 
   return (
-    <View style={styles.calendar}>
+    <View style={[styles.calendar, needsSidePadding && styles.wideCalendar]}>
       <View style={styles.header}>
         <IconButton
           icon="chevron-left"
@@ -99,6 +102,7 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   calendar: { gap: spacing.sm },
+  wideCalendar: { marginHorizontal: -spacing.md },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -8,13 +8,15 @@ import type {
   MapLine,
   MapMarker,
 } from "../core/platform/interactionInterfaces";
-import { getLineColors } from "./lineColors";
+import { getContrastRatio, getLineColors } from "./lineColors";
 
 const WIDTH = 358;
 const HEIGHT = 132;
 const PADDING_X = 40;
 const PADDING_TOP = 44;
 const PADDING_BOTTOM = 16;
+/** WCAG's minimum for graphics. A line in a fainter colour gets an outline. */
+const MIN_LINE_CONTRAST = 3;
 
 interface RouteSketchProps {
   lines: MapLine[];
@@ -43,6 +45,38 @@ function createProjection(
     PADDING_TOP,
   );
   return ({ lat, lon }) => [scaleX(lon), scaleY(lat)];
+}
+
+function SketchLine({
+  line: { color, isDotted },
+  points,
+}: {
+  line: MapLine;
+  points: string;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  const lineProps = {
+    points,
+    fill: "none",
+    strokeLinecap: "round",
+    strokeLinejoin: "round",
+    strokeDasharray: isDotted ? "0.1 6" : undefined,
+  } as const;
+  const width = isDotted ? 3 : 5;
+  const isFaint =
+    getContrastRatio(color, colors.surfaceVariant) < MIN_LINE_CONTRAST;
+  return (
+    <>
+      {isFaint && (
+        <Polyline
+          {...lineProps}
+          stroke={colors.onSurfaceVariant}
+          strokeWidth={width + 2}
+        />
+      )}
+      <Polyline {...lineProps} stroke={color} strokeWidth={width} />
+    </>
+  );
 }
 
 function SketchMarker({
@@ -102,16 +136,11 @@ export function RouteSketch({
       height={HEIGHT}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
     >
-      {lines.map(({ coordinates, color, isDotted }, index) => (
-        <Polyline
+      {lines.map((line, index) => (
+        <SketchLine
           key={index}
-          points={coordinates.map(project).join(" ")}
-          fill="none"
-          stroke={color}
-          strokeWidth={isDotted ? 3 : 5}
-          strokeDasharray={isDotted ? "0.1 6" : undefined}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+          line={line}
+          points={line.coordinates.map(project).join(" ")}
         />
       ))}
       {markers.map((marker) => (

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, useContext, useState } from "react";
 import {
   ScrollView,
   type StyleProp,
@@ -17,6 +17,8 @@ import type { IconAction } from "./IconButton";
 import { type LeadingAction, ScreenHeader } from "./ScreenHeader";
 
 const FLOATING_ACTION_CLEARANCE = 88;
+/** Shows on every background colour. */
+const FOOTER_DIVIDER_COLOR = "rgba(128, 128, 128, 0.3)";
 
 interface ScreenProps {
   children: ReactNode;
@@ -57,6 +59,9 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentCutOff = contentHeight > viewportHeight + spacing.lg;
 
   return (
     <View
@@ -85,6 +90,10 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) =>
+              setViewportHeight(nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.scrollContent,
               {
@@ -108,6 +117,9 @@ export function Screen({
             {children}
           </View>
         )}
+        {footer && !isFooterRaised && isScrollable && isContentCutOff ? (
+          <View style={styles.footerDivider} />
+        ) : null}
         {floatingAction && (
           <FAB
             icon={floatingAction.icon}
@@ -150,6 +162,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   floatingAction: { position: "absolute", right: spacing.lg },
+  footerDivider: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    height: 1,
+    backgroundColor: FOOTER_DIVIDER_COLOR,
+  },
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -8,6 +8,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import {
@@ -25,6 +26,9 @@ import { IconButton } from "./IconButton";
 
 registerTranslation("de", de);
 registerTranslation("en", enGB);
+
+/** Above this, the two rings of hours on the clock overlap. */
+const MAX_CLOCK_FONT_SCALE = 1.3;
 
 interface TimePickerDialogProps {
   isVisible: boolean;
@@ -57,7 +61,8 @@ function TimePickerCard({
 }: TimePickerDialogProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors } = useAppTheme();
-  const [isTyping, setIsTyping] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const [isTyping, setIsTyping] = useState(fontScale > MAX_CLOCK_FONT_SCALE);
   const [selection, setSelection] = useState<Selection>({
     hours: Number(value.slice(0, 2)),
     minutes: Number(value.slice(3, 5)),

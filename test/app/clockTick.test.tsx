@@ -70,7 +70,7 @@ test("a new minute renders only the time until the alarm and the plan's age", as
     commitCount: 1,
     texts: [
       "Dein Wecker ist bereit",
-      "Klingelt in 10 Std. 12 Min., auch bei lautlos",
+      "Klingelt in 10 Std. 12 Min., auch\u00a0bei\u00a0lautlos",
       "Fahrplan geprüft: vor 1 Min.",
     ],
   });

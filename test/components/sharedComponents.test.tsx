@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { AccessibilityInfo, BackHandler, Keyboard } from "react-native";
@@ -108,6 +108,25 @@ test("the weekday picker toggles a day and keeps the days sorted", async () => {
   await press("Dienstag", "checkbox");
 
   expect(onChange.mock.calls).toEqual([[[2, 3, 4]], [[4]]]);
+});
+
+test("the time picker keeps a typed time when it switches to the clock", async () => {
+  const onConfirm = jest.fn();
+  await renderComponent(
+    <TimePickerDialog
+      isVisible
+      title="Ankunft"
+      value="07:30"
+      onConfirm={onConfirm}
+    />,
+  );
+  fireEvent.changeText(screen.getByDisplayValue("30"), "45");
+
+  // Jest's window has a font scale of 2, at which the picker opens for typing.
+  await press("Uhr zeigen");
+  await press("OK");
+
+  expect(onConfirm).toHaveBeenCalledWith("07:45");
 });
 
 test.each([

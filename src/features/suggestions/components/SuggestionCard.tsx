@@ -78,12 +78,12 @@ export function SuggestionCard({
       />
       <ButtonRow
         buttons={[
+          { label: t("suggestions.accept"), onPress: onAccept },
           {
             label: t("suggestions.dismiss"),
             variant: "tonal",
             onPress: onDismiss,
           },
-          { label: t("suggestions.accept"), onPress: onAccept },
         ]}
       />
     </Card>
