@@ -1,3 +1,5 @@
+import { DeviceEventEmitter } from "react-native";
+
 import { movePlace } from "../../../dev/examples/changePlace";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
 import { openNewAppointment, openSavedAppointment } from "./openEditor";
@@ -14,6 +16,18 @@ test("the times follow the arrival time", async () => {
   expect(
     app.screen.getByText("Morgen · Ankunft 08:03 · 7 Min. Puffer"),
   ).toBeTruthy();
+});
+
+test("the times make room for the form while the keyboard is open", async () => {
+  const app = await openNewAppointment();
+  const emitKeyboardEvent = (name) =>
+    app.world.settle(() => DeviceEventEmitter.emit(name, {}));
+
+  await emitKeyboardEvent("keyboardDidShow");
+  expect(app.screen.queryByText("Wecken 06:13")).toBeNull();
+
+  await emitKeyboardEvent("keyboardDidHide");
+  expect(app.screen.getByText("Wecken 06:13")).toBeTruthy();
 });
 
 test("a further step moves the wake time without a request", async () => {

@@ -10,6 +10,7 @@ import {
   purchasePlus,
   restorePurchases,
 } from "../../../core/account/billingService";
+import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 import { describeAccountError } from "../describeAccountError";
 import { useBillingStatus } from "../hooks/useBillingStatus";
 
@@ -23,6 +24,7 @@ export function PurchaseActions(): ReactElement {
     tone: "info" | "error";
     message: string;
   } | null>(null);
+  useLiveRegionFallback(note?.message);
 
   // A snackbar would cover the buttons, so the outcome is shown above them.
   async function activatePlus(obtainPlus: typeof purchasePlus): Promise<void> {

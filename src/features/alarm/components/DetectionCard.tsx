@@ -10,6 +10,7 @@ import {
 } from "../../../atoms/morningAtoms";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { LiveText } from "../../../components/LiveText";
 import { canConfirmDeparture } from "../../../core/occurrence/detection/manualDeparture";
 import {
   GEOFENCE_RADIUS_METERS,
@@ -78,9 +79,9 @@ export function DetectionCard({
 
   return (
     <Card backgroundColor={CARD_COLOR}>
-      <AppText variant="bodyStrong" color={color} aria-live="polite">
+      <LiveText variant="bodyStrong" color={color}>
         {title}
-      </AppText>
+      </LiveText>
       {distance !== null && originProximity !== "far" && (
         <View style={styles.track}>
           <View

@@ -11,6 +11,7 @@ import { FormTextField } from "../../../components/FormTextField";
 import { PlanLock } from "../../../components/PlanLock";
 import { Screen } from "../../../components/Screen";
 import { setRoute } from "../../../core/planning/routes";
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import type { Appointment } from "../../../models/Appointment";
 import { SharingSection } from "../../family/components/SharingSection";
 import type { AddedPlace } from "../AddedPlace";
@@ -45,6 +46,7 @@ export function AppointmentEditor({
   addedPlace,
 }: AppointmentEditorProps): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { form, draft, onChange, firstProblem, getErrorMessage } =
     useAppointmentForm(base, defaultValues);
   const { isDirty, isSubmitting } = form.formState;
@@ -100,7 +102,7 @@ export function AppointmentEditor({
       isFooterRaised
       footer={
         <>
-          {hasRoomInFooter && summary}
+          {hasRoomInFooter && !isKeyboardVisible && summary}
           {saved ? <PlanLock>{saveButton}</PlanLock> : saveButton}
         </>
       }

@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 
 interface PromptCardProps {
   title: string;
@@ -18,6 +20,7 @@ export function PromptCard({
   children,
 }: PromptCardProps): ReactElement {
   const { colors } = useAppTheme();
+  useLiveRegionFallback(useIsFocused() ? title : undefined);
   return (
     <Card backgroundColor={colors.primaryContainer}>
       <View aria-live="polite" style={styles.texts}>

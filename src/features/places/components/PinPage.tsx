@@ -10,9 +10,9 @@ import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { isOnlineAtom, useRuntime } from "../../../atoms/runtimeAtoms";
-import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { LiveText } from "../../../components/LiveText";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
@@ -98,9 +98,9 @@ export function PinPage({
       footer={
         !towns && (
           <>
-            <AppText aria-live="polite" variant="caption" isMuted isCentered>
+            <LiveText variant="caption" isMuted isCentered>
               {t(pin ? "placeSearch.movePin" : "placeSearch.setPin")}
-            </AppText>
+            </LiveText>
             <Button
               label={t("placeSearch.confirmPin")}
               isDisabled={!pin}

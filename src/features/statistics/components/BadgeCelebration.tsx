@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +14,7 @@ import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import type { Badge } from "../../../core/statistics/listBadges";
+import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 import { BadgeEmblem } from "./BadgeEmblem";
 
 const SPRING = { duration: 700, dampingRatio: 0.5 };
@@ -30,6 +32,8 @@ export function BadgeCelebration({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { haptics } = useRuntime().dependencies;
+  const title = t("badges.new", { count: badges.length });
+  useLiveRegionFallback(useIsFocused() ? title : undefined);
   const entrance = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [
@@ -59,7 +63,7 @@ export function BadgeCelebration({
             variant="subtitle"
             color={colors.onPrimaryContainer}
           >
-            {t("badges.new", { count: badges.length })}
+            {title}
           </AppText>
           <AppText color={colors.onPrimaryContainer}>
             {badges.map(({ code }) => t(`badges.name.${code}`)).join(" · ")}

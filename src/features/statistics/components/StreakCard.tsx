@@ -37,7 +37,7 @@ export function StreakCard({
     >
       <View
         accessible
-        role="img"
+        role="group"
         aria-label={`${currentDayCount} ${label}`}
         style={styles.count}
       >
