@@ -1,11 +1,20 @@
 import axe from "axe-core";
 import { Dimensions } from "react-native";
 
+import { sizes } from "../../src/app/spacing";
 import { getMaxFontScale } from "../../src/app/typography";
 import { EXAMPLE_START_MS } from "../examples/exampleTime";
 import type { CatalogueEntry } from "./CatalogueEntry";
 
 // The part of taking a screenshot that runs in the page.
+
+const CONTROL_SELECTOR = [
+  "input:not([type=checkbox])",
+  "textarea",
+  ...["button", "checkbox", "link", "radio", "switch", "tab"].map(
+    (role) => `[role=${role}]`,
+  ),
+].join();
 
 const getDimensions = Dimensions.get.bind(Dimensions);
 
@@ -97,5 +106,26 @@ export async function findAccessibilityViolations(): Promise<string[]> {
         ({ any, all, none, html }) =>
           `${id}: ${[...any, ...all, ...none][0]?.message} ${html.replace(/ (class|style|dir)="[^"]*"/g, "").slice(0, 140)}`,
       ),
+    );
+}
+
+/** The controls that are narrower or lower than a touch target, one line each. */
+export function findSmallTouchTargets(): string[] {
+  // A calendar's week of seven full targets does not fit 320 dp.
+  const minWidth = Math.min(
+    sizes.touchTarget,
+    Math.floor(window.innerWidth / 7),
+  );
+  return [...document.querySelectorAll<HTMLElement>(CONTROL_SELECTOR)]
+    .filter(
+      (control) =>
+        control.checkVisibility() &&
+        !control.closest("[aria-hidden=true]") &&
+        (control.offsetWidth < minWidth ||
+          control.offsetHeight < sizes.touchTarget),
+    )
+    .map(
+      ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+        `touch-target: ${offsetWidth}x${offsetHeight} "${ariaLabel ?? textContent}"`,
     );
 }

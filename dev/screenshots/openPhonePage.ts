@@ -3,6 +3,12 @@ import type { Browser, BrowserContextOptions, Page } from "playwright-core";
 /** Covers Vite's first bundling of the dependencies on a busy machine. */
 const LAUNCH_TIMEOUT_MS = 180_000;
 
+/**
+ * The browser logs every refused request, also one that the app expects. Vite's client reports after
+ * four minutes that the server has no WebSocket, which is off on purpose.
+ */
+const IGNORED_ERROR_SOURCES = ["/api/", "/@vite/client"];
+
 export interface PhonePage {
   page: Page;
   /** Uncaught exceptions and console errors, oldest first. */
@@ -24,10 +30,11 @@ export async function openPhonePage(
   const errors: string[] = [];
   page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
   page.on("console", (message) => {
-    // The browser logs every refused request, also one that the app expects.
     if (
       message.type() === "error" &&
-      !message.location().url.includes("/api/")
+      !IGNORED_ERROR_SOURCES.some((source) =>
+        message.location().url.includes(source),
+      )
     ) {
       errors.push(`${message.text()} (${message.location().url})`);
     }

@@ -61,6 +61,7 @@ export async function takeScreenshot(
     await showEntry(page, entry, variant);
     problems.push(
       ...(await runBrowserStep(page, "findAccessibilityViolations")),
+      ...(await runBrowserStep(page, "findSmallTouchTargets")),
     );
   } catch (error) {
     problems.push(String(error));

@@ -26,6 +26,26 @@ async function endPlus(phone: Phone): Promise<void> {
   await grantPlus(phone.runtime, createInboxReader(phone), "expired");
 }
 
+async function cancelRenewal(phone: Phone): Promise<void> {
+  await grantPhonePlus(phone);
+  await saveSchoolExample(phone.runtime);
+  await saveTrainingExample(phone.runtime);
+  await phone.settle();
+  const { dispatcher } = phone.runtime;
+  const { sessionId, snapshot, verified } = dispatcher.getState().account;
+  const plus = {
+    ...snapshot!.plus!,
+    willRenew: false,
+    plusUntil: "2027-01-13T19:00:00Z",
+  };
+  await dispatcher.dispatch({
+    type: "accountFetched",
+    sessionId: sessionId!,
+    verified,
+    snapshot: { ...snapshot!, plus },
+  });
+}
+
 export const entries: CatalogueEntry[] = [
   {
     name: "paywall-signed-out",
@@ -87,6 +107,17 @@ export const entries: CatalogueEntry[] = [
       await grantPlus(phone.runtime, createInboxReader(phone), "trial");
       await phone.navigate("Account");
     },
+  },
+  {
+    name: "profile",
+    setUp: async (phone: Phone): Promise<void> => {
+      await grantPhonePlus(phone);
+      await phone.navigate("Profile");
+    },
+  },
+  {
+    name: "ending-banner",
+    setUp: cancelRenewal,
   },
   {
     name: "lapsed",

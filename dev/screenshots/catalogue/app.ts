@@ -1,4 +1,5 @@
-import type { ParseKeys } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
+import type { Page } from "playwright-core";
 
 import { FORMAT_VERSION } from "../../../src/core/storage/stateStorage";
 import { saveSchoolExample } from "../../examples/schoolExample";
@@ -50,6 +51,32 @@ export const entries: CatalogueEntry[] = [
     name: "picker-time",
     setUp: openPlan,
     interact: pressButtons("dateChange.title", "dateChange.otherTime"),
+  },
+  {
+    name: "picker-time-switched",
+    setUp: openPlan,
+    async interact(page: Page, t: TFunction): Promise<void> {
+      await pressButtons("dateChange.title", "dateChange.otherTime")?.(page, t);
+      // At a large font size, this button switches to the clock instead.
+      await page
+        .getByRole("button", { name: t("common.typeTime") })
+        .or(page.getByRole("button", { name: t("common.showClock") }))
+        .click();
+    },
+  },
+  {
+    name: "message-with-undo",
+    setUp: openPlan,
+    interact: pressButtons(
+      "dateChange.title",
+      "dateChange.otherTime",
+      "common.ok",
+    ),
+  },
+  {
+    name: "skipped-day",
+    setUp: openPlan,
+    interact: pressButtons("dateChange.title", "dateChange.skip"),
   },
   {
     name: "picker-dates",
