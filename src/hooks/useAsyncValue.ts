@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 
 import { isOnlineAtom, useRuntime } from "../atoms/runtimeAtoms";
-import type { AppContext } from "../core/state/Reconciler";
+import type { Runtime } from "../core/state/createRuntime";
 
 export interface AsyncValue<Value> {
   /** While loading, the value of the previous input. Undefined if `load` rejected. */
@@ -17,7 +17,7 @@ export interface AsyncValue<Value> {
  * loads nothing. `load` must keep its identity between renders.
  */
 export function useAsyncValue<Input, Value>(
-  load: (context: AppContext, input: Input) => Promise<Value>,
+  load: (runtime: Runtime, input: Input) => Promise<Value>,
   input: Input | null,
   debounceMs = 0,
 ): AsyncValue<Value> {

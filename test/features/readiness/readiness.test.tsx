@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from "react-native";
+
 import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
 import { renderApp } from "../../support/renderApp";
@@ -150,5 +152,23 @@ describe("at the next launch", () => {
 
   test("an alarm that rang unanswered is not reported", async () => {
     expect(await launchAfterMorning(() => {})).toBeNull();
+  });
+
+  test("an alarm that rang is not reported while the event log is being read", async () => {
+    const banner = await launchAfterMorning(({ deviceEvents }) => {
+      const { readEvents } = deviceEvents;
+      jest
+        .spyOn(deviceEvents, "readEvents")
+        .mockImplementationOnce(async () => {
+          await new Promise(setImmediate);
+          return readEvents();
+        });
+      AccessibilityInfo.announceForAccessibility.mockClear();
+    });
+
+    expect(banner).toBeNull();
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      "Ein Wecker hat nicht geklingelt",
+    );
   });
 });
