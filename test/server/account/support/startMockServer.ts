@@ -35,7 +35,8 @@ export async function startMockServer(
       fetch(`${origin}/${String(url).replace("https://", "")}`, init),
     async close() {
       cutConnections();
-      await once(server.close(), "close");
+      server.close();
+      await once(server, "close");
     },
   };
 }
