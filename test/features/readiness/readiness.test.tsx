@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { act } from "@testing-library/react-native";
 
 import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
@@ -153,22 +153,23 @@ describe("at the next launch", () => {
   test("an alarm that rang unanswered is not reported", async () => {
     expect(await launchAfterMorning(() => {})).toBeNull();
   });
+});
 
-  test("an alarm that rang is not reported while the event log is being read", async () => {
-    const banner = await launchAfterMorning(({ deviceEvents }) => {
-      const { readEvents } = deviceEvents;
-      jest
-        .spyOn(deviceEvents, "readEvents")
-        .mockImplementationOnce(async () => {
-          await new Promise(setImmediate);
-          return readEvents();
-        });
-      AccessibilityInfo.announceForAccessibility.mockClear();
-    });
+test("an alarm that rang is not reported as lost while the event log is still unread", async () => {
+  const app = await renderSchoolWeek();
+  jest
+    .spyOn(app.device.deviceEvents, "readEvents")
+    .mockReturnValue(new Promise(() => {}));
 
-    expect(banner).toBeNull();
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
-      "Ein Wecker hat nicht geklingelt",
-    );
+  await act(async () => {
+    app.world.clock.setNowMs(toBerlinInstant("2027-01-12", "06:13"));
+    app.world.clock.setNowMs(toBerlinInstant("2027-01-12", "06:20"));
   });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(
+    app.screen.queryByText("Ein Wecker hat nicht geklingelt", {
+      includeHiddenElements: true,
+    }),
+  ).toBeNull();
 });
