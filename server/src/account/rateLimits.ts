@@ -1,9 +1,9 @@
 import type { RateLimitOptions } from "@fastify/rate-limit";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../shared/timeUnits";
 import { AccountError } from "./AccountError";
 import { computeSha256 } from "./hashing";
 import type { Database, SessionSummary } from "./store/AccountStore";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time";
 
 const RATE_LIMITS = {
   codesPerAddressAndHour: { maxCount: 5, windowMs: HOUR_MS },

@@ -4,10 +4,10 @@ import { errors, jwtVerify, SignJWT } from "jose";
 import { z } from "zod";
 
 import type { Clock } from "./Clock";
+import { HOUR_MS } from "./timeUnits";
 
 const ALGORITHM = "EdDSA";
 const AUDIENCE = "startklar-realtime";
-const HOUR_MS = 3_600_000;
 const LIFETIME_MS = 12 * HOUR_MS;
 
 export interface PlusToken {

@@ -6,10 +6,10 @@ import type {
   ShareRecord,
   VerifiedContent,
 } from "../../models/AccountState";
+import { filterRecord } from "../state/records";
 import { DAY_MS } from "../time/units";
 import { getTripKey, isLiveTrip } from "./accountSelectors";
 import { hasQueuedCalls } from "./outbox";
-import { filterRecord } from "./records";
 
 const RENEWAL_LEEWAY_MS = 2 * DAY_MS;
 

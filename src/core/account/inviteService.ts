@@ -9,12 +9,12 @@ import { type Keyring, pinPublicKey, updateKeyring } from "../crypto/keyring";
 import { isValidMac } from "../crypto/mac";
 import { getIntroductionSubjectId } from "../crypto/subjectIds";
 import type { AppContext } from "../state/Reconciler";
+import { filterRecord } from "../state/records";
 import { AccountActionError } from "./AccountActionError";
 import { findMember, getOtherMembers, getOwnMember } from "./accountSelectors";
 import { callAccountApi } from "./callAccountApi";
 import { encryptContent } from "./encryptContent";
 import { formatInviteLink } from "./inviteLink";
-import { filterRecord } from "./records";
 import { refreshAccount } from "./syncService";
 
 export interface CreatedInvite {

@@ -3,11 +3,11 @@ import type { Profile, Role } from "@startklar/api-schema/account";
 import { pinPublicKey, updateKeyring } from "../crypto/keyring";
 import { computeMac } from "../crypto/mac";
 import type { AppContext } from "../state/Reconciler";
+import { omitKey } from "../state/records";
 import { AccountActionError } from "./AccountActionError";
 import { getOwnMember } from "./accountSelectors";
 import { callAccountApi } from "./callAccountApi";
 import type { InviteTicket } from "./inviteLink";
-import { omitKey } from "./records";
 import { endSession, startSession } from "./sessionService";
 import { refreshAccount, submitCall, type SubmitOutcome } from "./syncService";
 

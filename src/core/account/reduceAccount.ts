@@ -4,9 +4,9 @@ import {
 } from "../../models/AccountState";
 import type { AppState } from "../../models/AppState";
 import type { AppEvent } from "../state/AppEvent";
+import { omitKey } from "../state/records";
 import { applySnapshot, endPlus, mergePositions } from "./applySnapshot";
 import { enqueueCall, refuseCall, removeCalls } from "./outbox";
-import { omitKey } from "./records";
 
 /** More than a snapshot can hold of things that cause a notification. */
 const MAX_NOTIFIED_ID_COUNT = 300;

@@ -23,8 +23,8 @@ import {
   getProposalSubjectId,
   getRouteSubjectId,
 } from "../crypto/subjectIds";
+import { filterRecord } from "../state/records";
 import { getTripKey } from "./accountSelectors";
-import { filterRecord } from "./records";
 
 function toRecord<Value>(
   entries: [key: string, value: Value | null][],

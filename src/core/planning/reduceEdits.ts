@@ -3,6 +3,7 @@ import type { AppState } from "../../models/AppState";
 import type { Place } from "../../models/Place";
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
 import type { AppEvent } from "../state/AppEvent";
+import { omitKey } from "../state/records";
 import { getBerlinDate } from "../time/berlinTime";
 import {
   addPause,
@@ -25,15 +26,6 @@ function upsertById<Item extends { id: string }>(
   return items.some(({ id }) => id === item.id)
     ? items.map((other) => (other.id === item.id ? item : other))
     : [...items, item];
-}
-
-function omitKey<Value>(
-  record: Record<string, Value>,
-  key: string,
-): Record<string, Value> {
-  return Object.fromEntries(
-    Object.entries(record).filter(([otherKey]) => otherKey !== key),
-  );
 }
 
 function deleteAppointment(

@@ -1,12 +1,12 @@
 import { randomBytes } from "node:crypto";
 
+import { DAY_MS } from "../../shared/timeUnits";
 import type { AccountDependencies } from "../AccountDependencies";
 import { AccountError } from "../AccountError";
 import { deleteOwnJoin } from "../family/invites";
 import { computeSha256 } from "../hashing";
 import type { CallerContext, TransactionContext } from "../http/Handler";
 import type { Database, SessionSummary } from "../store/AccountStore";
-import { DAY_MS } from "../time";
 import type { Caller } from "./Caller";
 
 /** A session expires this long after its last use. */

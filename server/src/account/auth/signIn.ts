@@ -4,13 +4,13 @@ import { promisify } from "node:util";
 import { normalizeIP } from "@fastify/rate-limit";
 import { addMinutes } from "date-fns/addMinutes";
 
+import { MINUTE_MS } from "../../shared/timeUnits";
 import { AccountError } from "../AccountError";
 import { createAccount } from "../accounts/accounts";
 import { computeSha256 } from "../hashing";
 import type { RequestContext, RouteInput } from "../http/Handler";
 import { enforceRateLimit } from "../rateLimits";
 import type { Database } from "../store/AccountStore";
-import { MINUTE_MS } from "../time";
 import { buildCodeMail, CODE_LIFETIME_MIN, type CodeRequest } from "./codeMail";
 import { createSession } from "./sessions";
 

@@ -11,7 +11,7 @@ import { getAlertId } from "@startklar/api-schema/account";
 import { SignJWT } from "jose";
 
 import type { Clock } from "../../shared/Clock";
-import { MINUTE_MS } from "../time";
+import { MINUTE_MS } from "../../shared/timeUnits";
 import type { PushMessage, PushSender } from "./PushSender";
 
 export const APNS_ORIGINS = {

@@ -4,6 +4,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { isEqual } from "date-fns/isEqual";
 import { max } from "date-fns/max";
 
+import { DAY_MS } from "../../shared/timeUnits";
 import { AccountError } from "../AccountError";
 import {
   getIds,
@@ -15,7 +16,6 @@ import type { CallerContext, RouteInput } from "../http/Handler";
 import { requirePlus } from "../plus/entitlement";
 import type { Database } from "../store/AccountStore";
 import type { ShareRecord } from "../store/records";
-import { DAY_MS } from "../time";
 
 const MAX_SHARE_COUNT = 500;
 const MAX_DEADLINE_LEAD_DAYS = 400;

@@ -4,6 +4,7 @@ import type {
 } from "@startklar/api-schema/public";
 import { transit_realtime } from "gtfs-realtime-bindings";
 
+import { MINUTE_MS } from "../../shared/timeUnits";
 import type {
   ScheduledStopTime,
   ScheduledTrip,
@@ -21,7 +22,7 @@ import type { RealtimeReport } from "./RealtimeSource";
 const { SKIPPED, NO_DATA } =
   transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
-const MAX_FEED_AGE_MS = 5 * 60_000;
+const MAX_FEED_AGE_MS = 5 * MINUTE_MS;
 /** Delays outside this range come from a vehicle that was assigned to the wrong trip or day. */
 const MIN_DELAY_SEC = -10 * 60;
 const MAX_DELAY_SEC = 6 * 3600;

@@ -1,12 +1,13 @@
 import { transit_realtime } from "gtfs-realtime-bindings";
 
+import { HOUR_MS } from "../../shared/timeUnits";
 import type { ScheduledStopTime, ScheduledTrip } from "../timetable/Timetable";
 
 type TripUpdate = transit_realtime.ITripUpdate;
 export type StopTimeUpdate = transit_realtime.TripUpdate.IStopTimeUpdate;
 
 const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
-const HALF_DAY_MS = 12 * 3_600_000;
+const HALF_DAY_MS = 12 * HOUR_MS;
 /** Some publishers round `start_time` to the minute. */
 const START_TIME_TOLERANCE_MS = 60_000;
 

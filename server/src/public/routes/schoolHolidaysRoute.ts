@@ -4,11 +4,12 @@ import {
 } from "@startklar/api-schema/public";
 
 import type { ApiServer } from "../../shared/createBaseServer";
+import { DAY_MS } from "../../shared/timeUnits";
 import type { PublicServerDependencies } from "../PublicServerDependencies";
 import { allowSharedCaching, createUnavailableError } from "./responses";
 
 const CACHE_MAX_AGE_SEC = 86_400;
-const HISTORY_MS = 31 * 86_400_000;
+const HISTORY_MS = 31 * DAY_MS;
 
 export function registerSchoolHolidaysRoute(
   server: ApiServer,

@@ -6,10 +6,10 @@ import {
 
 import { ApiError } from "../../shared/ApiError";
 import type { ApiServer } from "../../shared/createBaseServer";
+import { HOUR_MS } from "../../shared/timeUnits";
 import type { PublicServerDependencies } from "../PublicServerDependencies";
 import { allowSharedCaching, createUnavailableError } from "./responses";
 
-const HOUR_MS = 3_600_000;
 const FORECAST_RANGE_MS = 96 * HOUR_MS;
 const CACHE_MAX_AGE_SEC = 1800;
 

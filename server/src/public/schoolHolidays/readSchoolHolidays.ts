@@ -7,6 +7,7 @@ import {
 } from "@startklar/api-schema/public";
 import { z } from "zod";
 
+import { DAY_MS } from "../../shared/timeUnits";
 import { parseCsvRows, readOperatorFile } from "../io/operatorFiles";
 
 export type SchoolHolidaysByState = ReadonlyMap<FederalState, SchoolHoliday[]>;
@@ -17,7 +18,7 @@ const SCHOOL_GROUPS_BY_CODE = {
   "MV-ABS": "general",
   "MV-BBS": "vocational",
 } as const;
-const MAX_DISTANCE_TO_EXCEPTION_MS = 14 * 86_400_000;
+const MAX_DISTANCE_TO_EXCEPTION_MS = 14 * DAY_MS;
 const DATE_MESSAGE = "must be a date as YYYY-MM-DD";
 
 const listSchema = z

@@ -2,6 +2,7 @@ import type { WeatherResponse } from "@startklar/api-schema/public";
 
 import type { Clock } from "../../shared/Clock";
 import type { Logger } from "../../shared/logger";
+import { HOUR_MS, MINUTE_MS } from "../../shared/timeUnits";
 import { createRadiusSearch } from "../createRadiusSearch";
 import { readResponseBody } from "../io/readResponseBody";
 import { decodeMosmix } from "./decodeMosmix";
@@ -12,8 +13,8 @@ const MAX_STATION_DISTANCE_METERS = 50_000;
 const MAX_STATION_ATTEMPTS = 3;
 const MAX_KMZ_BYTES = 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 5_000;
-const REFRESH_INTERVAL_MS = 3 * 3_600_000;
-const RETRY_INTERVAL_MS = 5 * 60_000;
+const REFRESH_INTERVAL_MS = 3 * HOUR_MS;
+const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface MosmixOptions {
   /** The URL of one station's KMZ file, with `{id}` for the station ID. */

@@ -4,9 +4,9 @@ import { v5 as deriveUuid } from "uuid";
 import type { AccountState } from "../../../models/AccountState";
 import type { AppState } from "../../../models/AppState";
 import type { Occurrence } from "../../../models/Occurrence";
+import { omitKey } from "../../state/records";
 import { getOwnMember } from "../accountSelectors";
 import { enqueueNumberedCall, removeCalls } from "../outbox";
-import { omitKey } from "../records";
 import { toServerText } from "../toServerText";
 import { encodeCantGoReason } from "./cantGoReason";
 

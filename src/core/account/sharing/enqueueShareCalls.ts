@@ -2,8 +2,8 @@ import type { AccountState, ShareRecord } from "../../../models/AccountState";
 import type { AppState } from "../../../models/AppState";
 import type { Occurrence } from "../../../models/Occurrence";
 import { isFinished, isRunning } from "../../occurrence/occurrenceSelectors";
+import { omitKey } from "../../state/records";
 import { enqueueNumberedCall, removeCalls } from "../outbox";
-import { omitKey } from "../records";
 import {
   buildDeletionCall,
   buildRegistrationCall,

@@ -13,7 +13,7 @@ import type { AppointmentDraft } from "../../../models/EncryptedContent";
 
 type Destination = AppointmentDraft["destination"];
 
-function isSameLocation(
+function hasSameCoordinate(
   first: Destination,
   second: Destination | null | undefined,
 ): boolean {
@@ -35,7 +35,7 @@ export function DestinationField({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const savedPlaces = useAtomValue(placesAtom).filter(
-    (place) => !isSameLocation(place, proposed),
+    (place) => !hasSameCoordinate(place, proposed),
   );
   const destinations = proposed ? [proposed, ...savedPlaces] : savedPlaces;
 
@@ -52,7 +52,7 @@ export function DestinationField({
             icon: PLACE_KIND_ICONS[kind],
           }))}
           value={destinations.findIndex((destination) =>
-            isSameLocation(destination, value),
+            hasSameCoordinate(destination, value),
           )}
           onChange={(index) => onChange(destinations[index])}
         />
