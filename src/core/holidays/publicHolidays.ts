@@ -19,7 +19,7 @@ interface PublicHoliday {
   municipalHoliday?: MunicipalHoliday;
 }
 
-const MUNICIPAL_HOLIDAY_NAMES: Record<MunicipalHoliday, HolidayName> = {
+export const MUNICIPAL_HOLIDAY_NAMES: Record<MunicipalHoliday, HolidayName> = {
   AUGSBURGER_FRIEDENSFEST: {
     de: "Augsburger Friedensfest",
     en: "Augsburg Peace Festival",
@@ -108,8 +108,6 @@ export function findPublicHoliday(
   return holiday.name;
 }
 
-export function getMunicipalHolidayName(
-  holiday: MunicipalHoliday,
-): HolidayName {
-  return MUNICIPAL_HOLIDAY_NAMES[holiday];
+export function formatHolidayName(name: HolidayName, language: string): string {
+  return language === "de" ? name.de : name.en;
 }

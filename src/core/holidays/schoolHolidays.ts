@@ -1,10 +1,16 @@
 import type { FederalState } from "@startklar/api-schema/public";
 
+import type { Appointment } from "../../models/Appointment";
 import type { PlanningState } from "../../models/PlanningState";
-import { resolveOrNull } from "../planning/resolveOrNull";
+import { resolveOrNull } from "../api/resolveOrNull";
+import { listOriginPlaceIds } from "../planning/routes";
 import type { AppContext } from "../state/Reconciler";
 import { DAY_MS } from "../time/units";
-import { type HolidayRegion, SCHOOL_GROUPS_BY_STATE } from "./holidayRegion";
+import {
+  findHolidayRegion,
+  type HolidayRegion,
+  SCHOOL_GROUPS_BY_STATE,
+} from "./holidayRegion";
 import type { HolidayName } from "./publicHolidays";
 
 const MAX_AGE_MS = 7 * DAY_MS;
@@ -31,7 +37,7 @@ export function findSchoolHoliday(
 }
 
 /** Loads the state's holidays unless the cached ones are recent. A failed request keeps the cache. */
-export async function refreshSchoolHolidays(
+async function refreshSchoolHolidays(
   { dependencies, dispatcher }: AppContext,
   federalState: FederalState,
 ): Promise<void> {
@@ -51,5 +57,23 @@ export async function refreshSchoolHolidays(
       federalState,
       periods,
     });
+  }
+}
+
+/** Refreshes the holidays of each origin, if the appointment is silent during them. */
+export async function refreshAppointmentHolidays(
+  context: AppContext,
+  appointment: Appointment,
+): Promise<void> {
+  if (!appointment.skipSchoolHolidays) {
+    return;
+  }
+  const { places } = context.dispatcher.getState();
+  const originPlaceIds = listOriginPlaceIds(appointment);
+  for (const origin of places.filter(({ id }) => originPlaceIds.includes(id))) {
+    const { federalState } = findHolidayRegion(origin, places);
+    if (federalState) {
+      await refreshSchoolHolidays(context, federalState);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { Coordinate, FederalState } from "@startklar/api-schema/public";
 
-import { resolveOrNull } from "../planning/resolveOrNull";
+import { resolveOrNull } from "../api/resolveOrNull";
 import type { AppContext } from "../state/Reconciler";
 import { findNearestTown, sortByDistance } from "./towns";
 

@@ -3,7 +3,7 @@ import type {
   PlaceSearchResult,
 } from "@startklar/api-schema/public";
 
-import { resolveOrNull } from "../planning/resolveOrNull";
+import { resolveOrNull } from "../api/resolveOrNull";
 import type { AppContext } from "../state/Reconciler";
 import { searchTowns } from "./towns";
 

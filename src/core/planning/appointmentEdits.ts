@@ -2,6 +2,7 @@ import isEqual from "fast-deep-equal";
 
 import type { Appointment, DateChange, Pause } from "../../models/Appointment";
 import { countDaysBetween } from "../time/calendar";
+import { findDateChange, isInPause } from "./appointmentSelectors";
 import { resolveDateRules } from "./scheduledDays";
 
 export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
@@ -22,7 +23,7 @@ export function changeDate(
     changes.arriveAt !== undefined || changes.originPlaceId !== undefined;
   const dateChange = {
     ...NO_DATE_CHANGE,
-    ...appointment.dateChanges.find((change) => change.date === date),
+    ...findDateChange(appointment, date),
     ...(isNewTrip && { departAt: null }),
     ...changes,
     date,
@@ -72,8 +73,7 @@ export function removePause(
 export function addPause(appointment: Appointment, pause: Pause): Appointment {
   const silenced = appointment.dateChanges
     .filter(
-      ({ date, ringMode }) =>
-        ringMode === "ring" && pause.startDate <= date && date <= pause.endDate,
+      ({ date, ringMode }) => ringMode === "ring" && isInPause(pause, date),
     )
     .reduce(
       (current, { date }) => changeDate(current, date, { ringMode: "default" }),

@@ -3,14 +3,14 @@ import { getDistanceMeters } from "@startklar/api-schema/public";
 import type { Place } from "../../models/Place";
 import type { DirectRoute, Route, RouteStop } from "../../models/Route";
 import type { PublicApi } from "../api/PublicApi";
+import { resolveOrNull } from "../api/resolveOrNull";
 import { getBerlinDate } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
 import { countTransfers } from "./connections";
 import { fetchSearch } from "./createSearchLoader";
-import { getStopArriveByMs } from "./planDay";
-import { resolveOrNull } from "./resolveOrNull";
 import {
   buildDirectRoute,
+  getStopArriveByMs,
   getWalkTimes,
   listStopPairs,
   type StopPair,
@@ -40,6 +40,7 @@ interface RouteRequest {
   destination: Place;
   arriveByMs: number;
   localOnly: boolean;
+  nowMs: number;
   /** Its walk times, which may have been learned, replace the estimates. */
   formerRoute?: Route;
 }
@@ -80,7 +81,7 @@ function getEffortMin({ connection, walkTimes }: Candidate): number {
 async function findBestRide(
   publicApi: PublicApi,
   pairs: StopPair[],
-  { arriveByMs, localOnly }: RouteRequest,
+  { arriveByMs, localOnly, nowMs }: RouteRequest,
 ): Promise<(Candidate & StopPair) | undefined> {
   const groups = await Promise.all(
     pairs.map(async (pair) => {
@@ -91,7 +92,7 @@ async function findBestRide(
       const { connections } = await fetchSearch(
         publicApi,
         { date: getBerlinDate(arriveByMs), ...pair, search },
-        0,
+        nowMs,
       );
       return buildCandidates(connections, getWalkTimes(pair)).map(
         (candidate) => ({ ...candidate, ...pair }),
@@ -210,13 +211,10 @@ async function chooseRoute(
 export async function chooseDayRoute(
   publicApi: PublicApi,
   day: ScheduledDay,
-  {
-    nowMs,
-    ...options
-  }: Pick<RouteRequest, "localOnly" | "formerRoute"> & { nowMs: number },
+  options: Pick<RouteRequest, "localOnly" | "nowMs" | "formerRoute">,
 ): Promise<RouteChoice> {
   const dayChoice = await chooseRoute(publicApi, { ...day, ...options });
-  const proxyDay = getProxyDay(day, nowMs);
+  const proxyDay = getProxyDay(day, options.nowMs);
   const choice =
     dayChoice.outcome === "noConnection" && proxyDay.date !== day.date
       ? await chooseRoute(publicApi, { ...proxyDay, ...options })

@@ -1,5 +1,6 @@
 import type { AppContext, Reconciler } from "../state/Reconciler";
 import { getBerlinDate } from "../time/berlinTime";
+import { findAppointment } from "./appointmentSelectors";
 import { groupNotices } from "./planNotices";
 import { formatNotices, getPlanLink } from "./planTexts";
 
@@ -15,8 +16,7 @@ export function createNoticeReconciler({
       planning.notices.filter(({ isNotified }) => !isNotified),
     )) {
       const [{ appointmentId, occurrenceId }] = notices;
-      const title =
-        appointments.find(({ id }) => id === appointmentId)?.title ?? "";
+      const title = findAppointment(appointments, appointmentId)?.title ?? "";
       await dependencies.notifications.showNotification({
         id: `planNotice/${appointmentId}`,
         channel: "notice",

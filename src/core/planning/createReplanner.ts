@@ -3,6 +3,7 @@ import type { AppState } from "../../models/AppState";
 import type { TimetableStatus } from "../../models/PlanningState";
 import { createSerializer } from "../state/createSerializer";
 import type { AppContext } from "../state/Reconciler";
+import { findAppointment } from "./appointmentSelectors";
 import type { CachedSearch } from "./CachedSearch";
 import { getLastUnlockedDate } from "./freeTier";
 import { readSearches, serializeSearches } from "./searchCache";
@@ -64,9 +65,7 @@ export function createReplanner({
     replanFromUpdate: (appointmentId, update) =>
       runSerially(dispatcher, async () => {
         if (
-          dispatcher
-            .getState()
-            .appointments.some(({ id }) => id === appointmentId)
+          findAppointment(dispatcher.getState().appointments, appointmentId)
         ) {
           await dispatcher.dispatch(
             { type: "appointmentReplanned", appointmentId, ...update },

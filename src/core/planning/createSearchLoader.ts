@@ -1,14 +1,10 @@
 import isEqual from "fast-deep-equal";
 
 import type { StopReference } from "../../models/Connection";
-import type { TransitRoute } from "../../models/Route";
 import type { ConnectionSearch, TimetableSource } from "../api/PublicApi";
 import { RequestRefusedError } from "../api/requestJson";
 import type { CachedSearch } from "./CachedSearch";
 import { compactConnection } from "./connections";
-import { getStopArriveByMs } from "./planDay";
-import { listStopPairs } from "./routes";
-import { getProxyDay, type ScheduledDay } from "./scheduledDays";
 
 interface SearchRequest {
   date: string;
@@ -82,40 +78,4 @@ export function createSearchLoader(
     },
     getLoadedSearches: () => [...loadedSearches],
   };
-}
-
-/** Tries the stop pairs until one is on time. Resolves to whether the timetable covers the day. */
-async function loadStopPairs(
-  loader: SearchLoader,
-  day: ScheduledDay,
-  route: TransitRoute,
-  localOnly: boolean,
-): Promise<boolean> {
-  for (const pair of listStopPairs(route)) {
-    const arriveByMs = getStopArriveByMs(day.arriveByMs, pair);
-    const { connections, isDateOutOfRange } = await loader.loadSearch({
-      date: day.date,
-      ...pair,
-      search: { arriveByMs, localOnly },
-    });
-    if (
-      isDateOutOfRange ||
-      connections.some(({ arrivalAtMs }) => arrivalAtMs <= arriveByMs)
-    ) {
-      return !isDateOutOfRange;
-    }
-  }
-  return true;
-}
-
-/** Loads what `planDay` needs, or the day's proxy if the timetable ends before it. */
-export async function loadDaySearches(
-  loader: SearchLoader,
-  day: ScheduledDay,
-  route: TransitRoute,
-  { localOnly, nowMs }: { localOnly: boolean; nowMs: number },
-): Promise<void> {
-  if (!(await loadStopPairs(loader, day, route, localOnly))) {
-    await loadStopPairs(loader, getProxyDay(day, nowMs), route, localOnly);
-  }
 }

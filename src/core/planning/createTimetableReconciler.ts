@@ -1,4 +1,5 @@
 import type { Appointment } from "../../models/Appointment";
+import { refreshAppointmentHolidays } from "../holidays/schoolHolidays";
 import type {
   AppContext,
   ReconcileCause,
@@ -6,16 +7,14 @@ import type {
 } from "../state/Reconciler";
 import { getBerlinDate } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
+import { findAppointment } from "./appointmentSelectors";
+import { chooseMissingRoutes } from "./chooseMissingRoutes";
 import {
   areInputsIdentical,
   createChangeDetector,
 } from "./createChangeDetector";
 import { listPlanInputs, type Replanner } from "./createReplanner";
-import {
-  chooseMissingRoutes,
-  loadTimetable,
-  refreshAppointmentHolidays,
-} from "./loadTimetable";
+import { loadTimetable } from "./loadTimetable";
 import { getLastDueReplanMs } from "./replanSchedule";
 
 /** A return to the foreground refreshes no more often than this. */
@@ -31,12 +30,6 @@ export function createTimetableReconciler(
   const hasChanged = createChangeDetector();
   const lastRefreshesMs = new Map<string, number>();
   const loadedInputs = new Map<string, unknown[]>();
-
-  function findAppointment(appointmentId: string): Appointment | undefined {
-    return dispatcher
-      .getState()
-      .appointments.find(({ id }) => id === appointmentId);
-  }
 
   function listInputs(appointment: Appointment): unknown[] {
     return listPlanInputs(
@@ -81,7 +74,10 @@ export function createTimetableReconciler(
     const inputs = listInputs(original);
     await refreshAppointmentHolidays(context, original);
     const routeProblem = await chooseMissingRoutes(context, original);
-    const appointment = findAppointment(original.id);
+    const appointment = findAppointment(
+      dispatcher.getState().appointments,
+      original.id,
+    );
     if (!appointment) {
       return;
     }

@@ -1,104 +1,17 @@
 import type { Appointment } from "../../models/Appointment";
 import type { AppState } from "../../models/AppState";
-import type { PlanningProblem } from "../../models/PlanningState";
-import { findHolidayRegion } from "../holidays/holidayRegion";
-import { refreshSchoolHolidays } from "../holidays/schoolHolidays";
+import { resolveOrNull } from "../api/resolveOrNull";
 import type { AppContext } from "../state/Reconciler";
 import { getBerlinDate } from "../time/berlinTime";
 import type { CachedSearch } from "./CachedSearch";
-import { chooseDayRoute } from "./chooseRoute";
 import { getAlightingStop, isSelfPaced } from "./connections";
-import {
-  createSearchLoader,
-  loadDaySearches,
-  type SearchLoader,
-} from "./createSearchLoader";
+import { createSearchLoader, type SearchLoader } from "./createSearchLoader";
+import { loadDaySearches } from "./loadDaySearches";
 import { planAppointment } from "./planAppointment";
 import { getLastNightlyReplanMs } from "./replanSchedule";
-import { resolveOrNull } from "./resolveOrNull";
-import { findRoute, listOriginPlaceIds } from "./routes";
-import { listScheduledDays, type ScheduledDay } from "./scheduledDays";
+import { findRoute } from "./routes";
+import { listRingingDays, type ScheduledDay } from "./scheduledDays";
 import { readSearches } from "./searchCache";
-
-/** A route is chosen on the first of these days that has a ride. */
-const MAX_ROUTE_DAY_COUNT = 3;
-
-function listRingingDays(
-  state: AppState,
-  appointment: Appointment,
-  nowMs: number,
-): ScheduledDay[] {
-  return listScheduledDays(state, appointment, nowMs).filter(
-    ({ silence }) => !silence,
-  );
-}
-
-export async function refreshAppointmentHolidays(
-  context: AppContext,
-  appointment: Appointment,
-): Promise<void> {
-  if (!appointment.skipSchoolHolidays) {
-    return;
-  }
-  const { places } = context.dispatcher.getState();
-  const originPlaceIds = listOriginPlaceIds(appointment);
-  for (const origin of places.filter(({ id }) => originPlaceIds.includes(id))) {
-    const { federalState } = findHolidayRegion(origin, places);
-    if (federalState) {
-      await refreshSchoolHolidays(context, federalState);
-    }
-  }
-}
-
-async function chooseOriginRoute(
-  { dependencies, dispatcher }: AppContext,
-  appointment: Appointment,
-  days: ScheduledDay[],
-): Promise<PlanningProblem | null> {
-  const options = {
-    localOnly: appointment.localOnly,
-    nowMs: dependencies.clock.getNowMs(),
-  };
-  for (const day of days.slice(0, MAX_ROUTE_DAY_COUNT)) {
-    const choice = await chooseDayRoute(dependencies.publicApi, day, options);
-    if (choice.outcome === "chosen") {
-      await dispatcher.dispatch({
-        type: "routeChosen",
-        appointmentId: appointment.id,
-        route: choice.route,
-        places: [day.origin, day.destination],
-      });
-      return null;
-    }
-    if (choice.outcome !== "noConnection") {
-      return choice.outcome;
-    }
-  }
-  return "noConnection";
-}
-
-/** Gives each origin in use a route. Resolves to the problem of an origin that is left without. */
-export async function chooseMissingRoutes(
-  context: AppContext,
-  appointment: Appointment,
-): Promise<PlanningProblem | null> {
-  const days = listRingingDays(
-    context.dispatcher.getState(),
-    appointment,
-    context.dependencies.clock.getNowMs(),
-  );
-  let problem: PlanningProblem | null = null;
-  for (const originPlaceId of new Set(days.map(({ origin }) => origin.id))) {
-    if (!findRoute(appointment, originPlaceId)) {
-      const originDays = days.filter(
-        ({ origin }) => origin.id === originPlaceId,
-      );
-      problem =
-        (await chooseOriginRoute(context, appointment, originDays)) ?? problem;
-    }
-  }
-  return problem;
-}
 
 /** Waits for all days, so that no answer is lost to the failure of another request. */
 async function loadDays(

@@ -1,7 +1,9 @@
 import type { Connection, StopReference } from "../../models/Connection";
 import type { Plan, PlannedOccurrence } from "../../models/Plan";
+import { resolveOrNull } from "../api/resolveOrNull";
 import type { AppContext } from "../state/Reconciler";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
+import { findAppointment } from "./appointmentSelectors";
 import type { CompactConnection } from "./CachedSearch";
 import {
   expandConnection,
@@ -13,7 +15,6 @@ import {
 import { fetchSearch } from "./createSearchLoader";
 import { buildManualConnections } from "./localConnections";
 import { getArriveEstimateMs } from "./planFormulas";
-import { resolveOrNull } from "./resolveOrNull";
 import { findRoute } from "./routes";
 import { readSearches } from "./searchCache";
 import { findExcludedLeg } from "./selectConnection";
@@ -44,9 +45,7 @@ export async function findNextConnections(
   { from, departAtMs }: { from: StopReference; departAtMs: number },
 ): Promise<NextConnections> {
   const { appointments, planning } = dispatcher.getState();
-  const appointment = appointments.find(
-    ({ id }) => id === occurrence.appointmentId,
-  );
+  const appointment = findAppointment(appointments, occurrence.appointmentId);
   const planned = occurrence.plan?.connection;
   if (!planned) {
     return { connections: [], isComplete: true };

@@ -17,6 +17,7 @@ import { buildPlan, getWakeLeadMin, RELAXED_BUFFER_MIN } from "./planFormulas";
 import {
   findRoute,
   getBikeRoute,
+  getStopArriveByMs,
   getWalkTimes,
   listStopPairs,
   type StopPair,
@@ -36,14 +37,6 @@ export interface PlanningInput {
   appointment: Appointment;
   searches: CachedSearch[];
   excludedLegs: ExcludedLeg[];
-}
-
-/** The latest arrival at the pair's last stop that is on time. */
-export function getStopArriveByMs(
-  arriveByMs: number,
-  { to }: StopPair,
-): number {
-  return arriveByMs - to.walkMin * MINUTE_MS;
 }
 
 /** A search for another arrival time serves too, if its connections lie on both sides of this one. */

@@ -2,6 +2,7 @@ import type { i18n as I18n, TFunction } from "i18next";
 
 import type { Silence } from "../../models/Plan";
 import type { PlanNotice } from "../../models/PlanningState";
+import { formatHolidayName } from "../holidays/publicHolidays";
 import { formatDuration, formatRelativeDate } from "../i18n/format";
 import { getBerlinTime } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
@@ -17,10 +18,9 @@ export function formatSilence(
   { t, language }: I18n,
   { reason, holidayName }: Silence,
 ): string {
-  return (
-    holidayName?.[language === "de" ? "de" : "en"] ??
-    t(`silence.reason.${reason}`)
-  );
+  return holidayName
+    ? formatHolidayName(holidayName, language)
+    : t(`silence.reason.${reason}`);
 }
 
 function formatNoticeTitle(

@@ -3,7 +3,10 @@ import isEqual from "fast-deep-equal";
 import type { Appointment } from "../../models/Appointment";
 import type { Plan } from "../../models/Plan";
 import type { Route } from "../../models/Route";
+import { resolveOrNull } from "../api/resolveOrNull";
+import { refreshAppointmentHolidays } from "../holidays/schoolHolidays";
 import type { AppContext } from "../state/Reconciler";
+import { findAppointment } from "./appointmentSelectors";
 import {
   chooseDayRoute,
   isSameLocation,
@@ -11,13 +14,12 @@ import {
   type RouteFailure,
 } from "./chooseRoute";
 import { findClosedOccurrence, needsNewAppointmentId } from "./closedDates";
-import { createSearchLoader, loadDaySearches } from "./createSearchLoader";
-import { refreshAppointmentHolidays } from "./loadTimetable";
+import { createSearchLoader } from "./createSearchLoader";
+import { loadDaySearches } from "./loadDaySearches";
 import { planUnconfirmedDay } from "./planAppointment";
 import { planDay } from "./planDay";
-import { resolveOrNull } from "./resolveOrNull";
 import { findRoute, setRoute } from "./routes";
-import { listScheduledDays, type ScheduledDay } from "./scheduledDays";
+import { listRingingDays, type ScheduledDay } from "./scheduledDays";
 
 /** Today can be out of reach, and the day after it without service. */
 const MAX_PREVIEW_DAY_COUNT = 3;
@@ -65,9 +67,7 @@ async function resolveRoute(
   if (!formerRoute) {
     return chooseNewRoute();
   }
-  const saved = dispatcher
-    .getState()
-    .appointments.find(({ id }) => id === draft.id);
+  const saved = findAppointment(dispatcher.getState().appointments, draft.id);
   const isOutdated =
     formerRoute.isProposed &&
     !(saved && isEqual(listRouteInputs(saved), listRouteInputs(draft)));
@@ -124,9 +124,8 @@ export async function previewAppointment(
   // As the only appointment, the draft is never locked by the free tier.
   const state = { ...context.dispatcher.getState(), appointments: [draft] };
   const isNew = needsNewAppointmentId(state, draft);
-  const days = listScheduledDays(state, draft, nowMs).filter(
-    ({ date, silence }) =>
-      !silence && (isNew || !findClosedOccurrence(state, draft.id, date)),
+  const days = listRingingDays(state, draft, nowMs).filter(
+    ({ date }) => isNew || !findClosedOccurrence(state, draft.id, date),
   );
   let result: AppointmentPreview = { outcome: "noDate" };
   for (const day of days.slice(0, MAX_PREVIEW_DAY_COUNT)) {

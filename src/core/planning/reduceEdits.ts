@@ -2,6 +2,7 @@ import type { Appointment } from "../../models/Appointment";
 import type { AppState } from "../../models/AppState";
 import type { Place } from "../../models/Place";
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
+import { findPlace } from "../places/placeSelectors";
 import type { AppEvent } from "../state/AppEvent";
 import { omitKey } from "../state/records";
 import { getBerlinDate } from "../time/berlinTime";
@@ -12,6 +13,7 @@ import {
   removeExpiredRules,
   removePause,
 } from "./appointmentEdits";
+import { findAppointment } from "./appointmentSelectors";
 import {
   findAppointmentsUsingPlace,
   removeOrigin,
@@ -91,7 +93,7 @@ function deleteForecast(state: AppState, placeId: string): AppState {
 }
 
 function savePlace(state: AppState, place: Place): AppState {
-  const previous = state.places.find(({ id }) => id === place.id);
+  const previous = findPlace(state.places, place.id);
   const places = upsertById(state.places, place);
   if (!previous || (previous.lat === place.lat && previous.lon === place.lon)) {
     return { ...state, places };
@@ -170,8 +172,9 @@ export function reduceEdits(
     case "routeChosen": {
       // The user may have set a route, or changed a place, while the stops were compared.
       const { route, places } = event;
-      const appointment = state.appointments.find(
-        ({ id }) => id === event.appointmentId,
+      const appointment = findAppointment(
+        state.appointments,
+        event.appointmentId,
       );
       const isStillNeeded =
         appointment?.destinationPlaceId === route.destinationPlaceId &&

@@ -8,6 +8,7 @@ import type {
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
 import type { AppEvent } from "../state/AppEvent";
 import { DAY_MS } from "../time/units";
+import { findAppointment } from "./appointmentSelectors";
 import { trackPlusStatus } from "./freeTier";
 import { planAppointment } from "./planAppointment";
 import type { PlanningEvent } from "./PlanningEvent";
@@ -34,7 +35,7 @@ function updateStatus(
   appointmentId: string,
   changes: Partial<TimetableStatus>,
 ): AppState {
-  if (!state.appointments.some(({ id }) => id === appointmentId)) {
+  if (!findAppointment(state.appointments, appointmentId)) {
     return state;
   }
   const { timetableStatuses } = state.planning;
@@ -53,9 +54,7 @@ function replanAppointment(
   event: Extract<PlanningEvent, { type: "appointmentReplanned" }>,
   nowMs: number,
 ): AppState {
-  const appointment = state.appointments.find(
-    ({ id }) => id === event.appointmentId,
-  );
+  const appointment = findAppointment(state.appointments, event.appointmentId);
   if (!appointment) {
     return state;
   }

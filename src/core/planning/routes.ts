@@ -6,6 +6,7 @@ import type {
   Route,
   RouteStop,
 } from "../../models/Route";
+import { MINUTE_MS } from "../time/units";
 import type { WalkTimes } from "./planFormulas";
 import { estimateTravelMin } from "./travelEstimates";
 
@@ -119,4 +120,12 @@ export function listStopPairs({
 
 export function getWalkTimes({ from, to }: StopPair): WalkTimes {
   return { walkToStopMin: from.walkMin, walkFromStopMin: to.walkMin };
+}
+
+/** The latest arrival at the pair's last stop that is on time. */
+export function getStopArriveByMs(
+  arriveByMs: number,
+  { to }: StopPair,
+): number {
+  return arriveByMs - to.walkMin * MINUTE_MS;
 }

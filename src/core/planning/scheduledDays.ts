@@ -15,8 +15,12 @@ import {
   addCalendarDays,
   countDaysBetween,
   getWeekday,
-  getWeekStart,
 } from "../time/calendar";
+import {
+  findDateChange,
+  isInAlternatingWeek,
+  isInPause,
+} from "./appointmentSelectors";
 import { getLastUnlockedDate } from "./freeTier";
 import { findBikeRoute } from "./routes";
 
@@ -48,14 +52,10 @@ function findAlternatingOriginId(
   { alternatingOrigin }: Appointment,
   date: string,
 ): string | null {
-  if (!alternatingOrigin) {
-    return null;
-  }
-  const dayCount = countDaysBetween(
-    getWeekStart(alternatingOrigin.referenceDate),
-    getWeekStart(date),
-  );
-  return dayCount % 14 === 0 ? alternatingOrigin.placeId : null;
+  return alternatingOrigin &&
+    isInAlternatingWeek(alternatingOrigin.referenceDate, date)
+    ? alternatingOrigin.placeId
+    : null;
 }
 
 export function resolveDateRules(
@@ -63,7 +63,7 @@ export function resolveDateRules(
   date: string,
 ): DateRules {
   const weekday = getWeekday(date);
-  const change = appointment.dateChanges.find((item) => item.date === date);
+  const change = findDateChange(appointment, date);
   const override = appointment.weekdayOverrides.find(
     (item) => item.weekday === weekday,
   );
@@ -95,20 +95,14 @@ function findSilence(
   date: string,
   origin: Place,
 ): Silence | null {
-  const ringMode = appointment.dateChanges.find(
-    (change) => change.date === date,
-  )?.ringMode;
+  const ringMode = findDateChange(appointment, date)?.ringMode;
   if (ringMode === "ring") {
     return null;
   }
   if (ringMode === "skip") {
     return { reason: "skipped", holidayName: null };
   }
-  if (
-    appointment.pauses.some(
-      ({ startDate, endDate }) => startDate <= date && date <= endDate,
-    )
-  ) {
+  if (appointment.pauses.some((pause) => isInPause(pause, date))) {
     return { reason: "paused", holidayName: null };
   }
   // Whoever picks a single date means that date, holiday or not.
@@ -220,4 +214,14 @@ export function getProxyDay(day: ScheduledDay, nowMs: number): ScheduledDay {
   );
   const date = addCalendarDays(day.date, -7 * Math.max(0, weekCount));
   return { ...day, date, arriveByMs: toBerlinInstant(date, day.arriveAt) };
+}
+
+export function listRingingDays(
+  state: AppState,
+  appointment: Appointment,
+  nowMs: number,
+): ScheduledDay[] {
+  return listScheduledDays(state, appointment, nowMs).filter(
+    ({ silence }) => !silence,
+  );
 }

@@ -2,8 +2,8 @@ import type { Coordinate, WeatherHour } from "@startklar/api-schema/public";
 
 import type { Occurrence } from "../../models/Occurrence";
 import type { ForecastHour } from "../../models/PlanningState";
+import { resolveOrNull } from "../api/resolveOrNull";
 import { createChangeDetector } from "../planning/createChangeDetector";
-import { resolveOrNull } from "../planning/resolveOrNull";
 import type { AppContext, Reconciler } from "../state/Reconciler";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
 

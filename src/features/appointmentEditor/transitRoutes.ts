@@ -1,7 +1,7 @@
+import { resolveOrNull } from "../../core/api/resolveOrNull";
 import { findPlace } from "../../core/places/placeSelectors";
 import { chooseStop, findRouteStops } from "../../core/planning/chooseRoute";
 import { previewAppointment } from "../../core/planning/previewAppointment";
-import { resolveOrNull } from "../../core/planning/resolveOrNull";
 import type { AppContext } from "../../core/state/Reconciler";
 import type { Appointment } from "../../models/Appointment";
 import type { RouteStop, TransitRoute } from "../../models/Route";

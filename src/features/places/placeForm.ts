@@ -6,7 +6,7 @@ import {
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import { restrictHolidayRegion } from "../../core/places/restrictHolidayRegion";
+import { restrictHolidayRegion } from "../../core/holidays/holidayRegion";
 import {
   type Place,
   type PlaceKind,

@@ -9,14 +9,12 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { formatDayAndMonth } from "../../../core/i18n/format";
-import {
-  addCalendarDays,
-  countDaysBetween,
-  getWeekStart,
-} from "../../../core/time/calendar";
+import { findPlace } from "../../../core/places/placeSelectors";
+import { isInAlternatingWeek } from "../../../core/planning/appointmentSelectors";
+import { addCalendarDays, getWeekStart } from "../../../core/time/calendar";
 import type { Place } from "../../../models/Place";
+import { toPlaceOption } from "../../places/toPlaceOption";
 import type { DraftProps } from "../hooks/useAppointmentForm";
-import { toPlaceOption } from "../toPlaceOption";
 
 interface AlternatingOriginProps extends DraftProps {
   otherOrigins: [Place, ...Place[]];
@@ -31,8 +29,7 @@ export function AlternatingOrigin({
   const thisWeek = getWeekStart(useAtomValue(todayAtom));
   const nextWeek = addCalendarDays(thisWeek, 7);
   const place =
-    otherOrigins.find(({ id }) => id === alternatingOrigin?.placeId) ??
-    otherOrigins[0];
+    findPlace(otherOrigins, alternatingOrigin?.placeId) ?? otherOrigins[0];
   const weekLabel = t("editor.originRules.week", { name: place.name });
   const describeWeek = (weekStart: string) =>
     `${formatDayAndMonth(t, weekStart)} – ${formatDayAndMonth(t, addCalendarDays(weekStart, 6))}`;
@@ -86,12 +83,7 @@ export function AlternatingOrigin({
               },
             ]}
             value={
-              countDaysBetween(
-                getWeekStart(alternatingOrigin.referenceDate),
-                thisWeek,
-              ) %
-                14 ===
-              0
+              isInAlternatingWeek(alternatingOrigin.referenceDate, thisWeek)
                 ? thisWeek
                 : nextWeek
             }

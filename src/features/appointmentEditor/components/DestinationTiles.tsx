@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { ChoiceTiles } from "../../../components/ChoiceTiles";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { toPlaceOption } from "../../places/toPlaceOption";
 import type { DraftProps } from "../hooks/useAppointmentForm";
-import { toPlaceOption } from "../toPlaceOption";
 
 export function DestinationTiles({
   draft,

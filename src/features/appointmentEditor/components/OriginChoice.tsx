@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { Button } from "../../../components/Button";
 import { RadioList } from "../../../components/RadioList";
+import { toPlaceOption } from "../../places/toPlaceOption";
 import type { SectionProps } from "../SectionProps";
-import { toPlaceOption } from "../toPlaceOption";
 import { TextLink } from "./TextLink";
 
 export function OriginChoice({

@@ -12,12 +12,12 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { formatWeekday } from "../../../core/i18n/format";
 import { findPlace } from "../../../core/places/placeSelectors";
+import { toPlaceOption } from "../../places/toPlaceOption";
 import {
   changeWeekdayOverride,
   findWeekdayOverride,
 } from "../appointmentDraft";
 import type { SectionProps } from "../SectionProps";
-import { toPlaceOption } from "../toPlaceOption";
 import { AlternatingOrigin } from "./AlternatingOrigin";
 
 const NO_OVERRIDE = "";

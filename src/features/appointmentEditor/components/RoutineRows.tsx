@@ -14,6 +14,7 @@ import {
 } from "../../../core/planning/planFormulas";
 import { findRoute, listOriginPlaceIds } from "../../../core/planning/routes";
 import type { Route } from "../../../models/Route";
+import { WAKE_MODE_ICONS } from "../../plan/planIcons";
 import type { SectionProps } from "../SectionProps";
 
 interface RoutineRowsProps extends SectionProps {
@@ -72,7 +73,7 @@ export function RoutineRows({
         onPress={() => onOpenSheet("steps")}
       />
       <Row
-        icon={wakeMode === "alarm" ? "alarm" : "bell-outline"}
+        icon={WAKE_MODE_ICONS[wakeMode]}
         label={t(`editor.wake.${wakeMode}.label`)}
         value={t("editor.wake.lead", {
           duration: formatDuration(t, getWakeLeadMin(draft)),

@@ -8,9 +8,9 @@ import { ChoiceTiles } from "../../../components/ChoiceTiles";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { findPlace } from "../../../core/places/placeSelectors";
 import { listOriginPlaceIds } from "../../../core/planning/routes";
+import { toPlaceOption } from "../../places/toPlaceOption";
 import { restrictToOrigin } from "../appointmentDraft";
 import type { SectionProps } from "../SectionProps";
-import { toPlaceOption } from "../toPlaceOption";
 import { RouteEditor } from "./RouteEditor";
 
 /** Each origin has its own way to travel. */

@@ -13,6 +13,7 @@ import {
   sumStepDurationsMin,
 } from "../../../core/planning/planFormulas";
 import { wakeModeSchema } from "../../../models/Appointment";
+import { WAKE_MODE_ICONS } from "../../plan/planIcons";
 import { DEFAULT_WAKE_OFFSET_MIN } from "../appointmentForm";
 import type { SectionProps } from "../SectionProps";
 
@@ -42,7 +43,7 @@ export function WakeOptions({
         label={t("editor.wake.title")}
         options={wakeModeSchema.options.map((mode) => ({
           value: mode,
-          icon: mode === "alarm" ? "alarm" : "bell-outline",
+          icon: WAKE_MODE_ICONS[mode],
           label: t(`editor.wake.${mode}.option`),
           description: t(`editor.wake.${mode}.hint`),
         }))}

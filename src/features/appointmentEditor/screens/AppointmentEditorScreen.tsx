@@ -6,6 +6,7 @@ import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { appointmentsAtom, placesAtom } from "../../../atoms/stateAtoms";
 import { Screen } from "../../../components/Screen";
 import { findHome } from "../../../core/places/placeSelectors";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import { createId } from "../../../core/platform/createId";
 import { APPOINTMENT_DEFAULTS } from "../../../models/Appointment";
 import type { ScreenProps } from "../../../navigation/routeTypes";
@@ -22,9 +23,8 @@ export function AppointmentEditorScreen({
   const { t } = useTranslation();
   const { clock, random } = useRuntime().dependencies;
   const places = useAtomValue(placesAtom);
-  const saved = useAtomValue(appointmentsAtom).find(
-    ({ id }) => id === params.appointmentId,
-  );
+  const appointments = useAtomValue(appointmentsAtom);
+  const saved = findAppointment(appointments, params.appointmentId);
   const [initialBase] = useState(
     () =>
       saved ?? {

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { nextOccurrencesAtom } from "../../../atoms/planningAtoms";
 import { appointmentsAtom, placesAtom } from "../../../atoms/stateAtoms";
 import { SectionLabel } from "../../../components/SectionLabel";
+import { findPlace } from "../../../core/places/placeSelectors";
 import { AppointmentCard } from "./AppointmentCard";
 
 export function AppointmentList(): ReactElement {
@@ -25,8 +26,7 @@ export function AppointmentList(): ReactElement {
             key={appointment.id}
             appointment={appointment}
             destinationKind={
-              places.find(({ id }) => id === appointment.destinationPlaceId)
-                ?.kind ?? "other"
+              findPlace(places, appointment.destinationPlaceId)?.kind ?? "other"
             }
             nextOccurrence={nextOccurrence}
             onPress={() =>

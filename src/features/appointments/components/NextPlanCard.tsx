@@ -19,6 +19,7 @@ import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { OccurrenceChip } from "../../plan/components/OccurrenceChip";
 import { PlanBufferChip } from "../../plan/components/PlanBufferChip";
 import { getShownArrivalMs } from "../../plan/getShownArrivalMs";
+import { WAKE_MODE_ICONS } from "../../plan/planIcons";
 import { TimeTile } from "./TimeTile";
 
 /** A second digit would push the chip below the time, so a larger buffer shows its level. */
@@ -81,7 +82,7 @@ export function NextPlanCard({
       </View>
       <View style={styles.tiles}>
         <TimeTile
-          icon={wakeMode === "alarm" ? "alarm" : "bell-outline"}
+          icon={WAKE_MODE_ICONS[wakeMode]}
           timeMs={plan.wakeAtMs}
           label={t(`appointments.wake.${wakeMode}`)}
         />

@@ -7,8 +7,8 @@ import { todayAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { formatRelativeDate } from "../../../core/i18n/format";
 import { formatSilence } from "../../../core/planning/planTexts";
-import { SILENCE_ICONS } from "../../plan/components/silenceIcons";
 import { useRingAnyway } from "../../plan/hooks/useRingAnyway";
+import { SILENCE_ICONS } from "../../plan/planIcons";
 
 /** Says that an alarm of today or tomorrow stays silent, while that can still be changed. */
 export function SilenceBanners(): ReactElement {

@@ -11,10 +11,13 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import {
   type HolidayRegion,
   MUNICIPAL_HOLIDAYS_BY_STATE,
+  restrictHolidayRegion,
   SCHOOL_GROUPS_BY_STATE,
 } from "../../../core/holidays/holidayRegion";
-import { getMunicipalHolidayName } from "../../../core/holidays/publicHolidays";
-import { restrictHolidayRegion } from "../../../core/places/restrictHolidayRegion";
+import {
+  formatHolidayName,
+  MUNICIPAL_HOLIDAY_NAMES,
+} from "../../../core/holidays/publicHolidays";
 import type { MunicipalHoliday } from "../../../models/Place";
 
 interface HolidayRegionFieldsProps {
@@ -70,11 +73,10 @@ export function HolidayRegionFields({
           <SwitchRow
             key={holiday}
             icon="bell-off-outline"
-            label={
-              getMunicipalHolidayName(holiday)[
-                i18n.language === "de" ? "de" : "en"
-              ]
-            }
+            label={formatHolidayName(
+              MUNICIPAL_HOLIDAY_NAMES[holiday],
+              i18n.language,
+            )}
             description={t("holidayRegion.municipalHolidayHint")}
             value={municipalHolidays.includes(holiday)}
             onChange={(isSilent) => changeHoliday(holiday, isSilent)}

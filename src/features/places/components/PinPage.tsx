@@ -5,7 +5,7 @@ import {
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
@@ -13,13 +13,12 @@ import { isOnlineAtom, useRuntime } from "../../../atoms/runtimeAtoms";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { LiveText } from "../../../components/LiveText";
-import { Row } from "../../../components/Row";
-import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
 import type { Town } from "../../../core/places/townCodec";
 import { searchTowns } from "../../../core/places/towns";
 import type { PlaceLocation } from "../placeForm";
 import { SearchField } from "./SearchField";
+import { TownResults } from "./TownResults";
 
 const GERMANY_CORNERS = [
   { lat: 47.3, lon: 5.9 },
@@ -122,29 +121,7 @@ export function PinPage({
           message={t("placeSearch.mapOffline")}
         />
       )}
-      {towns && (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {towns.length === 0 ? (
-            <Banner
-              icon="map-search-outline"
-              title={t("placeSearch.noResultTitle")}
-              message={t("placeSearch.noTown")}
-            />
-          ) : (
-            <RowGroup>
-              {towns.map((town, index) => (
-                <Row
-                  key={index}
-                  icon="city-variant-outline"
-                  label={town.name}
-                  description={t(`federalState.${town.federalState}`)}
-                  onPress={() => selectTown(town)}
-                />
-              ))}
-            </RowGroup>
-          )}
-        </ScrollView>
-      )}
+      {towns && <TownResults towns={towns} onSelect={selectTown} />}
       {MapView && !towns && (
         <View style={[styles.map, { backgroundColor: colors.surfaceVariant }]}>
           <MapView

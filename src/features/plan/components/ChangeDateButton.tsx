@@ -9,6 +9,7 @@ import { PlanLock } from "../../../components/PlanLock";
 import { Sheet } from "../../../components/Sheet";
 import { TimePickerDialog } from "../../../components/TimePickerDialog";
 import { NO_DATE_CHANGE } from "../../../core/planning/appointmentEdits";
+import { findDateChange } from "../../../core/planning/appointmentSelectors";
 import { getBerlinTime, toBerlinInstant } from "../../../core/time/berlinTime";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { useShowMessage } from "../../../hooks/useShowMessage";
@@ -51,9 +52,7 @@ export function ChangeDateButton({
       });
       return;
     }
-    const formerChange =
-      appointment.dateChanges.find((change) => change.date === date) ??
-      NO_DATE_CHANGE;
+    const formerChange = findDateChange(appointment, date) ?? NO_DATE_CHANGE;
     // A time that cannot be reached removes the day, and with it every other way back.
     if ((await dispatchChanges(changes)) && changes.arriveAt) {
       showMessage({

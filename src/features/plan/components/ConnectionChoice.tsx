@@ -11,6 +11,7 @@ import { RowGroup } from "../../../components/RowGroup";
 import { Skeleton } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { formatBufferMinutes, formatLine } from "../../../core/i18n/format";
+import { findDateChange } from "../../../core/planning/appointmentSelectors";
 import { isSelfPaced } from "../../../core/planning/connections";
 import { listConnectionOptions } from "../../../core/planning/nextConnections";
 import {
@@ -46,9 +47,7 @@ export function ConnectionChoice({
   );
   const { appointmentId, arriveByMs, date, plan } = occurrence;
   const hasChoice = resolveDateRules(appointment, date).departAt !== null;
-  const hasDateChoice = appointment.dateChanges.some(
-    (change) => change.date === date && change.departAt !== null,
-  );
+  const hasDateChoice = Boolean(findDateChange(appointment, date)?.departAt);
   const [isForEveryDate, setIsForEveryDate] = useState(
     hasChoice && !hasDateChoice,
   );

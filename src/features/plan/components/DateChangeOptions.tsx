@@ -11,6 +11,7 @@ import {
   changeDate,
   NO_DATE_CHANGE,
 } from "../../../core/planning/appointmentEdits";
+import { findDateChange } from "../../../core/planning/appointmentSelectors";
 import { findRoute, listOriginPlaceIds } from "../../../core/planning/routes";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import {
@@ -112,7 +113,7 @@ export function DateChangeOptions({
           onPress={onSkip}
         />
       )}
-      {appointment.dateChanges.some((change) => change.date === date) && (
+      {findDateChange(appointment, date) && (
         <Row
           icon="restore"
           label={t("dateChange.reset")}

@@ -5,8 +5,8 @@ import { useAppTheme } from "../../../app/theme";
 import { Chip } from "../../../components/Chip";
 import { hasPlan } from "../../../core/occurrence/occurrenceSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
+import { SILENCE_ICONS } from "../planIcons";
 import { PlanBufferChip } from "./PlanBufferChip";
-import { SILENCE_ICONS } from "./silenceIcons";
 
 interface OccurrenceChipProps {
   occurrence: Occurrence;

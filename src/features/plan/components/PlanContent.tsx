@@ -12,6 +12,7 @@ import { RowGroup } from "../../../components/RowGroup";
 import { Sheet } from "../../../components/Sheet";
 import { WeatherHint } from "../../../components/WeatherHint";
 import { isBeforeDeparture } from "../../../core/occurrence/occurrenceSelectors";
+import { findDateChange } from "../../../core/planning/appointmentSelectors";
 import { isSelfPaced } from "../../../core/planning/connections";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import type { Appointment } from "../../../models/Appointment";
@@ -44,10 +45,9 @@ export function PlanContent({
   >(null);
   const { date, destination, origin, plan } = occurrence;
   const { arriveAt, departAt } = resolveDateRules(appointment, date);
-  const isTripChanged = appointment.dateChanges.some(
-    (change) =>
-      change.date === date &&
-      (change.arriveAt ?? change.originPlaceId) !== null,
+  const dateChange = findDateChange(appointment, date);
+  const isTripChanged = Boolean(
+    dateChange?.arriveAt ?? dateChange?.originPlaceId,
   );
   const hasRide = !isSelfPaced(plan.connection.legs[0]);
   const closeSheet = () => setOpenSheet(null);

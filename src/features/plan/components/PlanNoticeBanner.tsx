@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { appointmentsAtom } from "../../../atoms/stateAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import { formatNotices } from "../../../core/planning/planTexts";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { PlanNotice } from "../../../models/PlanningState";
@@ -21,8 +22,9 @@ export function PlanNoticeBanner({
   const dispatchEvent = useDispatchEvent();
   const today = useAtomValue(todayAtom);
   const [{ appointmentId }] = notices;
-  const appointment = useAtomValue(appointmentsAtom).find(
-    ({ id }) => id === appointmentId,
+  const appointment = findAppointment(
+    useAtomValue(appointmentsAtom),
+    appointmentId,
   );
   const { title, body } = formatNotices(
     t,

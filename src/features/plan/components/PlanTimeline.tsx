@@ -14,6 +14,7 @@ import { MINUTE_MS } from "../../../core/time/units";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import type { PlanNotice } from "../../../models/PlanningState";
 import { getShownArrivalMs } from "../getShownArrivalMs";
+import { WAKE_MODE_ICONS } from "../planIcons";
 import { PlanBufferChip } from "./PlanBufferChip";
 import { RideRows } from "./RideRows";
 
@@ -66,7 +67,7 @@ export function PlanTimeline({
             count: steps.length,
             duration: formatSpan(plan.wakeAtMs, plan.leaveAtMs),
           })}
-          icon={wakeMode === "alarm" ? "alarm" : "bell-outline"}
+          icon={WAKE_MODE_ICONS[wakeMode]}
           rail="wait"
         />
         <TimelineRow

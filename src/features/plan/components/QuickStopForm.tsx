@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
-import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { MinuteStepper } from "../../../components/MinuteStepper";
 import { RadioList } from "../../../components/RadioList";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { formatBufferMinutes, formatDuration } from "../../../core/i18n/format";
+import { findPlace } from "../../../core/places/placeSelectors";
 import { isSelfPaced } from "../../../core/planning/connections";
 import {
   checkQuickStop,
@@ -19,9 +19,14 @@ import {
 } from "../../../core/planning/quickStop";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { toPlaceOption } from "../../places/toPlaceOption";
 
 const DEFAULT_DURATION_MIN = 5;
 const MAX_DURATION_MIN = 60;
+const WAY_ICONS = {
+  beforeRide: "bus-stop",
+  afterRide: "flag-checkered",
+} as const;
 
 interface QuickStopFormProps {
   occurrence: OccurrenceWithPlan;
@@ -78,7 +83,7 @@ export function QuickStopForm({
   const [selection, setSelection] = useState<string>(ways[0]);
 
   const location =
-    places.find(({ id }) => id === selection) ??
+    findPlace(places, selection) ??
     ways.find((way) => way === selection) ??
     ways[0];
   const answer = checkQuickStop(occurrence, { durationMin, location }, nowMs);
@@ -112,16 +117,9 @@ export function QuickStopForm({
           ...ways.map((way) => ({
             value: way,
             label: t(`quickStop.${way}`),
-            icon:
-              way === "beforeRide"
-                ? ("bus-stop" as const)
-                : ("flag-checkered" as const),
+            icon: WAY_ICONS[way],
           })),
-          ...places.map(({ id, name, kind }) => ({
-            value: id,
-            label: name,
-            icon: PLACE_KIND_ICONS[kind],
-          })),
+          ...places.map(toPlaceOption),
         ]}
         value={selection}
         onChange={setSelection}

@@ -11,7 +11,7 @@ import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { Occurrence } from "../../../models/Occurrence";
 import type { Silence } from "../../../models/Plan";
 import { useRingAnyway } from "../hooks/useRingAnyway";
-import { SILENCE_ICONS } from "./silenceIcons";
+import { SILENCE_ICONS } from "../planIcons";
 
 interface SilentDayProps {
   occurrence: Occurrence;

@@ -7,6 +7,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { formatDate } from "../../../core/i18n/format";
 import { hasPlan } from "../../../core/occurrence/occurrenceSelectors";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import type { ScreenProps } from "../../../navigation/routeTypes";
 import { ChangeDateButton } from "../components/ChangeDateButton";
 import { PlanContent } from "../components/PlanContent";
@@ -24,8 +25,9 @@ export function PlanDetailScreen({
   const occurrence = useAtomValue(occurrencesAtom).find(
     ({ id }) => id === occurrenceId,
   );
-  const appointment = useAtomValue(appointmentsAtom).find(
-    ({ id }) => id === occurrence?.appointmentId,
+  const appointment = findAppointment(
+    useAtomValue(appointmentsAtom),
+    occurrence?.appointmentId,
   );
 
   const handleRingAction = useEffectEvent(() => {

@@ -1,7 +1,4 @@
-import {
-  RequestRefusedError,
-  ServerUnavailableError,
-} from "../api/requestJson";
+import { RequestRefusedError, ServerUnavailableError } from "./requestJson";
 
 /** Null if the server is unavailable or refuses. Any other error is a fault, and is thrown on. */
 export async function resolveOrNull<Result>(
