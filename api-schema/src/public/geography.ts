@@ -50,13 +50,32 @@ export function roundPosition({ lat, lon }: Coordinate): Coordinate {
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export const METERS_PER_DEGREE_LAT = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
+
+/** The length of a degree of longitude at `lat`, as a share of a degree of latitude. */
+export function getLonScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** The position at an offset of up to some kilometres from `origin`. */
+export function offsetCoordinate(
+  origin: Coordinate,
+  eastMeters: number,
+  northMeters: number,
+): Coordinate {
+  return {
+    lat: origin.lat + northMeters / METERS_PER_DEGREE_LAT,
+    lon:
+      origin.lon +
+      eastMeters / (METERS_PER_DEGREE_LAT * getLonScale(origin.lat)),
+  };
+}
+
 /** Great-circle distance by the haversine formula. */
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const cosineProduct =
-    Math.cos(from.lat * RADIANS_PER_DEGREE) *
-    Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const cosineProduct = getLonScale(from.lat) * getLonScale(to.lat);
   const haversine = latSine ** 2 + cosineProduct * lonSine ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }

@@ -1,6 +1,8 @@
 import {
   type Coordinate,
   getDistanceMeters,
+  getLonScale,
+  METERS_PER_DEGREE_LAT,
 } from "@startklar/api-schema/public";
 
 import { createRadiusSearch, type RadiusSearch } from "../createRadiusSearch";
@@ -23,7 +25,6 @@ import { splitNormalizedWords, splitWords } from "./searchTerms";
 import { buildTermIndex, type TermIndex } from "./termIndex";
 import { WordMatcher } from "./WordMatcher";
 
-const METERS_PER_DEGREE_LAT = 111_195;
 const RESULT_LIMIT = 10;
 const MAX_QUERY_WORD_COUNT = 10;
 const TOWN_RADIUS_METERS = 15_000;
@@ -155,7 +156,7 @@ export class PlaceIndex {
       allowsTypos,
     );
     const metersPerDegreeLon =
-      METERS_PER_DEGREE_LAT * Math.cos(((position?.lat ?? 0) * Math.PI) / 180);
+      METERS_PER_DEGREE_LAT * getLonScale(position?.lat ?? 0);
     const best: { entryIndex: number; score: number }[] = [];
     let minScore = -Infinity;
     for (const entryIndex of entryIndexes) {

@@ -47,7 +47,11 @@ function findRegions(cellKeys: number[]): number[][] {
     const region = [seedKey];
     for (const key of region) {
       const neighbourKeys = NEIGHBOUR_OFFSETS.map((offset) => key + offset);
-      region.push(...neighbourKeys.filter((k) => unvisitedKeys.delete(k)));
+      region.push(
+        ...neighbourKeys.filter((neighbourKey) =>
+          unvisitedKeys.delete(neighbourKey),
+        ),
+      );
     }
     regions.push(region);
   }
@@ -88,7 +92,9 @@ export function checkCoverage(
     .map(([key]) => key);
   const [largestLoss] = findRegions(lostKeys)
     .map((keys) => ({ keys, area: mergeCells(activeCells, keys) }))
-    .sort((a, b) => b.area.stations.length - a.area.stations.length);
+    .sort(
+      (left, right) => right.area.stations.length - left.area.stations.length,
+    );
   const minStationCount = Math.min(
     MIN_REGION_STATION_COUNT,
     active.stationNames.length * MIN_REGION_STATION_SHARE,

@@ -1,10 +1,11 @@
+import { DAY_MS } from "../../shared/timeUnits";
+
 /** Dates are epoch days: whole days since 1970-01-01. */
 export const SECONDS_PER_DAY = 86_400;
-const MS_PER_DAY = SECONDS_PER_DAY * 1000;
 const EPOCH_WEEKDAY_INDEX = 3;
 
 export function formatIsoDate(epochDay: number): string {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Converts the number `YYYYMMDD`; returns null if it is no calendar date. */
@@ -14,7 +15,7 @@ export function toEpochDay(compactDate: number): number | null {
   const date = new Date(Date.UTC(year, monthIndex, compactDate % 100));
   const isValid =
     year >= 1000 && year <= 9999 && date.getUTCMonth() === monthIndex;
-  return isValid ? date.getTime() / MS_PER_DAY : null;
+  return isValid ? date.getTime() / DAY_MS : null;
 }
 
 /** Bit 0 is Monday. */

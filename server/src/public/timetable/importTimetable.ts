@@ -126,7 +126,10 @@ export async function importTimetable({
     validUntil: formatIsoDate(metadata.lastDay),
     stationCount: arrays.stationNames.length,
     tripCount: arrays.tripStartsSec.length,
-    stopTimeCount: arrays.stationStopTimeCounts.reduce((a, b) => a + b, 0),
+    stopTimeCount: arrays.stationStopTimeCounts.reduce(
+      (sum, count) => sum + count,
+      0,
+    ),
     skippedRows: skipLog.getEntries(),
   };
 }

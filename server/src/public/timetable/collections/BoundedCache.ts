@@ -1,12 +1,13 @@
 /** Holds at most `maxSize` computed values, and is emptied when it is full. */
-export class BoundedCache<Key, Value> {
+export class BoundedCache<Key, Value extends {} | null> {
   private readonly values = new Map<Key, Value>();
 
   constructor(private readonly maxSize: number) {}
 
   getOrCompute(key: Key, computeValue: () => Value): Value {
-    if (this.values.has(key)) {
-      return this.values.get(key) as Value;
+    const cachedValue = this.values.get(key);
+    if (cachedValue !== undefined) {
+      return cachedValue;
     }
     if (this.values.size >= this.maxSize) {
       this.values.clear();

@@ -36,16 +36,28 @@ export class GroupedRows {
     return chunk[(row % CHUNK_ROW_COUNT) * this.stride + column];
   }
 
+  hasEqualValues(firstRow: number, secondRow: number, column: number): boolean {
+    return this.getValue(firstRow, column) === this.getValue(secondRow, column);
+  }
+
   /** The row indexes of `group`, ascending by the first column. */
   getSortedRows(group: number): number[] {
     const rows: number[] = [];
+    let isSorted = true;
+    let nextKey = Infinity;
     let row = this.lastRows[group];
     while (row !== NO_ROW) {
       rows.push(row);
+      const key = this.getValue(row, 0);
+      isSorted &&= key <= nextKey;
+      nextKey = key;
       row = this.getValue(row, this.stride - 1);
     }
-    return rows
-      .reverse()
-      .sort((left, right) => this.getValue(left, 0) - this.getValue(right, 0));
+    rows.reverse();
+    return isSorted
+      ? rows
+      : rows.sort(
+          (left, right) => this.getValue(left, 0) - this.getValue(right, 0),
+        );
   }
 }

@@ -1,11 +1,10 @@
 import {
   type Coordinate,
   getDistanceMeters,
+  getLonScale,
+  METERS_PER_DEGREE_LAT,
 } from "@startklar/api-schema/public";
 import KDBush from "kdbush";
-
-/** Rounded down, so that a bounding box is never too small. */
-const METERS_PER_DEGREE = 111_000;
 
 /** Radius search over points given as parallel arrays of degrees. */
 export class SpatialIndex {
@@ -25,9 +24,9 @@ export class SpatialIndex {
   /** Indexes of the points within `radiusMeters`, nearest first. */
   findWithin(center: Coordinate, radiusMeters: number): number[] {
     const { lat, lon } = center;
-    const latDelta = radiusMeters / METERS_PER_DEGREE;
+    const latDelta = radiusMeters / METERS_PER_DEGREE_LAT;
     const polarLat = Math.min(Math.abs(lat) + latDelta, 90);
-    const lonDelta = latDelta / Math.cos((polarLat * Math.PI) / 180);
+    const lonDelta = latDelta / getLonScale(polarLat);
     return this.tree
       .range(lon - lonDelta, lat - latDelta, lon + lonDelta, lat + latDelta)
       .map((index) => ({

@@ -82,7 +82,9 @@ export class TransferRules {
     }
     const getRank = (rule: TransferRule) =>
       Number(rule.from.stop === from.stop) + Number(rule.to.stop === to.stop);
-    const topRank = Math.max(...rules.filter((r) => !isScoped(r)).map(getRank));
+    const topRank = Math.max(
+      ...rules.filter((rule) => !isScoped(rule)).map(getRank),
+    );
     return rules
       .filter((rule) => isScoped(rule) || getRank(rule) === topRank)
       .reduce((maxSec, rule) => Math.max(maxSec, rule.minDurationSec), 0);

@@ -91,15 +91,13 @@ class TripCollector implements CollectedTrips {
   /** The trip's rows in driving order; a row that repeats the previous one is dropped. */
   private getDistinctRows(feedTrip: number): number[] {
     const { stopTimes } = this.feed;
-    const isEqual = (left: number, right: number, column: number) =>
-      stopTimes.getValue(left, column) === stopTimes.getValue(right, column);
     return stopTimes
       .getSortedRows(feedTrip)
       .filter(
         (row, index, rows) =>
           index === 0 ||
-          !isEqual(row, rows[index - 1], STOP_SEQUENCE) ||
-          !isEqual(row, rows[index - 1], ENCODED_CALL),
+          !stopTimes.hasEqualValues(row, rows[index - 1], STOP_SEQUENCE) ||
+          !stopTimes.hasEqualValues(row, rows[index - 1], ENCODED_CALL),
       );
   }
 

@@ -1,3 +1,4 @@
+import { groupIndexes } from "../collections/groupIndexes";
 import { getWeekdayBit } from "../epochDays";
 import type { FeedService } from "../gtfs/readServices";
 import type { ArraysOf } from "../storage/TimetableData";
@@ -23,36 +24,57 @@ export function getServiceRange(service: FeedService): DayRange | null {
   if (!hasActiveDay(service)) {
     return null;
   }
-  const days = [...service.exceptions]
-    .filter(([, isActive]) => isActive)
-    .map(([day]) => day);
-  if (service.startDay <= service.endDay) {
-    days.push(service.startDay, service.endDay);
-  }
-  days.sort((left, right) => left - right);
-  return { firstDay: days[0], lastDay: days[days.length - 1] };
+  const { endDay, exceptions, startDay } = service;
+  const range =
+    startDay <= endDay
+      ? { firstDay: startDay, lastDay: endDay }
+      : { firstDay: Infinity, lastDay: -Infinity };
+  exceptions.forEach((isActive, day) => {
+    if (isActive) {
+      range.firstDay = Math.min(range.firstDay, day);
+      range.lastDay = Math.max(range.lastDay, day);
+    }
+  });
+  return range;
+}
+
+function compileExceptions(services: FeedService[]): ArraysOf<"exception"> {
+  const days: number[] = [];
+  const serviceIndexes: number[] = [];
+  const activeFlags: number[] = [];
+  services.forEach(({ exceptions }, service) =>
+    exceptions.forEach((isActive, day) => {
+      days.push(day);
+      serviceIndexes.push(service);
+      activeFlags.push(Number(isActive));
+    }),
+  );
+  const exceptionDays = new Int32Array(days).sort();
+  const firstDay = exceptionDays.at(0) ?? 0;
+  const lastDay = exceptionDays.at(-1) ?? 0;
+  const { members: rowsByDay } = groupIndexes(
+    days.map((day) => day - firstDay),
+    lastDay - firstDay + 1,
+  );
+  return {
+    exceptionDays,
+    exceptionServices: rowsByDay.map((row) => serviceIndexes[row]),
+    exceptionActiveFlags: new Uint8Array(
+      rowsByDay.map((row) => activeFlags[row]),
+    ),
+  };
 }
 
 export function compileServices(
   services: FeedService[],
 ): ArraysOf<"service" | "exception"> {
-  const exceptions = services
-    .flatMap((feedService, service) =>
-      Array.from(feedService.exceptions, ([day, isActive]) => ({
-        day,
-        service,
-        isActive,
-      })),
-    )
-    .sort((left, right) => left.day - right.day);
   return {
-    serviceWeekdayMasks: Uint8Array.from(services, (s) => s.weekdayMask),
-    serviceStartDays: Int32Array.from(services, (s) => s.startDay),
-    serviceEndDays: Int32Array.from(services, (s) => s.endDay),
-    exceptionDays: Int32Array.from(exceptions, (e) => e.day),
-    exceptionServices: Int32Array.from(exceptions, (e) => e.service),
-    exceptionActiveFlags: Uint8Array.from(exceptions, (e) =>
-      Number(e.isActive),
+    serviceWeekdayMasks: Uint8Array.from(
+      services,
+      (service) => service.weekdayMask,
     ),
+    serviceStartDays: Int32Array.from(services, (service) => service.startDay),
+    serviceEndDays: Int32Array.from(services, (service) => service.endDay),
+    ...compileExceptions(services),
   };
 }

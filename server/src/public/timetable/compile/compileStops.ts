@@ -31,7 +31,9 @@ export function compileStops(
   for (const call of callSequences.toArrays().elements) {
     servedFlags[decodeStop(call)] = 1;
   }
-  const servedVariants = [...variants.keys()].filter((v) => servedFlags[v]);
+  const servedVariants = [...variants.keys()].filter(
+    (variant) => servedFlags[variant],
+  );
   const stations = groupStations(
     feed,
     servedVariants.map((variant) => feed.stops[variants[variant].stop]),

@@ -12,7 +12,7 @@ import type {
 import { computeFeedVersion } from "../storage/timetableFile";
 import { buildPatterns } from "./buildPatterns";
 import { type CollectedTrips, collectTrips } from "./collectTrips";
-import { compileCalls, compileTrips } from "./compilePatterns";
+import { compileCalls } from "./compileCalls";
 import {
   compileServices,
   type DayRange,
@@ -20,6 +20,7 @@ import {
 } from "./compileServices";
 import { compileStops } from "./compileStops";
 import { compileTransfers } from "./compileTransfers";
+import { compileTrips } from "./compileTrips";
 import { TransferRules } from "./TransferRules";
 
 function buildMetadata(

@@ -82,7 +82,10 @@ function mergeNamesakes(groups: DeclaredGroup[]): StopGroup[] {
 }
 
 function checkDensity(center: StopGroup, neighbours: StopGroup[]): void {
-  const stopCount = neighbours.reduce((sum, g) => sum + g.members.length, 0);
+  const stopCount = neighbours.reduce(
+    (sum, { members }) => sum + members.length,
+    0,
+  );
   if (stopCount > MAX_NEIGHBOUR_STOP_COUNT) {
     throw new FeedError(
       `${stopCount} stops lie within ${LOOSE_STOP_RADIUS_METERS} m of "${center.name}"; the limit is ${MAX_NEIGHBOUR_STOP_COUNT}`,

@@ -40,8 +40,9 @@ function getLast<T>(items: T[]): T {
 
 /** Turns the router's journeys into the connections of the API. */
 export class ConnectionBuilder {
-  private readonly texts: TextPool;
+  private readonly textPool: TextPool;
   private readonly polylines: PolylineBuilder;
+  private readonly texts = new BoundedCache<number, string>(MAX_CACHED_COUNT);
   private readonly instants = new BoundedCache<number, string>(
     MAX_CACHED_COUNT,
   );
@@ -55,7 +56,7 @@ export class ConnectionBuilder {
     private readonly calendar: ServiceCalendar,
   ) {
     this.tripTimes = new TripTimes(data.arrays);
-    this.texts = getTextPool(data.arrays, "text");
+    this.textPool = getTextPool(data.arrays, "text");
     this.polylines = new PolylineBuilder(data.arrays);
   }
 
@@ -84,17 +85,15 @@ export class ConnectionBuilder {
     const { day, trip } = ride;
     const route = arrays.tripRoutes[trip];
     const stopTimes = this.buildStopTimes(ride);
-    const color = this.texts.getText(arrays.routeColors[route]);
-    const polyline = this.polylines.getPolyline(ride);
     return {
       mode: transitModeSchema.options[arrays.routeModes[route]],
       tripId: formatTripId({ feedVersion, epochDay: day.epochDay, trip }),
-      routeName: this.texts.getText(arrays.routeNames[route]),
+      routeName: this.getText(arrays.routeNames[route]),
       headsign: this.getHeadsign(ride),
-      ...(color && { color }),
+      color: this.getText(arrays.routeColors[route]) || undefined,
       departureAt: stopTimes[0].time,
       arrivalAt: getLast(stopTimes).time,
-      ...(polyline && { polyline }),
+      polyline: this.polylines.getPolyline(ride) ?? undefined,
       stopTimes,
     };
   }
@@ -146,8 +145,8 @@ export class ConnectionBuilder {
     const position = boardingCall - arrays.patternCallOffsets[pattern];
     const detailIndex = arrays.tripDetailIndexes[trip] + position * 2;
     return (
-      this.texts.getText(arrays.callDetails[detailIndex + 1]) ||
-      this.texts.getText(arrays.tripHeadsigns[trip]) ||
+      this.getText(arrays.callDetails[detailIndex + 1]) ||
+      this.getText(arrays.tripHeadsigns[trip]) ||
       this.getStationOfCall(arrays.patternCallOffsets[pattern + 1] - 1).stopName
     );
   }
@@ -157,9 +156,13 @@ export class ConnectionBuilder {
     const station = arrays.stopStations[arrays.callStops[call]];
     return this.stations.getOrCompute(station, () => {
       const { lat, lon } = getStationCoordinate(arrays, station);
-      const stopName = this.texts.getText(arrays.stationNames[station]);
+      const stopName = this.getText(arrays.stationNames[station]);
       return { stopId: formatStopId({ lat, lon }), stopName, lat, lon };
     });
+  }
+
+  private getText(index: number): string {
+    return this.texts.getOrCompute(index, () => this.textPool.getText(index));
   }
 
   private getInstant(epochSec: number): string {

@@ -17,11 +17,11 @@ const MAX_MATCHING_COST = 2_000_000;
 function getPosition(points: Int32Array, location: number): [number, number] {
   const before = Math.floor(location) * 2;
   const after = Math.ceil(location) * 2;
-  const interpolate = (axis: number) =>
-    (points[before + axis] +
-      (points[after + axis] - points[before + axis]) * (location % 1)) /
-    SHAPE_UNITS_PER_DEGREE;
-  return [interpolate(0), interpolate(1)];
+  const share = location % 1;
+  const lat = points[before] + (points[after] - points[before]) * share;
+  const lon =
+    points[before + 1] + (points[after + 1] - points[before + 1]) * share;
+  return [lat / SHAPE_UNITS_PER_DEGREE, lon / SHAPE_UNITS_PER_DEGREE];
 }
 
 /** Cuts the part of a ride out of its trip's shape. */
@@ -29,24 +29,24 @@ export class PolylineBuilder {
   private readonly stopLocations = new BoundedCache<string, (number | null)[]>(
     MAX_CACHED_COUNT,
   );
-  private readonly polylines = new BoundedCache<string, string | undefined>(
+  private readonly polylines = new BoundedCache<string, string | null>(
     MAX_CACHED_COUNT,
   );
 
   constructor(private readonly arrays: TimetableArrays) {}
 
-  /** Returns undefined if the trip has no shape that fits its stops. */
-  getPolyline(ride: Ride): string | undefined {
+  /** Returns null if the trip has no shape that fits its stops. */
+  getPolyline(ride: Ride): string | null {
     const shape = this.arrays.tripShapes[ride.trip];
     return shape < 0
-      ? undefined
+      ? null
       : this.polylines.getOrCompute(
           `${shape} ${ride.boardingCall} ${ride.alightingCall}`,
           () => this.buildPolyline(shape, ride),
         );
   }
 
-  private buildPolyline(shape: number, ride: Ride): string | undefined {
+  private buildPolyline(shape: number, ride: Ride): string | null {
     const { patternCallOffsets, shapeOffsets, shapePoints, tripPatterns } =
       this.arrays;
     const pattern = tripPatterns[ride.trip];
@@ -61,13 +61,14 @@ export class PolylineBuilder {
     const start = locations[ride.boardingCall - patternCallOffsets[pattern]];
     const end = locations[ride.alightingCall - patternCallOffsets[pattern]];
     if (typeof start !== "number" || typeof end !== "number" || start >= end) {
-      return undefined;
+      return null;
     }
     const path = [getPosition(points, start)];
     for (let location = Math.floor(start) + 1; location < end; location++) {
       path.push(getPosition(points, location));
     }
-    return encode([...path, getPosition(points, end)]);
+    path.push(getPosition(points, end));
+    return encode(path);
   }
 
   private locateStops(points: Int32Array, trip: number): (number | null)[] {

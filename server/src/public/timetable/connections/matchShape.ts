@@ -1,4 +1,4 @@
-import type { Coordinate } from "@startklar/api-schema/public";
+import { type Coordinate, getLonScale } from "@startklar/api-schema/public";
 
 import { SHAPE_UNITS_PER_DEGREE } from "../storage/TimetableData";
 
@@ -19,7 +19,7 @@ function projectStop(points: Int32Array, stop: Coordinate): Projection {
   const shares = new Float32Array(segmentCount);
   const lengths = new Float32Array(segmentCount);
   const distances = new Float32Array(segmentCount);
-  const lonScale = Math.cos((stop.lat * Math.PI) / 180);
+  const lonScale = getLonScale(stop.lat);
   for (let segment = 0; segment < segmentCount; segment++) {
     const lat = points[segment * 2];
     const lon = points[segment * 2 + 1];
@@ -48,10 +48,12 @@ function extendMatch(
   previous: Projection,
   current: Projection,
 ) {
+  const costs = new Float32Array(previousCosts.length);
   const previousSegments = new Int32Array(previousCosts.length);
   let bestEarlierSegment = 0;
   let bestEarlierCost = Infinity;
-  const costs = previousCosts.map((previousCost, segment) => {
+  for (let segment = 0; segment < costs.length; segment++) {
+    const previousCost = previousCosts[segment];
     const backwardLength = previous.lengths[segment] - current.lengths[segment];
     const sameSegmentCost = previousCost + Math.max(backwardLength, 0);
     const cost = Math.min(sameSegmentCost, bestEarlierCost);
@@ -61,8 +63,8 @@ function extendMatch(
       bestEarlierCost = previousCost;
       bestEarlierSegment = segment;
     }
-    return cost + current.distances[segment];
-  });
+    costs[segment] = cost + current.distances[segment];
+  }
   return { costs, previousSegments };
 }
 
@@ -86,7 +88,8 @@ export function matchShape(
     );
   }
   const { costs } = matches[matches.length - 1];
-  const segments = [costs.indexOf(costs.reduce((a, b) => Math.min(a, b)))];
+  const minCost = costs.reduce((left, right) => Math.min(left, right));
+  const segments = [costs.indexOf(minCost)];
   for (const { previousSegments } of matches.reverse()) {
     segments.unshift(previousSegments[segments[0]]);
   }

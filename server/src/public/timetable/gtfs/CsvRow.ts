@@ -33,6 +33,8 @@ export class CsvRow {
   /** The byte range that `selectField` selected. */
   private start = 0;
   private end = 0;
+  /** By `YYYYMMDD`. A file repeats few dates in many rows. */
+  private readonly epochDays = new Map<number, number>();
 
   constructor(
     private readonly fileName: string,
@@ -143,12 +145,16 @@ export class CsvRow {
 
   getEpochDay(columnName: string): number {
     this.selectField(columnName);
-    const epochDay = toEpochDay(
-      parseDigits(this.tokenizer.buffer, this.start, this.end),
+    const compactDate = parseDigits(
+      this.tokenizer.buffer,
+      this.start,
+      this.end,
     );
+    const epochDay = this.epochDays.get(compactDate) ?? toEpochDay(compactDate);
     if (epochDay === null) {
       throw this.createError(columnName, "a date as YYYYMMDD");
     }
+    this.epochDays.set(compactDate, epochDay);
     return epochDay;
   }
 

@@ -30,7 +30,10 @@ export class SkipLog {
     const entries = this.getEntries()
       .filter(({ firstLocation }) => firstLocation.fileName === fileName)
       .sort((left, right) => right.rowCount - left.rowCount);
-    const skippedCount = entries.reduce((sum, e) => sum + e.rowCount, 0);
+    const skippedCount = entries.reduce(
+      (sum, { rowCount }) => sum + rowCount,
+      0,
+    );
     if (skippedCount * 2 > totalRowCount) {
       throw new FeedError(
         `${entries[0].reason}; ${skippedCount} of the file's ${totalRowCount} rows are unusable, so the feed is incomplete`,

@@ -1,10 +1,11 @@
 import { createWriteStream } from "node:fs";
 import { pipeline } from "node:stream/promises";
 
+import { HOUR_MS } from "../../../shared/timeUnits";
 import { FeedError } from "./FeedError";
 import { checkSize } from "./feedLimits";
 
-const DOWNLOAD_TIMEOUT_MS = 60 * 60 * 1000;
+const DOWNLOAD_TIMEOUT_MS = HOUR_MS;
 
 interface DownloadOptions {
   url: string;

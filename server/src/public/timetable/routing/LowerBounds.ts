@@ -1,4 +1,4 @@
-import { SparseMap } from "../collections/SparseMap";
+import { SparseSet } from "../collections/SparseSet";
 import type { TimetableArrays } from "../storage/TimetableData";
 import { RoundLabels, UNREACHABLE_SEC } from "./RoundLabels";
 import type { SearchScope } from "./SearchScope";
@@ -21,9 +21,9 @@ export class LowerBounds {
   readonly afterBoarding: RoundLabels;
   /** From departing at a call, whether boarding there or staying on. */
   readonly afterCall: RoundLabels;
-  private readonly patterns: SparseMap<true>;
-  private readonly boardingStops: SparseMap<true>;
-  private readonly alightingStops: SparseMap<true>;
+  private readonly patterns: SparseSet;
+  private readonly boardingStops: SparseSet;
+  private readonly alightingStops: SparseSet;
 
   constructor(
     private readonly arrays: TimetableArrays,
@@ -34,9 +34,9 @@ export class LowerBounds {
     this.afterAlighting = new RoundLabels(stopCount);
     this.afterBoarding = new RoundLabels(stopCount);
     this.afterCall = new RoundLabels(arrays.callStops.length);
-    this.patterns = new SparseMap(patternCount);
-    this.boardingStops = new SparseMap(stopCount);
-    this.alightingStops = new SparseMap(stopCount);
+    this.patterns = new SparseSet(patternCount);
+    this.boardingStops = new SparseSet(stopCount);
+    this.alightingStops = new SparseSet(stopCount);
   }
 
   compute(): void {
@@ -46,7 +46,7 @@ export class LowerBounds {
     this.alightingStops.clear();
     for (const stop of this.scope.destinationStops) {
       this.afterAlighting.improve(stop, 0, 0);
-      this.alightingStops.set(stop, true);
+      this.alightingStops.add(stop);
     }
     for (const round of [0, 1]) {
       this.selectPatterns(this.alightingStops, this.arrays.callAlightingFlags);
@@ -61,18 +61,17 @@ export class LowerBounds {
   }
 
   /** Selects the patterns that run in the window and have a flagged call at one of `stops`. */
-  private selectPatterns(stops: SparseMap<true>, callFlags: Uint8Array): void {
+  private selectPatterns(stops: SparseSet, callFlags: Uint8Array): void {
     const { callPatterns, stopCallOffsets, stopCalls } = this.arrays;
-    this.patterns.clear();
+    const { patterns, scope } = this;
+    patterns.clear();
     for (let index = 0; index < stops.size; index++) {
       const stop = stops.keys[index];
       for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
         const call = stopCalls[i];
-        if (
-          callFlags[call] &&
-          this.scope.isPatternRunning(callPatterns[call])
-        ) {
-          this.patterns.set(callPatterns[call], true);
+        const pattern = callPatterns[call];
+        if (scope.isPatternRunning(pattern) && callFlags[call]) {
+          patterns.add(pattern);
         }
       }
     }
@@ -80,9 +79,7 @@ export class LowerBounds {
 
   private selectFirstRidePatterns(): void {
     this.boardingStops.clear();
-    this.scope.originStops.forEach((stop) =>
-      this.boardingStops.set(stop, true),
-    );
+    this.scope.originStops.forEach((stop) => this.boardingStops.add(stop));
     this.selectPatterns(this.boardingStops, this.arrays.callBoardingFlags);
   }
 
@@ -100,14 +97,14 @@ export class LowerBounds {
         call++;
       }
       while (++call < endCall) {
-        alightingStops.set(callStops[call], true);
+        alightingStops.add(callStops[call]);
       }
     }
     boardingStops.clear();
     for (let index = 0; index < alightingStops.size; index++) {
       const stop = alightingStops.keys[index];
       for (let i = transferOffsets[stop]; i < transferOffsets[stop + 1]; i++) {
-        boardingStops.set(transferTargets[i], true);
+        boardingStops.add(transferTargets[i]);
       }
     }
     this.selectPatterns(boardingStops, this.arrays.callBoardingFlags);
@@ -139,7 +136,7 @@ export class LowerBounds {
         callBoardingFlags[call] &&
         this.afterBoarding.improve(stop, round, boundSec)
       ) {
-        this.boardingStops.set(stop, true);
+        this.boardingStops.add(stop);
       }
       if (callAlightingFlags[call]) {
         const remainingSec = this.afterAlighting.get(stop, round);
@@ -164,7 +161,7 @@ export class LowerBounds {
             boundSec + durationsSec[i],
           )
         ) {
-          this.alightingStops.set(sources[i], true);
+          this.alightingStops.add(sources[i]);
         }
       }
     }

@@ -141,7 +141,7 @@ export class RangeRaptor {
   }
 
   private boardAt(call: number, round: number, boarding: Boarding): void {
-    const { arrays, bounds } = this;
+    const { arrays, bounds, scope } = this;
     const { lastNewDepartureSec, previous, readySec } = boarding;
     const latestSec = Math.min(
       lastNewDepartureSec,
@@ -153,7 +153,8 @@ export class RangeRaptor {
     const pattern = arrays.callPatterns[call];
     const position = call - arrays.patternCallOffsets[pattern];
     // Trips of different service days may overtake each other, so each day has its own earliest.
-    for (const day of this.scope.days) {
+    for (let i = scope.getFirstDayIndex(pattern); i < scope.days.length; i++) {
+      const day = scope.days[i];
       const trip = this.tripTimes.findEarliestTrip(
         day,
         pattern,

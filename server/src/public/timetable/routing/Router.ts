@@ -31,11 +31,8 @@ export class Router {
     scope.reset(request);
     bounds.compute();
     this.originCalls = scope
-      .listCalls(scope.originStops)
-      .filter(
-        (call) =>
-          callBoardingFlags[call] && this.getBoundSec(call) < UNREACHABLE_SEC,
-      );
+      .listCalls(scope.originStops, callBoardingFlags)
+      .filter((call) => this.getBoundSec(call) < UNREACHABLE_SEC);
   }
 
   /** A lower bound of any journey's duration, without waiting; null if there is no journey. */
@@ -55,7 +52,9 @@ export class Router {
       return;
     }
     this.runLaterDepartures(endSec);
-    const departures = [...callsByDepartureSec].sort(([a], [b]) => b - a);
+    const departures = [...callsByDepartureSec].sort(
+      ([leftSec], [rightSec]) => rightSec - leftSec,
+    );
     for (const [departureSec, calls] of departures) {
       const journeys = this.raptor.run(departureSec, calls);
       if (journeys.length > 0) {

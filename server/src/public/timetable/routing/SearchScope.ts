@@ -1,4 +1,3 @@
-import { SparseMap } from "../collections/SparseMap";
 import type { TimetableArrays } from "../storage/TimetableData";
 import type { SearchDay } from "./Journey";
 import { UNREACHABLE_SEC } from "./RoundLabels";
@@ -14,6 +13,9 @@ export interface SearchRequest {
   localOnly: boolean;
 }
 
+const UNKNOWN_DAY_INDEX = -2;
+const NO_DAY_INDEX = -1;
+
 /** The stops, days and patterns that the current search may use. */
 export class SearchScope {
   originStops: number[] = [];
@@ -22,8 +24,8 @@ export class SearchScope {
   days: SearchDay[] = [];
   private localOnly = false;
   private readonly tripTimes: TripTimes;
-  /** Whether a pattern may have a trip in the window, for those that were asked about. */
-  private readonly runningPatterns: SparseMap<boolean>;
+  /** By pattern, the result of `getFirstDayIndex`, which is computed on demand. */
+  private readonly firstDayIndexes: Int8Array;
   /** 1 for each minute of the window in which a vehicle reaches the destination. */
   private arrivalMinuteFlags = new Uint8Array(0);
 
@@ -32,7 +34,7 @@ export class SearchScope {
     private readonly calendar: ServiceCalendar,
   ) {
     this.tripTimes = new TripTimes(arrays);
-    this.runningPatterns = new SparseMap(
+    this.firstDayIndexes = new Int8Array(
       arrays.patternLongDistanceFlags.length,
     );
   }
@@ -52,20 +54,21 @@ export class SearchScope {
         // `| 0` keeps the search in integer arithmetic.
         offsetSec: (day.startEpochSec - startEpochSec) | 0,
       }));
-    this.runningPatterns.clear();
+    this.firstDayIndexes.fill(UNKNOWN_DAY_INDEX);
     this.markArrivalMinutes();
   }
 
   isPatternRunning(pattern: number): boolean {
-    if (!this.runningPatterns.has(pattern)) {
-      const isExcluded =
-        this.localOnly && this.arrays.patternLongDistanceFlags[pattern] === 1;
-      this.runningPatterns.set(
-        pattern,
-        !isExcluded && this.hasTripInWindow(pattern),
-      );
+    return this.getFirstDayIndex(pattern) !== NO_DAY_INDEX;
+  }
+
+  /** The first of `days` on which `pattern` may have a trip in the window; negative if none. */
+  getFirstDayIndex(pattern: number): number {
+    const { firstDayIndexes } = this;
+    if (firstDayIndexes[pattern] === UNKNOWN_DAY_INDEX) {
+      firstDayIndexes[pattern] = this.findFirstDayIndex(pattern);
     }
-    return this.runningPatterns.get(pattern);
+    return firstDayIndexes[pattern];
   }
 
   /** The last minute up to `limitSec` in which a vehicle reaches the destination, or -60. */
@@ -75,11 +78,21 @@ export class SearchScope {
       : this.arrivalMinuteFlags.lastIndexOf(1, limitSec / 60) * 60;
   }
 
-  listCalls(stops: number[]): number[] {
-    const { stopCallOffsets, stopCalls } = this.arrays;
-    return stops.flatMap((stop) => [
-      ...stopCalls.subarray(stopCallOffsets[stop], stopCallOffsets[stop + 1]),
-    ]);
+  /** The flagged calls of running patterns at `stops`. */
+  listCalls(stops: number[], callFlags: Uint8Array): number[] {
+    const { callPatterns, stopCallOffsets, stopCalls } = this.arrays;
+    const calls: number[] = [];
+    for (const stop of stops) {
+      for (let i = stopCallOffsets[stop]; i < stopCallOffsets[stop + 1]; i++) {
+        if (
+          callFlags[stopCalls[i]] &&
+          this.isPatternRunning(callPatterns[stopCalls[i]])
+        ) {
+          calls.push(stopCalls[i]);
+        }
+      }
+    }
+    return calls;
   }
 
   /** Visits the trips that depart from `call` between the two search times, inclusive. */
@@ -118,29 +131,31 @@ export class SearchScope {
   }
 
   private markArrivalMinutes(): void {
-    const { callAlightingFlags, callPatterns } = this.arrays;
-    const flags = new Uint8Array(this.durationSec / 60 + 1);
-    const markArrival = (arrivalSec: number) => {
-      if (arrivalSec >= 0 && arrivalSec <= this.durationSec) {
-        flags[Math.ceil(arrivalSec / 60)] = 1;
-      }
-    };
-    for (const call of this.listCalls(this.destinationStops)) {
-      if (
-        callAlightingFlags[call] &&
-        this.isPatternRunning(callPatterns[call])
-      ) {
-        this.forEachStopTime(call, 0, UNREACHABLE_SEC, markArrival);
-      }
+    const { arrays, destinationStops, durationSec } = this;
+    const flags = new Uint8Array(durationSec / 60 + 1);
+    for (const call of this.listCalls(
+      destinationStops,
+      arrays.callAlightingFlags,
+    )) {
+      this.forEachStopTime(call, 0, UNREACHABLE_SEC, (arrivalSec) => {
+        if (arrivalSec >= 0 && arrivalSec <= durationSec) {
+          flags[Math.ceil(arrivalSec / 60)] = 1;
+        }
+      });
     }
     this.arrivalMinuteFlags = flags;
   }
 
-  private hasTripInWindow(pattern: number): boolean {
-    const { patternCallOffsets, tripStartsSec } = this.arrays;
+  private findFirstDayIndex(pattern: number): number {
+    const { patternCallOffsets, patternLongDistanceFlags, tripStartsSec } =
+      this.arrays;
+    if (this.localOnly && patternLongDistanceFlags[pattern]) {
+      return NO_DAY_INDEX;
+    }
     const lastPosition =
       patternCallOffsets[pattern + 1] - patternCallOffsets[pattern] - 1;
-    for (const day of this.days) {
+    for (let dayIndex = 0; dayIndex < this.days.length; dayIndex++) {
+      const day = this.days[dayIndex];
       // The first trip that has not ended before the window must start before the window ends.
       const trip = this.tripTimes.findEarliestTrip(
         day,
@@ -153,10 +168,10 @@ export class SearchScope {
         trip !== null &&
         day.offsetSec + tripStartsSec[trip] <= this.durationSec
       ) {
-        return true;
+        return dayIndex;
       }
     }
-    return false;
+    return NO_DAY_INDEX;
   }
 
   private listStops(station: number): number[] {

@@ -77,7 +77,9 @@ export function findJourneysArrivingBy(
   const lateJourneys: Journey[] = [];
   const afterDeadlineSec = deadlineSec + 60;
   for (const journeys of router.findDepartures(0, afterDeadlineSec)) {
-    const onTimeJourney = journeys.find((j) => j.arrivalSec <= deadlineSec);
+    const onTimeJourney = journeys.find(
+      ({ arrivalSec }) => arrivalSec <= deadlineSec,
+    );
     if (!onTimeJourney) {
       lateJourneys.unshift(journeys[0]);
     } else if (onTimeJourneys.unshift(onTimeJourney) === MAX_ON_TIME_COUNT) {
