@@ -1,8 +1,11 @@
-import type { Coordinate } from "@startklar/api-schema/public";
+import {
+  type Coordinate,
+  getLonScale,
+  METERS_PER_DEGREE_LAT,
+} from "@startklar/api-schema/public";
 
 import { SAMPLE_TOWN } from "../region/samplePlaces";
 
-const METERS_PER_DEGREE = 111_320;
 const MIN_SPAN_METERS = 900;
 const PADDING = 44;
 
@@ -23,21 +26,21 @@ export function createMapProjection(
   const lons = coordinates.map(({ lon }) => lon);
   const centerLat = (Math.min(...lats) + Math.max(...lats)) / 2;
   const centerLon = (Math.min(...lons) + Math.max(...lons)) / 2;
-  const lonFactor = Math.cos((centerLat * Math.PI) / 180);
+  const lonScale = getLonScale(centerLat);
   const innerWidth = Math.max(width - 2 * PADDING, 1);
   const pixelsPerDegree = Math.min(
-    innerWidth / (2 * (Math.max(...lons) - centerLon) * lonFactor),
+    innerWidth / (2 * (Math.max(...lons) - centerLon) * lonScale),
     Math.max(height - 2 * PADDING, 1) / (2 * (Math.max(...lats) - centerLat)),
-    innerWidth / (MIN_SPAN_METERS / METERS_PER_DEGREE),
+    innerWidth / (MIN_SPAN_METERS / METERS_PER_DEGREE_LAT),
   );
   return {
     toPoint: ({ lat, lon }) => ({
-      x: width / 2 + (lon - centerLon) * lonFactor * pixelsPerDegree,
+      x: width / 2 + (lon - centerLon) * lonScale * pixelsPerDegree,
       y: height / 2 - (lat - centerLat) * pixelsPerDegree,
     }),
     toCoordinate: (x, y) => ({
       lat: centerLat - (y - height / 2) / pixelsPerDegree,
-      lon: centerLon + (x - width / 2) / (pixelsPerDegree * lonFactor),
+      lon: centerLon + (x - width / 2) / (pixelsPerDegree * lonScale),
     }),
   };
 }

@@ -1,4 +1,7 @@
-import type { Coordinate } from "@startklar/api-schema/public";
+import {
+  type Coordinate,
+  offsetCoordinate,
+} from "@startklar/api-schema/public";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { SECOND_MS } from "../../../src/core/time/units";
@@ -10,7 +13,6 @@ import type { PanelDefinition, PanelProps } from "../controls/PanelDefinition";
 import { findCurrentPlan } from "../phone/findCurrentPlan";
 import { getPlannedPosition } from "../phone/getPlannedPosition";
 
-const METERS_PER_DEGREE = 111_320;
 const WALK_DISTANCES_METERS = [60, 200];
 const MOVE_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -57,13 +59,7 @@ function PositionPanel({ phone }: PanelProps): ReactElement {
             key={distanceMeters}
             label={`Walk out ${distanceMeters} m`}
             onClick={() =>
-              moveTo(
-                {
-                  lat: origin.lat - distanceMeters / METERS_PER_DEGREE,
-                  lon: origin.lon,
-                },
-                "walking",
-              )
+              moveTo(offsetCoordinate(origin, 0, -distanceMeters), "walking")
             }
           />
         ))}
