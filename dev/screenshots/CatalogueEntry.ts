@@ -10,6 +10,8 @@ import type { Phone, ResetOptions } from "../preview/phone/Phone";
 export interface CatalogueEntry extends Omit<ResetOptions, "languageCode"> {
   /** Part of the file name. */
   name: string;
+  /** For a screen that follows an exception, which React logs. */
+  expectsConsoleErrors?: boolean;
   /** Runs in the browser. */
   setUp?(phone: Phone): Promise<unknown>;
   /** Runs in Node, after `setUp`. `t` translates into the screenshot's language. */

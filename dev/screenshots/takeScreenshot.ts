@@ -67,5 +67,8 @@ export async function takeScreenshot(
     problems.push(String(error));
   }
   await page.screenshot({ path: imagePath });
-  return [...errors.splice(0), ...problems];
+  const consoleErrors = errors.splice(0);
+  return entry.expectsConsoleErrors
+    ? problems
+    : [...consoleErrors, ...problems];
 }

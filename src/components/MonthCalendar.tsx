@@ -2,8 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { radii, sizes, spacing } from "../app/spacing";
-import { useAppTheme } from "../app/theme";
+import { sizes, spacing } from "../app/spacing";
 import {
   formatFullDate,
   formatMonth,
@@ -11,11 +10,10 @@ import {
 } from "../core/i18n/format";
 import { addMonths, getMonth } from "../core/statistics/months";
 import { getWeekday } from "../core/time/calendar";
-import { AppText } from "./AppText";
-import { CalendarGrid, CELL_MAX_FONT_SCALE } from "./CalendarGrid";
+import { CalendarGrid } from "./CalendarGrid";
+import { GridCell } from "./GridCell";
 import { IconButton } from "./IconButton";
 import { LiveText } from "./LiveText";
-import { Touchable } from "./Touchable";
 
 const FUTURE_MONTH_COUNT = 24;
 
@@ -36,7 +34,6 @@ export function MonthCalendar({
   onDatePress,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const [month, setMonth] = useState(getMonth(startDate));
   const minMonth = getMonth(minDate);
   // On a narrow phone, a week of touch targets takes the screen's side padding too.
@@ -44,35 +41,16 @@ export function MonthCalendar({
     useWindowDimensions().width < 7 * sizes.touchTarget + 2 * spacing.lg;
 
   function renderDate(date: string): ReactElement {
-    const isSelected = startDate <= date && date <= endDate;
-    const isBoundary = date === startDate || date === endDate;
-    const isDisabled = date < minDate;
     return (
-      <Touchable
+      <GridCell
         role="checkbox"
-        aria-checked={isSelected}
-        aria-label={`${formatWeekday(t, getWeekday(date))}, ${formatFullDate(t, date)}`}
-        disabled={isDisabled}
+        text={String(Number(date.slice(-2)))}
+        label={`${formatWeekday(t, getWeekday(date))}, ${formatFullDate(t, date)}`}
+        isSelected={startDate <= date && date <= endDate}
+        isInsideRange={startDate < date && date < endDate}
+        isDisabled={date < minDate}
         onPress={() => onDatePress(date)}
-        style={styles.target}
-      >
-        <View
-          style={[
-            styles.date,
-            isSelected && { backgroundColor: colors.primaryContainer },
-            isBoundary && { backgroundColor: colors.primary },
-            isDisabled && styles.disabled,
-          ]}
-        >
-          <AppText
-            variant={isSelected ? "bodyBold" : "body"}
-            color={isBoundary ? colors.onPrimary : undefined}
-            maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-          >
-            {Number(date.slice(-2))}
-          </AppText>
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -108,12 +86,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  target: { minHeight: sizes.touchTarget, padding: 2 },
-  date: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-  },
-  disabled: { opacity: 0.38 },
 });

@@ -40,16 +40,16 @@ export function createUserActions(getView, world: TestWorld) {
       fireEvent(measuredView, "layout", {
         nativeEvent: { layout: { width: 390, height: 80 } },
       });
-      return pressElement(within(tabBar).getByRole("button", { name }));
+      // A tab's name may end in its badge.
+      return pressElement(
+        within(tabBar).getByRole("button", { name: new RegExp(`^${name}`) }),
+      );
     },
     /** Enters `HH:mm` into the open time picker and confirms it. */
     pickTime(timeOfDay: string) {
-      const inputs = getView().root.findAll(
-        ({ type, props }) => type === "TextInput" && props.maxLength === 2,
-      );
-      timeOfDay
-        .split(":")
-        .forEach((part, index) => fireEvent.changeText(inputs[index], part));
+      const [hours, minutes] = timeOfDay.split(":");
+      fireEvent.changeText(getView().getByLabelText("Stunde"), hours);
+      fireEvent.changeText(getView().getByLabelText("Minute"), minutes);
       return pressElement(
         getView().getAllByRole("button", { name: "OK" }).at(-1),
       );

@@ -1,15 +1,21 @@
-import type { ParseKeys, TFunction } from "i18next";
-import type { Page } from "playwright-core";
+import type { ParseKeys } from "i18next";
 
 import { FORMAT_VERSION } from "../../../src/core/storage/stateStorage";
 import { saveSchoolExample } from "../../examples/schoolExample";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
+import { pressButtons } from "../pressButtons";
 
 async function failReconcile({ device, runtime }: Phone): Promise<void> {
   device.permissions.getStatuses = () =>
     Promise.reject(new Error("The system does not answer"));
   await runtime.synchronize("refresh");
+}
+
+async function failStorageReads(phone: Phone): Promise<void> {
+  phone.device.storage.readKeys = () =>
+    Promise.reject(new Error("The storage does not answer"));
+  await phone.restart();
 }
 
 async function openPlan(phone: Phone): Promise<void> {
@@ -22,12 +28,8 @@ async function openOverview(phone: Phone): Promise<void> {
   await phone.navigate("PlanOverview");
 }
 
-function pressButtons(...labelKeys: ParseKeys[]): CatalogueEntry["interact"] {
-  return async (page, t) => {
-    for (const labelKey of labelKeys) {
-      await page.getByRole("button", { name: t(labelKey) }).click();
-    }
-  };
+function pressLabels(...labelKeys: ParseKeys[]): CatalogueEntry["interact"] {
+  return (page, t) => pressButtons(page, ...labelKeys.map((key) => t(key)));
 }
 
 export const entries: CatalogueEntry[] = [
@@ -36,13 +38,20 @@ export const entries: CatalogueEntry[] = [
     storageEntries: { formatVersion: String(FORMAT_VERSION + 1) },
   },
   { name: "damaged-data", storageEntries: { "state/places": "{" } },
+  { name: "unreadable-data", setUp: failStorageReads },
+  {
+    name: "render-failure",
+    expectsConsoleErrors: true,
+    // The screen throws without its parameters.
+    setUp: (phone) => phone.navigate("PlanDetail"),
+  },
   { name: "reconcile-failure", setUp: failReconcile },
   {
     name: "failed-save",
     settings: { isOnboardingComplete: false },
     setUp: async ({ device }) =>
       Object.assign(device.storage, { rejectsWrites: true }),
-    interact: pressButtons(
+    interact: pressLabels(
       "onboarding.welcome.start",
       "onboarding.audience.child",
     ),
@@ -50,24 +59,27 @@ export const entries: CatalogueEntry[] = [
   {
     name: "picker-time",
     setUp: openPlan,
-    interact: pressButtons("dateChange.title", "dateChange.otherTime"),
+    interact: pressLabels("dateChange.title", "dateChange.otherTime"),
   },
   {
-    name: "picker-time-switched",
+    name: "picker-time-invalid",
     setUp: openPlan,
-    async interact(page: Page, t: TFunction): Promise<void> {
-      await pressButtons("dateChange.title", "dateChange.otherTime")?.(page, t);
-      // At a large font size, this button switches to the clock instead.
+    async interact(page, t) {
+      await pressButtons(
+        page,
+        t("dateChange.title"),
+        t("dateChange.otherTime"),
+      );
       await page
-        .getByRole("button", { name: t("common.typeTime") })
-        .or(page.getByRole("button", { name: t("common.showClock") }))
-        .click();
+        .getByRole("textbox", { name: t("timePicker.minutes.label") })
+        .fill("75");
+      await pressButtons(page, t("common.ok"));
     },
   },
   {
     name: "message-with-undo",
     setUp: openPlan,
-    interact: pressButtons(
+    interact: pressLabels(
       "dateChange.title",
       "dateChange.otherTime",
       "common.ok",
@@ -76,11 +88,11 @@ export const entries: CatalogueEntry[] = [
   {
     name: "skipped-day",
     setUp: openPlan,
-    interact: pressButtons("dateChange.title", "dateChange.skip"),
+    interact: pressLabels("dateChange.title", "dateChange.skip"),
   },
   {
     name: "picker-dates",
     setUp: openOverview,
-    interact: pressButtons("overview.addPause"),
+    interact: pressLabels("overview.addPause"),
   },
 ];

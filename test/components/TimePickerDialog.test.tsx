@@ -1,0 +1,76 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { TimePickerDialog } from "../../src/components/TimePickerDialog";
+import { createUserActions } from "../support/createUserActions";
+import { renderComponent } from "../support/renderComponent";
+
+const { press, pickTime, typeText } = createUserActions(() => screen, {
+  settle: () => act(() => jest.advanceTimersByTimeAsync(500)),
+});
+
+async function openPicker() {
+  const onConfirm = jest.fn();
+  await renderComponent(
+    <TimePickerDialog
+      isVisible
+      title="Ankunft"
+      value="07:30"
+      onConfirm={onConfirm}
+    />,
+  );
+  return onConfirm;
+}
+
+test("the grids mark the current time", async () => {
+  await openPicker();
+
+  expect(screen.getByRole("radio", { name: "7 Uhr" })).toBeChecked();
+  expect(screen.getByRole("radio", { name: "Minute 30" })).toBeChecked();
+});
+
+test("one tap in each grid picks a time", async () => {
+  const onConfirm = await openPicker();
+
+  await press("16 Uhr", "radio");
+  await press("Minute 5", "radio");
+  await press("OK");
+
+  expect(onConfirm).toHaveBeenCalledWith("16:05");
+});
+
+test("picking an hour keeps a typed minute", async () => {
+  const onConfirm = await openPicker();
+
+  await typeText("Minute", "42");
+  await press("6 Uhr", "radio");
+  await press("OK");
+
+  expect(onConfirm).toHaveBeenCalledWith("06:42");
+});
+
+test.each([
+  ["08:05", "08:05"],
+  ["8:5", "08:05"],
+  ["24:00", "00:00"],
+])("typing %s confirms %s", async (input, expectedTime) => {
+  const onConfirm = await openPicker();
+
+  await pickTime(input);
+
+  expect(onConfirm).toHaveBeenCalledWith(expectedTime);
+});
+
+test.each([
+  ["25:00", "Die Stunde geht von 0 bis 23."],
+  [":30", "Die Stunde geht von 0 bis 23."],
+  ["7.:30", "Die Stunde geht von 0 bis 23."],
+  ["07:60", "Die Minute geht von 0 bis 59."],
+  ["07:", "Die Minute geht von 0 bis 59."],
+])("typing %s names the range and confirms nothing", async (input, message) => {
+  const onConfirm = await openPicker();
+
+  await pickTime(input);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(message);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
