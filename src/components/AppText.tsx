@@ -7,6 +7,7 @@ import {
   type TextVariant,
   typeScale,
 } from "../app/typography";
+import { joinNumbersToUnits } from "../core/i18n/joinNumbersToUnits";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,6 +26,7 @@ export function AppText({
   isCentered,
   isTabular,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
@@ -41,7 +43,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === "string" ? joinNumbersToUnits(children) : children}
+    </Text>
   );
 }
 

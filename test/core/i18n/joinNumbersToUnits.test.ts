@@ -1,0 +1,17 @@
+import { joinNumbersToUnits } from "../../../src/core/i18n/joinNumbersToUnits";
+
+test.each([
+  ["9 Std. 32 Min. Puffer", "9\u00a0Std. 32\u00a0Min. Puffer"],
+  ["3 min late", "3\u00a0min late"],
+  ["noch 350 m", "noch 350\u00a0m"],
+  ["92 % pünktlich", "92\u00a0% pünktlich"],
+])("%s cannot break before its unit", (text, expectedText) => {
+  expect(joinNumbersToUnits(text)).toBe(expectedText);
+});
+
+test.each(["Bus 62 hält hier", "Linie 3 Mindelheim", "07:30 muss ich los"])(
+  "%s can break after its number",
+  (text) => {
+    expect(joinNumbersToUnits(text)).toBe(text);
+  },
+);
