@@ -5,12 +5,12 @@ module.exports = {
   plugins: [
     // zod 4 uses `export * as name`, which the preset does not transform.
     "@babel/plugin-transform-export-namespace-from",
-    // The FormatJS polyfills use static blocks.
-    "@babel/plugin-transform-class-static-block",
     "react-native-worklets/plugin",
   ],
   env: {
     production: {
+      // Bundles only those of Paper's components that the app imports.
+      plugins: ["react-native-paper/babel"],
       // Without the version, Babel assumes 7.0 and copies every newer helper into each module.
       presets: [
         [

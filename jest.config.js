@@ -1,6 +1,5 @@
 /** Packages that ship ES modules only, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
-  "@formatjs",
   "@noble",
   "color(-convert|-name|-string)?",
   "cookie",

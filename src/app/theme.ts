@@ -1,9 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme, useTheme } from "react-native-paper";
 
 import {
   DARK_BUFFER_COLORS,
@@ -11,7 +6,7 @@ import {
   LIGHT_BUFFER_COLORS,
   LIGHT_PALETTE,
 } from "./palettes";
-import { fontFamilies, typeScale } from "./typography";
+import { fontFamilies } from "./typography";
 
 const regularFonts = configureFonts({
   config: {
@@ -21,22 +16,18 @@ const regularFonts = configureFonts({
   },
 });
 
-/** For Paper's own components: dialogs, pickers, text fields and the tab bar. */
+/** For the labels of Paper's tab bar. */
 const paperFonts = {
   ...regularFonts,
-  displayLarge: { ...regularFonts.displayLarge, fontFamily: fontFamilies.bold },
-  headlineSmall: { ...regularFonts.headlineSmall, ...typeScale.title },
-  titleMedium: { ...regularFonts.titleMedium, ...typeScale.bodyStrong },
-  titleSmall: { ...regularFonts.titleSmall, ...typeScale.label },
-  labelLarge: { ...regularFonts.labelLarge, ...typeScale.label },
   labelMedium: {
     ...regularFonts.labelMedium,
     fontFamily: fontFamilies.semiBold,
   },
 };
 
+// Importing `MD3LightTheme` or `MD3DarkTheme` would bundle all of Paper: its Babel plugin does not map them.
 export const LIGHT_THEME = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: LIGHT_PALETTE,
   buffer: LIGHT_BUFFER_COLORS,
   fonts: paperFonts,
@@ -44,10 +35,10 @@ export const LIGHT_THEME = {
 export type AppTheme = typeof LIGHT_THEME;
 
 export const DARK_THEME: AppTheme = {
-  ...MD3DarkTheme,
+  ...LIGHT_THEME,
+  dark: true,
   colors: DARK_PALETTE,
   buffer: DARK_BUFFER_COLORS,
-  fonts: paperFonts,
 };
 
 export function useAppTheme(): AppTheme {
