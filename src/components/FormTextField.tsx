@@ -12,7 +12,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 
 type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
-  "value" | "onBlur" | "errorMessage"
+  "ref" | "value" | "onBlur" | "errorMessage"
 > &
   Pick<
     UseControllerProps<Values, FieldPathByValue<Values, string>, Output>,
@@ -33,6 +33,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   return (
     <TextField
       {...textFieldProps}
+      ref={field.ref}
       value={field.value}
       onChangeText={(text) => {
         field.onChange(text);

@@ -1,5 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactElement, useContext, useState } from "react";
+import {
+  type ReactElement,
+  type RefCallback,
+  useContext,
+  useState,
+} from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { radii, sizes, spacing } from "../app/spacing";
@@ -11,6 +16,7 @@ import { Icon, type IconName } from "./Icon";
 import { SheetContext } from "./SheetContext";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+  ref?: RefCallback<Pick<TextInput, "focus"> | undefined>;
   label: string;
   /** For a search field, whose placeholder says the same. */
   isLabelHidden?: boolean;

@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomNavigation } from "react-native-paper";
 
+import { pendingDecisionCountAtom } from "../atoms/accountAtoms";
 import { Icon } from "../components/Icon";
 import type { TabParams } from "./routeTypes";
 
@@ -29,7 +31,11 @@ const TABS = {
   },
 } as const;
 
-function getTab(route: { name: string }) {
+interface TabScene {
+  route: { name: string };
+}
+
+function getTab({ route }: TabScene): (typeof TABS)[keyof TabParams] {
   return TABS[route.name as keyof TabParams];
 }
 
@@ -37,14 +43,10 @@ function renderIcon({
   route,
   focused,
   color,
-}: {
-  route: { name: string };
-  focused: boolean;
-  color: string;
-}): ReactElement {
+}: TabScene & { focused: boolean; color: string }): ReactElement {
   return (
     <Icon
-      name={getTab(route)[focused ? "focusedIcon" : "icon"]}
+      name={getTab({ route })[focused ? "focusedIcon" : "icon"]}
       color={color}
     />
   );
@@ -56,8 +58,23 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const getLabel = ({ route }: { route: { name: string } }) =>
-    t(getTab(route).labelKey);
+  const pendingDecisionCount = useAtomValue(pendingDecisionCountAtom);
+
+  function getLabel(scene: TabScene): string {
+    return t(getTab(scene).labelKey);
+  }
+
+  function getBadge({ route }: TabScene): number | undefined {
+    return route.name === "Family" && pendingDecisionCount > 0
+      ? pendingDecisionCount
+      : undefined;
+  }
+
+  function getAccessibilityLabel(scene: TabScene): string {
+    const label = getLabel(scene);
+    const count = getBadge(scene);
+    return count ? t("tabs.pendingDecisions", { label, count }) : label;
+  }
 
   return (
     <BottomNavigation.Bar
@@ -66,7 +83,8 @@ export function TabBar({
       keyboardHidesNavigationBar={false}
       labelMaxFontSizeMultiplier={1.3}
       getLabelText={getLabel}
-      getAccessibilityLabel={getLabel}
+      getBadge={getBadge}
+      getAccessibilityLabel={getAccessibilityLabel}
       renderIcon={renderIcon}
       onTabPress={({ route }) => navigation.navigate(route.name)}
     />
