@@ -1,33 +1,15 @@
 import isEqual from "fast-deep-equal";
-import { atom, useAtomValue } from "jotai";
+import { atom } from "jotai";
 import { selectAtom } from "jotai/utils";
-import { useMemo } from "react";
 
 import { mustAskAdminToCancel } from "../core/account/accountSelectors";
 import { getDetectionStatus } from "../core/occurrence/detection/manualDeparture";
 import { getUsableFix } from "../core/occurrence/detection/sensorRules";
 import { selectMorningViews } from "../core/occurrence/selectMorningViews";
 import { getBerlinOffsetMs } from "../core/time/berlinTime";
-import { SECOND_MS } from "../core/time/units";
 import { runtimeAtom } from "./runtimeAtoms";
 import { appStateAtom } from "./stateAtoms";
 import { currentMinuteMsAtom, nowMsAtom } from "./timeAtoms";
-
-const COARSE_INTERVAL_MS = 10 * SECOND_MS;
-
-/** For countdowns in minutes whose end does not lie on a full minute. */
-export const coarseNowMsAtom = atom(
-  (get) => Math.floor(get(nowMsAtom) / COARSE_INTERVAL_MS) * COARSE_INTERVAL_MS,
-);
-
-/** Renders again only when the selected value changes. `select` must be memoized. */
-export function useClockSelector<Value>(
-  select: (nowMs: number) => Value,
-): Value {
-  return useAtomValue(
-    useMemo(() => selectAtom(coarseNowMsAtom, select, isEqual), [select]),
-  );
-}
 
 export const morningViewsAtom = selectAtom(
   atom((get) => selectMorningViews(get(appStateAtom), get(nowMsAtom))),

@@ -1,8 +1,12 @@
+import type { Coordinate } from "@startklar/api-schema/public";
 import type { ParseKeys } from "i18next";
 
 import type { OccurrenceEvent } from "../../../src/core/occurrence/MorningEvent";
 import { SECOND_MS } from "../../../src/core/time/units";
 import type { Appointment } from "../../../src/models/Appointment";
+import type { MotionActivity } from "../../../src/models/DeviceEvent";
+import { changePlace } from "../../examples/changePlace";
+import { saveSchoolBusExample } from "../../examples/schoolBusExample";
 import {
   saveSchoolExample,
   saveTrainingExample,
@@ -49,6 +53,10 @@ const dispatch =
       ...event,
       occurrenceId: OCCURRENCE_ID,
     });
+const setPosition =
+  (position: Coordinate, activity: MotionActivity = "walking"): Action =>
+  async (phone) =>
+    phone.device.location.setPosition(position, activity);
 const completeStep = (stepId: string, timeOfDay: string) =>
   chain(setTime(timeOfDay), dispatch({ type: "stepCompleted", stepId }));
 const snoozeAt = (timeOfDay: string) =>
@@ -92,6 +100,17 @@ const joinAsChild: Action = async (phone) => {
   admin.stop();
 };
 
+const saveBikeRide = saveSchool({
+  routes: [
+    {
+      mode: "bike",
+      originPlaceId: "home",
+      destinationPlaceId: "school",
+      durationMin: 20,
+    },
+  ],
+});
+const saveSchoolBus: Action = (phone) => saveSchoolBusExample(phone.runtime);
 const wakeUp = chain(
   setTime("06:13"),
   dispatch({ type: "wakeAlarmDismissed" }),
@@ -136,11 +155,23 @@ const findNoConnection = chain(
   missLastBus,
   dispatch({ type: "onwardConnectionsLoaded", connections: [] }),
 );
+const cancelTrip = dispatch({
+  type: "cantGoReported",
+  reason: "sick",
+  note: "",
+});
 const askFamily = chain(
   joinAsChild,
   saveSchool(),
   setTime("06:54"),
-  dispatch({ type: "cantGoReported", reason: "sick", note: "" }),
+  cancelTrip,
+);
+const travelAbroad: Action = async (phone) =>
+  phone.device.systemSettings.setUtcOffsetMs(0);
+const stayFarFromHome = chain(
+  saveSchool(),
+  setPosition(SAMPLE_PLACES.villageHome, "still"),
+  setTime("06:40"),
 );
 const childMode = { isChildMode: true };
 
@@ -174,14 +205,34 @@ export const entries: CatalogueEntry[] = [
       setTime("06:56"),
     ),
   },
+  { name: "alarm-far", setUp: chain(stayFarFromHome, setTime("06:53")) },
   {
-    name: "alarm-far",
+    name: "alarm-at-stop",
     setUp: chain(
       saveSchool(),
-      async (phone) =>
-        phone.device.location.setPosition(SAMPLE_PLACES.villageHome),
-      setTime("06:52"),
-      setTime("06:53"),
+      (phone) =>
+        changePlace(phone.runtime, "home", {
+          lat: SAMPLE_STOPS.lindenplatz.lat + 0.001,
+          lon: SAMPLE_STOPS.lindenplatz.lon,
+        }),
+      setTime("06:59"),
+      setPosition(SAMPLE_STOPS.lindenplatz),
+    ),
+  },
+  {
+    name: "alarm-no-connection",
+    setUp: chain(saveSchoolBus, setTime("07:04")),
+  },
+  { name: "alarm-bike", setUp: chain(saveBikeRide, setTime("07:03")) },
+  {
+    name: "alarm-time-zone",
+    setUp: chain(travelAbroad, saveSchool(), setTime("06:13")),
+  },
+  {
+    name: "alarm-go-now",
+    setUp: chain(
+      askFamily,
+      dispatch({ type: "cantGoAnswered", answer: "goNow" }),
     ),
   },
   {
@@ -200,6 +251,30 @@ export const entries: CatalogueEntry[] = [
     ),
   },
   { name: "steps-start", setUp: chain(saveSchool(), wakeUp) },
+  {
+    name: "steps-far",
+    setUp: chain(
+      stayFarFromHome,
+      setTime("06:41"),
+      dispatch({ type: "routineStarted" }),
+    ),
+  },
+  {
+    name: "steps-postponed",
+    setUp: chain(
+      askFamily,
+      dispatch({
+        type: "cantGoAnswered",
+        answer: "okLater",
+        laterTime: "07:50",
+      }),
+    ),
+  },
+  {
+    name: "steps-already-up",
+    setUp: chain(saveSchool(), setTime("05:50")),
+    interact: press("alarm.skipWake"),
+  },
   { name: "steps-relaxed", setUp: reachBreakfast },
   {
     name: "steps-tight",
@@ -228,6 +303,20 @@ export const entries: CatalogueEntry[] = [
   },
   { name: "steps-child-done", settings: childMode, setUp: finishSteps },
   { name: "trip-to-stop", setUp: leaveHome },
+  {
+    name: "trip-early",
+    setUp: chain(
+      saveSchool(),
+      setTime("06:36"),
+      setPosition(SAMPLE_STOPS.lindenplatz),
+    ),
+  },
+  { name: "trip-bike", setUp: chain(saveBikeRide, travelUntil("07:08")) },
+  {
+    name: "trip-arrival-question",
+    setUp: chain(leaveHome, setTime("07:40")),
+    interact: press("trip.confirmArrival"),
+  },
   {
     name: "trip-riding",
     setUp: chain(disruptBus({ delayMin: 3 }), leaveHome, travelUntil("07:15")),
@@ -281,6 +370,10 @@ export const entries: CatalogueEntry[] = [
       async (phone) => phone.device.location.setPosition(null),
       setTime("13:30"),
     ),
+  },
+  {
+    name: "outcome-cancelled",
+    setUp: chain(saveSchool(), setTime("06:13"), cancelTrip),
   },
   {
     name: "outcome-missed",

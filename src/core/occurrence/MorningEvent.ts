@@ -23,6 +23,8 @@ export type OccurrenceEvent =
   /** Cancels, or becomes a request to the adults if this device must ask first. */
   | ({ type: "cantGoReported" } & Cancellation)
   | ({ type: "cantGoAnswered" } & CantGoAnswer)
+  /** "Go after all". */
+  | { type: "cancellationRetracted" }
   /** "I'm on my way". */
   | { type: "departureConfirmed" }
   /** "I am at home", although the fixes say otherwise. */
@@ -34,6 +36,9 @@ export type OccurrenceEvent =
   | { type: "onwardConnectionsLoaded"; connections: Connection[] | null }
   /** "Someone is driving me". */
   | { type: "carRideReported" }
+  | { type: "carRideRetracted" }
+  /** Chosen by the user, or detected from the fixes. */
+  | { type: "earlierConnectionTaken"; connection: Connection }
   | { type: "realtimeLoaded"; legs: LegRealtime[] }
   /** "I'm here", or the later answer to an unconfirmed arrival. */
   | { type: "arrivalConfirmed"; wasOnTime?: boolean }

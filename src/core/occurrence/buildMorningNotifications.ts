@@ -53,7 +53,6 @@ function needsFallback(
 export function buildMorningNotifications(
   state: AppState,
   { t }: I18n,
-  _nowMs: number,
 ): ScheduledNotification[] {
   const occurrences = findActiveOccurrences(
     state.occurrences,

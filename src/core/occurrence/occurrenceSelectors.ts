@@ -65,6 +65,13 @@ export function getTripEndAtMs(occurrence: OccurrenceWithPlan): number {
   );
 }
 
+/** When the occurrence ends by itself if nothing happens. */
+export function getEndAtMs(occurrence: OccurrenceWithPlan): number {
+  return occurrence.leftAtMs === null
+    ? getTimeoutAtMs(occurrence.plan)
+    : getTripEndAtMs(occurrence);
+}
+
 /** The earliest occurrences that are planned or running. */
 export function findActiveOccurrences(
   occurrences: Occurrence[],

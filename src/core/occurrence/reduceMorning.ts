@@ -5,7 +5,7 @@ import type { AppEvent } from "../state/AppEvent";
 import { dismissTestAlarm, requestTestAlarm } from "./alarms/testAlarm";
 import { applyOccurrenceEvent } from "./applyOccurrenceEvent";
 import type { MorningEvent } from "./MorningEvent";
-import { isRunning } from "./occurrenceSelectors";
+import { findOccurrence, isRunning } from "./occurrenceSelectors";
 import { reduceDeviceEvent } from "./reduceDeviceEvent";
 import { advanceOccurrence } from "./transitions/advanceOccurrence";
 import { updateMorning, updateOccurrences } from "./updateOccurrences";
@@ -64,6 +64,34 @@ function applyCantGoAnswer(
   );
 }
 
+/** Planning leaves a cancelled occurrence alone, so its plan may be outdated or its appointment gone. */
+function applyCancellationRetraction(
+  state: AppState,
+  occurrenceId: string,
+  nowMs: number,
+): AppState {
+  const appointmentId = findOccurrence(
+    state.occurrences,
+    occurrenceId,
+  )?.appointmentId;
+  if (
+    !appointmentId ||
+    !state.appointments.some(({ id }) => id === appointmentId)
+  ) {
+    return state;
+  }
+  return reducePlanning(
+    applyOccurrenceEvent(
+      state,
+      occurrenceId,
+      { type: "cancellationRetracted" },
+      nowMs,
+    ),
+    { type: "timetableRefreshRequested", appointmentId },
+    nowMs,
+  );
+}
+
 function applyEvent(state: AppState, event: AppEvent, nowMs: number): AppState {
   switch (event.type) {
     case "deviceEventsRead":
@@ -78,6 +106,8 @@ function applyEvent(state: AppState, event: AppEvent, nowMs: number): AppState {
       return updateMorning(state, dismissTestAlarm(state.morning, nowMs));
     case "cantGoAnswered":
       return applyCantGoAnswer(state, event, nowMs);
+    case "cancellationRetracted":
+      return applyCancellationRetraction(state, event.occurrenceId, nowMs);
     case "snoozePressed":
     case "wakeAlarmDismissed":
     case "wakeAlarmSkipped":
@@ -92,6 +122,8 @@ function applyEvent(state: AppState, event: AppEvent, nowMs: number): AppState {
     case "missedConnectionRetracted":
     case "onwardConnectionsLoaded":
     case "carRideReported":
+    case "carRideRetracted":
+    case "earlierConnectionTaken":
     case "realtimeLoaded":
     case "arrivalConfirmed":
     case "outcomeAcknowledged":

@@ -20,19 +20,21 @@ import {
   answerCantGoRequest,
   cancelOccurrence,
   requestCancellation,
+  retractCancellation,
 } from "./transitions/cantGoTransitions";
 import {
   applyOnwardConnections,
   applyRealtime,
   confirmArrival,
-  reportCarRide,
   reportMissedConnection,
   retractMissedConnection,
+  setIsDriven,
   startTrip,
+  takeEarlierConnection,
 } from "./trip/tripTransitions";
 
 /** What the rules need to know beyond the occurrence. */
-export interface OccurrenceContext {
+interface OccurrenceContext {
   /** When the event happened. */
   atMs: number;
   detectionStatus: DetectionStatus;
@@ -71,6 +73,8 @@ export function reduceOccurrence(
         : cancelOccurrence(occurrence, event, atMs);
     case "cantGoAnswered":
       return answerCantGoRequest(occurrence, event);
+    case "cancellationRetracted":
+      return retractCancellation(occurrence, atMs);
     case "departureConfirmed":
       return canConfirmDeparture(occurrence, detectionStatus)
         ? startTrip(occurrence, atMs, occurrence.originProximity === "far")
@@ -86,7 +90,11 @@ export function reduceOccurrence(
     case "onwardConnectionsLoaded":
       return applyOnwardConnections(occurrence, event.connections, atMs);
     case "carRideReported":
-      return reportCarRide(occurrence);
+      return setIsDriven(occurrence, true);
+    case "carRideRetracted":
+      return setIsDriven(occurrence, false);
+    case "earlierConnectionTaken":
+      return takeEarlierConnection(occurrence, event.connection);
     case "realtimeLoaded":
       return applyRealtime(occurrence, event.legs, atMs);
     case "arrivalConfirmed":

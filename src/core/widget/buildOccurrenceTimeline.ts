@@ -4,10 +4,7 @@ import type { Occurrence, OccurrenceWithPlan } from "../../models/Occurrence";
 import type { WidgetEntry } from "../../models/WidgetSnapshot";
 import { formatBufferMinutes, formatDate, formatLine } from "../i18n/format";
 import { getLiveBuffer } from "../occurrence/getLiveBuffer";
-import {
-  getTimeoutAtMs,
-  getTripEndAtMs,
-} from "../occurrence/occurrenceSelectors";
+import { getEndAtMs } from "../occurrence/occurrenceSelectors";
 import { getCurrentStep } from "../occurrence/routine/routineSelectors";
 import {
   getEstimatedArrivalMs,
@@ -119,6 +116,25 @@ function describeTrip(
   };
 }
 
+/** Empty while someone drives the user, since hurrying changes nothing then. */
+function describeBuffer(
+  t: TFunction,
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): Pick<WidgetEntry, "bufferLevel" | "bufferText"> {
+  if (occurrence.trip.isDriven) {
+    return { bufferLevel: null, bufferText: "" };
+  }
+  const { level, bufferMin } = getLiveBuffer(occurrence, atMs);
+  return {
+    bufferLevel: level,
+    bufferText:
+      level === "hurry" || bufferMin === null
+        ? t("bufferLevel.hurry")
+        : formatBufferMinutes(t, bufferMin),
+  };
+}
+
 function buildEntry(
   t: TFunction,
   occurrence: OccurrenceWithPlan,
@@ -128,7 +144,6 @@ function buildEntry(
   const describe =
     occurrence.status === "underway" ? describeTrip : describeBeforeDeparture;
   const { timeMs, ...content } = describe(t, occurrence, atMs);
-  const { level, bufferMin } = getLiveBuffer(occurrence, atMs);
   return {
     ...content,
     startAtMs,
@@ -138,11 +153,7 @@ function buildEntry(
         ? formatDatedTitle(t, occurrence)
         : occurrence.title,
     timeText: getBerlinTime(timeMs),
-    bufferLevel: level,
-    bufferText:
-      level === "hurry" || bufferMin === null
-        ? t("bufferLevel.hurry")
-        : formatBufferMinutes(t, bufferMin),
+    ...describeBuffer(t, occurrence, atMs),
   };
 }
 
@@ -164,8 +175,7 @@ export function buildOccurrenceTimeline(
   const { leftAtMs, plan, status } = occurrence;
   const startAtMs =
     Math.floor((leftAtMs ?? plan.wakeAtMs) / MINUTE_MS) * MINUTE_MS;
-  const endAtMs =
-    status === "underway" ? getTripEndAtMs(occurrence) : getTimeoutAtMs(plan);
+  const endAtMs = getEndAtMs(occurrence);
   const entries =
     status === "underway" ? [] : [buildEntry(t, occurrence, 0, startAtMs - 1)];
   let previousKey = "";

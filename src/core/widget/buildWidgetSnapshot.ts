@@ -75,7 +75,10 @@ function trimEntries(entries: WidgetEntry[], startAtMs: number): WidgetEntry[] {
     : [];
 }
 
-/** One occurrence after the other. Of two that overlap, the earlier one shows until it ends. */
+/**
+ * One occurrence after the other. Of two that overlap, the earlier one shows until it ends. A silent
+ * one shows only if nothing else rings on its date.
+ */
 function buildEntries(
   { appointments, occurrences }: AppState,
   i18n: I18n,
@@ -84,8 +87,14 @@ function buildEntries(
   const entries: WidgetEntry[] = [];
   let endAtMs = 0;
   let ringingCount = 0;
+  const ringingDates = findActiveOccurrences(
+    occurrences,
+    MAX_RINGING_OCCURRENCE_COUNT,
+  ).map(({ date }) => date);
   for (const occurrence of occurrences) {
-    const timeline = getTimeline(i18n, occurrence);
+    const isSuperseded =
+      occurrence.silence && ringingDates.includes(occurrence.date);
+    const timeline = isSuperseded ? null : getTimeline(i18n, occurrence);
     if (timeline && timeline.endAtMs > Math.max(endAtMs, nowMs)) {
       entries.push(...trimEntries(timeline.entries, endAtMs));
       endAtMs = timeline.endAtMs;

@@ -24,27 +24,33 @@ export function describeChildStep(
   occurrence: OccurrenceWithPlan,
   nowMs: number,
 ): ChildStepContent {
+  const { leaveAtMs } = occurrence.plan;
+  const leaveText = t("morning.leaveInMinutes", {
+    count: countMinutesUntil(leaveAtMs, nowMs),
+  });
   const step = getCurrentStep(occurrence);
   if (!step) {
     return {
       icon: "star",
       title: t("morning.step.allDone"),
-      timeText: t("morning.leaveInMinutes", {
-        count: countMinutesUntil(occurrence.plan.leaveAtMs, nowMs),
-      }),
+      timeText: leaveText,
       remainingRatio: 1,
     };
   }
+
   const endAtMs = getCurrentStepEndAtMs(occurrence, nowMs);
+  const remainingMs = Math.min(endAtMs, leaveAtMs) - nowMs;
   const count = Math.min(step.durationMin, countMinutesUntil(endAtMs, nowMs));
+  const stepText =
+    count > 0
+      ? t("morning.child.minutesLeft", { count })
+      : t("morning.child.timeIsUp");
   return {
     icon: STEP_KIND_ICONS[step.kind],
     title: step.label,
-    timeText:
-      count > 0
-        ? t("morning.child.minutesLeft", { count })
-        : t("morning.child.timeIsUp"),
+    // A child who is behind must not be promised more time than is left.
+    timeText: endAtMs > leaveAtMs ? leaveText : stepText,
     remainingRatio:
-      count > 0 ? (endAtMs - nowMs) / (step.durationMin * MINUTE_MS) : 0,
+      count > 0 ? remainingMs / (step.durationMin * MINUTE_MS) : 0,
   };
 }

@@ -32,9 +32,7 @@ export function describeSlack(
   if (isRideGone) {
     const goneText = t("morning.slack.gone", values);
     // The alarm screen already says that no later connection is known.
-    return nextConnectionLateMin === null
-      ? goneText
-      : `${goneText} ${nextText}`;
+    return `${goneText} ${nextConnectionLateMin === null ? t("morning.slack.askForLift") : nextText}`;
   }
   const key =
     departureSlackMin > 0 ? "left" : departureSlackMin === 0 ? "none" : "lost";

@@ -1,3 +1,4 @@
+import { getUnfiredAlarmAtMs } from "../../../src/core/occurrence/alarms/alarmSelectors";
 import {
   buildPlanForBus,
   createMorning,
@@ -55,6 +56,68 @@ describe("cancelling directly", () => {
         .setTime("08:00")
         .report({ ...WATCH_COMMAND, atMs: toInstant("07:00") }).occurrence
         .status,
+    ).toBe("cancelled");
+  });
+});
+
+describe("a retracted cancellation", () => {
+  const retractAt = (morning, time) =>
+    morning
+      .dispatch(REPORT)
+      .setTime(time)
+      .dispatch({ type: "cancellationRetracted" });
+
+  test("restores both alarms before the wake time", () => {
+    expect(retractAt(createMorning(), "05:00").getSchedule().alarms).toEqual(
+      createMorning().getSchedule().alarms,
+    );
+  });
+
+  test("does not wake a user who is up", () => {
+    expect(
+      retractAt(createMorning(), "06:20").getSchedule().alarms,
+    ).toMatchObject([{ kind: "leave", startAtMs: toInstant("06:53") }]);
+  });
+
+  test("rings an overdue leave alarm now, and gives no snooze back", () => {
+    const snoozed = createMorning()
+      .setTime("06:53")
+      .dispatch({ type: "snoozePressed" });
+
+    expect(retractAt(snoozed, "07:00").getSchedule().alarms).toMatchObject([
+      { startAtMs: toInstant("07:00"), snoozeCount: 1 },
+    ]);
+  });
+
+  test("is not mistaken for an alarm that failed to fire", () => {
+    const morning = retractAt(createMorning(), "07:00");
+
+    expect(
+      getUnfiredAlarmAtMs(morning.occurrence, toInstant("07:01")),
+    ).toBeNull();
+  });
+
+  test("resumes a trip", () => {
+    expect(
+      retractAt(createMorning().depart(), "07:05").occurrence,
+    ).toMatchObject({
+      status: "underway",
+      cancellation: null,
+    });
+  });
+
+  test("asks for a new plan", () => {
+    const { planning } = retractAt(createMorning(), "05:00").state;
+
+    expect(planning.timetableStatuses.lessons.isRefreshRequested).toBe(true);
+  });
+
+  test.each([
+    ["after the timeout", "07:53", {}],
+    ["of a deleted appointment", "05:00", { appointments: [] }],
+  ])("is refused %s", (_, time, stateOverrides) => {
+    expect(
+      retractAt(createMorning({}, stateOverrides), time).occurrence.status,
     ).toBe("cancelled");
   });
 });

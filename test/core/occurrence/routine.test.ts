@@ -195,6 +195,31 @@ describe("steps", () => {
   });
 });
 
+describe("a first step that was never started", () => {
+  const measureShower = (morning) =>
+    getMeasuredSteps(completeStep(morning, ["shower", "06:30"]).occurrence);
+
+  test("is measured from the repeated wake alarm, without the sleep before it", () => {
+    const morning = ["06:13", "06:20"].reduce(
+      (current, time) =>
+        current.setTime(time).dispatch({ type: "wakeAlarmDismissed" }),
+      createMorning(),
+    );
+
+    expect(measureShower(morning)).toEqual([
+      { stepId: "shower", durationMs: 10 * MINUTE_MS },
+    ]);
+  });
+
+  test("is not measured after a skipped wake alarm", () => {
+    expect(
+      measureShower(
+        createMorning().setTime("05:30").dispatch({ type: "wakeAlarmSkipped" }),
+      ),
+    ).toEqual([]);
+  });
+});
+
 describe("the recovery plan", () => {
   const steps = [
     ["dress", 20, false],

@@ -208,6 +208,24 @@ describe("a missed connection is detected", () => {
     });
   });
 
+  test.each([
+    ["07:09:30", true],
+    ["06:54", false],
+  ])(
+    "for a vehicle at 07:10 after a fix at the door at %s: %s",
+    (time, isMissed) => {
+      const morning = playFixes(createMorning(), [
+        [time, buildHome(), "still"],
+        ["07:10", moveWest(buildHome(), 300), "vehicle"],
+      ]);
+
+      expect([morning.occurrence.status, getMissed(morning) !== null]).toEqual([
+        "underway",
+        isMissed,
+      ]);
+    },
+  );
+
   test("when the user is still walking to the stop after the departure", () => {
     const morning = playFixes(createMorning().depart("07:00"), [
       ["07:01", moveWest(lindenplatz, 140)],

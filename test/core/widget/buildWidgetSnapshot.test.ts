@@ -107,6 +107,34 @@ test("names the holiday", () => {
   ).toMatchObject({ phase: "holiday", detailText: "Kein Wecker: Neujahr" });
 });
 
+test("a silent appointment does not hide another that rings on its date", () => {
+  const silent = buildSchoolDay({
+    status: "skippedHoliday",
+    plan: null,
+    silence: { reason: "paused", holidayName: null },
+  });
+  const snapshot = buildSnapshot([silent, buildSchoolDay({ id: "work" })]);
+
+  expect(
+    ["03:00", "06:53"].map((time) => getEntryAt(snapshot, time).phase),
+  ).toEqual(["planned", "leave"]);
+});
+
+test("does not tell someone who is being driven to hurry", () => {
+  const occurrence = buildSchoolDay({
+    status: "underway",
+    leftAtMs: toBerlinInstant(SCHOOL_DATE, "06:55"),
+  });
+  const snapshot = buildSnapshot([
+    { ...occurrence, trip: { ...occurrence.trip, isDriven: true } },
+  ]);
+
+  expect(getEntryAt(snapshot, "07:05")).toMatchObject({
+    bufferLevel: null,
+    bufferText: "",
+  });
+});
+
 test("is stale after the last planned occurrence", () => {
   expect(
     getEntryAt(buildSnapshot([buildSchoolDay()]), "06:00", "2027-01-13").phase,

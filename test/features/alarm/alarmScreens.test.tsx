@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from "react-native";
 
+import { SAMPLE_STOPS } from "../../../dev/region/samplePlaces";
 import { HOUR_MS } from "../../../src/core/time/units";
-import { westOfHome } from "../../fixtures/morningFixtures";
+import { moveWest, westOfHome } from "../../fixtures/morningFixtures";
 import { renderMorning } from "../morning/renderMorning";
 
 describe("the wake alarm", () => {
@@ -152,6 +153,22 @@ test("far from home the alarm asks, and rings if the user says that they are the
   ]);
 });
 
+test("at a stop near the door the alarm says that it ends with the ride", async () => {
+  const stop = SAMPLE_STOPS.lindenplatz;
+  const app = await renderMorning("06:00");
+  const [home] = app.getState().places;
+  await app.dispatch({
+    type: "placeSaved",
+    place: { ...home, ...moveWest(stop, 100) },
+  });
+  await app.moveTo(moveWest(stop, 100), "still");
+  await app.setTime("06:59");
+
+  await app.moveTo(stop);
+
+  expect(app.screen.getByText("Du bist an der Haltestelle")).toBeVisible();
+});
+
 describe("can't go", () => {
   test("cancels with a reason and a note, and closes the alarm", async () => {
     const app = await renderMorning("06:53");
@@ -170,6 +187,20 @@ describe("can't go", () => {
       "Appointments",
     ]);
   });
+
+  test.each(["Rückgängig", "Doch gehen"])(
+    "is taken back with %s",
+    async (label) => {
+      const app = await renderMorning("06:53");
+      await app.press("Ich kann heute nicht");
+      await app.press("Ich bin krank", "radio");
+      await app.press("Für heute absagen");
+
+      await app.press(label);
+
+      expect([app.isRinging(), app.getRouteName()]).toEqual([true, "Morning"]);
+    },
+  );
 
   test("needs a reason, and words for another reason", async () => {
     const app = await renderMorning("06:53");

@@ -121,6 +121,16 @@ describe("child mode", () => {
     expect(app.screen.getByRole("heading", { name: "Waschen" })).toBeVisible();
   });
 
+  test("promises a child who overslept no more time than is left", async () => {
+    const app = await renderMorning("06:50", {
+      settings: { isChildMode: true },
+    });
+
+    await app.press("Ich bin wach");
+
+    expect(app.screen.getByText("Losgehen in 3 Minuten")).toBeVisible();
+  });
+
   test("reads a step aloud on request only", async () => {
     const app = await wakeUp({ isChildMode: true });
     expect(app.device.speech.spokenTexts).toEqual([]);

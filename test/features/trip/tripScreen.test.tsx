@@ -1,4 +1,5 @@
-import { saveSchoolExample } from "../../../dev/examples/schoolExample";
+import { saveSchoolBusExample } from "../../../dev/examples/schoolBusExample";
+import { SAMPLE_STOPS } from "../../../dev/region/samplePlaces";
 import { toInstant, westOfHome } from "../../fixtures/morningFixtures";
 import { buildSchool } from "../../fixtures/planningFixtures";
 import { renderMorning } from "../morning/renderMorning";
@@ -45,6 +46,16 @@ describe("a missed bus", () => {
     ).toBeVisible();
   });
 
+  test("can still be reported after its arrival time", async () => {
+    const app = await renderTrip("07:20");
+
+    await app.press(MISSED_LABEL);
+
+    expect(
+      app.screen.getByText("Nimm Bus 62 um 07:21. Ankunft: 07:43"),
+    ).toBeVisible();
+  });
+
   test("without network and cache is replaced once the network is back", async () => {
     const app = await renderTrip("07:02");
     await app.world.settle(() => app.device.network.setOnline(false));
@@ -63,35 +74,89 @@ describe("a missed bus", () => {
       app.screen.getByText("Nimm Bus 62 um 07:21. Ankunft: 07:43"),
     ).toBeVisible();
   });
+});
 
-  test("that was the last one offers a ride by car", async () => {
-    const route = {
-      mode: "manual",
-      originPlaceId: "home",
-      destinationPlaceId: "school",
-      vehicle: "bus",
-      routeName: "Schulbus",
-      fromStopName: "Dorfplatz",
-      toStopName: "Schule",
-      walkToStopMin: 6,
-      walkFromStopMin: 4,
-      rides: [{ departAt: "07:01", arriveAt: "07:19" }],
-    };
-    const app = await renderTrip("07:02", {
-      setUp: (runtime) => saveSchoolExample(runtime, { routes: [route] }),
-    });
-
+describe("a missed bus that was the last one", () => {
+  async function acceptLift() {
+    const app = await renderTrip("07:02", { setUp: saveSchoolBusExample });
     await app.press(MISSED_LABEL);
-    expect(
-      app.screen.getByRole("heading", { name: "Keine weitere Verbindung" }),
-    ).toBeVisible();
     await app.press("Jemand fährt mich");
+    return app;
+  }
+
+  test("offers a lift, which ends with the arrival", async () => {
+    const app = await acceptLift();
+
     await app.setTime("07:25");
     await app.press("Ich bin da");
 
     expect(
       app.screen.getByRole("heading", { name: "Pünktlich da!" }),
     ).toBeVisible();
+  });
+
+  test("says so again when the lift is taken back", async () => {
+    const app = await acceptLift();
+
+    await app.press("Doch nicht");
+
+    expect(
+      app.screen.getByRole("heading", { name: "Keine weitere Verbindung" }),
+    ).toBeVisible();
+  });
+});
+
+describe("someone who leaves early", () => {
+  const OFFER_TEXT = "Bus 62 fährt schon um 06:41. Ankunft: 07:03";
+
+  async function leaveAt(time: string) {
+    const app = await renderMorning(time);
+    await app.moveTo(westOfHome(200));
+    return app;
+  }
+
+  async function rideOffAt(app, time: string) {
+    await app.setTime(time);
+    await app.moveTo(SAMPLE_STOPS.rathaus, "vehicle");
+    return app.device.notifications
+      .getScheduled()
+      .filter(({ title }) => title === "Gleich aussteigen")
+      .map(({ body }) => body);
+  }
+
+  test("is offered the bus before, and can take it", async () => {
+    const app = await leaveAt("06:35");
+    expect(app.screen.getByText(OFFER_TEXT)).toBeVisible();
+
+    await app.press("Die Fahrt nehme ich");
+
+    expect(app.screen.getByLabelText("07:03, vorher 07:23")).toBeVisible();
+    expect(app.screen.queryByText(OFFER_TEXT)).toBeNull();
+  });
+
+  test("is offered no bus that they cannot reach", async () => {
+    const app = await leaveAt("06:39");
+
+    expect(app.screen.queryByText("Du bist früh dran")).toBeNull();
+  });
+
+  test.each([
+    ["06:43", "Schulzentrum um 06:59"],
+    ["07:00", "Schulzentrum um 07:19"],
+  ])(
+    "and rides off from the stop at %s is reminded of %s",
+    async (time, expectedText) => {
+      const app = await leaveAt("06:35");
+      await app.moveTo(SAMPLE_STOPS.lindenplatz);
+
+      expect(await rideOffAt(app, time)).toEqual([expectedText]);
+    },
+  );
+
+  test("keeps the planned bus when driving without having been at the stop", async () => {
+    expect(await rideOffAt(await leaveAt("06:35"), "06:43")).toEqual([
+      "Schulzentrum um 07:19",
+    ]);
   });
 });
 

@@ -18,11 +18,7 @@ import { memoizeByLanguage } from "../../state/memoizeByLanguage";
 import { MINUTE_MS } from "../../time/units";
 import { isLocationDenied } from "../detection/manualDeparture";
 import { GEOFENCE_RADIUS_METERS } from "../detection/sensorRules";
-import {
-  findActiveOccurrences,
-  getTimeoutAtMs,
-  getTripEndAtMs,
-} from "../occurrenceSelectors";
+import { findActiveOccurrences, getEndAtMs } from "../occurrenceSelectors";
 import {
   getAlarmId,
   getAlarmVolume,
@@ -53,12 +49,6 @@ function buildAlarms(
     isDismissible: name !== "leave",
     volume: getAlarmVolume(occurrence, name),
   }));
-}
-
-function getEndAtMs(occurrence: OccurrenceWithPlan): number {
-  return occurrence.status === "underway"
-    ? getTripEndAtMs(occurrence)
-    : getTimeoutAtMs(occurrence.plan);
 }
 
 function buildTrackingWindow(occurrence: OccurrenceWithPlan): TrackingWindow {

@@ -10,8 +10,10 @@ import { INITIAL_TRIP_PROGRESS } from "../createOccurrence";
 import { recordArrival, startTrip } from "../trip/tripTransitions";
 import {
   GEOFENCE_RADIUS_METERS,
+  GEOFENCE_WALK_MIN,
   getMinDistanceMeters,
   isAccurate,
+  isFresh,
   isInVehicle,
   isMoving,
   isWithin,
@@ -74,6 +76,22 @@ function updateProximity(
     : { ...occurrence, originProximity, trip: INITIAL_TRIP_PROGRESS };
 }
 
+/** A vehicle that starts at the door is a car, unless the stop lies inside the geofence. */
+function mayBeOnBoard(
+  { origin, plan }: OccurrenceWithPlan,
+  observation: Observation,
+): boolean {
+  const { latestFix, previousFix } = observation;
+  const hasStartedAtDoor =
+    previousFix !== null &&
+    isFresh(previousFix, latestFix.atMs) &&
+    isWithin(previousFix, origin, GEOFENCE_RADIUS_METERS);
+  return (
+    isInVehicle(observation) &&
+    !(hasStartedAtDoor && plan.walkToStopMin > GEOFENCE_WALK_MIN)
+  );
+}
+
 /** Judges a fix between the wake time and the departure. */
 export function observeAtOrigin(
   occurrence: OccurrenceWithPlan,
@@ -91,7 +109,11 @@ export function observeAtOrigin(
     );
   }
   if (minDistanceMeters >= GEOFENCE_RADIUS_METERS && isMoving(observation)) {
-    return startTrip(occurrence, latestFix.atMs, isInVehicle(observation));
+    return startTrip(
+      occurrence,
+      latestFix.atMs,
+      mayBeOnBoard(occurrence, observation),
+    );
   }
   const moved = updateProximity(
     occurrence,

@@ -9,6 +9,8 @@ import { MINUTE_MS } from "../../time/units";
 
 /** Departure lies outside this radius around the origin, arrival inside it around the destination. */
 export const GEOFENCE_RADIUS_METERS = 150;
+/** How long it takes to walk that far. */
+export const GEOFENCE_WALK_MIN = 2;
 
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 const MAX_ACCURACY_METERS = 100;

@@ -20,14 +20,10 @@ export function getCurrentStep(occurrence: Occurrence): Step | null {
 }
 
 /** Null while no step has been started. Skipping a later step does not restart the current one. */
-function getCurrentStepStartAtMs({
-  routineStartedAtMs,
-  stepResults,
-  steps,
-}: Occurrence): number | null {
-  const currentIndex = steps.findIndex(
-    ({ id }) => !stepResults.some(({ stepId }) => stepId === id),
-  );
+function getCurrentStepStartAtMs(occurrence: Occurrence): number | null {
+  const { routineStartedAtMs, stepResults, steps } = occurrence;
+  const currentStep = getCurrentStep(occurrence);
+  const currentIndex = steps.findIndex((step) => step === currentStep);
   const laterStepIds = steps.slice(currentIndex + 1).map(({ id }) => id);
   const boundaries = stepResults.filter(
     ({ stepId, outcome }) =>

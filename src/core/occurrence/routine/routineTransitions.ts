@@ -15,6 +15,15 @@ export function startRoutine(
     : occurrence;
 }
 
+/** The latest dismissal of a ringing wake alarm. Skipping it in advance says nothing about the steps. */
+function getGotUpAtMs({ alarms, plan }: OccurrenceWithPlan): number | null {
+  const dismissedAtMs =
+    alarms.wakeRepeat.dismissedAtMs ?? alarms.wake.dismissedAtMs;
+  return dismissedAtMs !== null && dismissedAtMs >= plan.wakeAtMs
+    ? dismissedAtMs
+    : null;
+}
+
 /** Only an optional step can be skipped. */
 export function closeSteps(
   occurrence: OccurrenceWithPlan,
@@ -32,9 +41,7 @@ export function closeSteps(
     return occurrence;
   }
   const startAtMs =
-    outcome === "completed"
-      ? (occurrence.alarms.wake.dismissedAtMs ?? atMs)
-      : atMs;
+    outcome === "completed" ? (getGotUpAtMs(occurrence) ?? atMs) : atMs;
   return {
     ...startRoutine(occurrence, startAtMs),
     stepResults: [...occurrence.stepResults, ...results],

@@ -2,8 +2,9 @@ import type {
   Cancellation,
   OccurrenceWithPlan,
 } from "../../../models/Occurrence";
+import { dismissWakeAlarms } from "../alarms/alarmTransitions";
 import type { CantGoAnswer } from "../MorningEvent";
-import { getTimeoutAtMs, isFinished } from "../occurrenceSelectors";
+import { getEndAtMs, getTimeoutAtMs, isFinished } from "../occurrenceSelectors";
 
 /** A command from the watch can be delivered after the timeout although it was given before. */
 function canCancel(occurrence: OccurrenceWithPlan, atMs: number): boolean {
@@ -26,6 +27,39 @@ export function cancelOccurrence(
         isOutcomeAcknowledged: true,
       }
     : occurrence;
+}
+
+export function canRetractCancellation(
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): boolean {
+  return occurrence.status === "cancelled" && atMs < getEndAtMs(occurrence);
+}
+
+/** Resumes with the steps and snoozes that were used. A leave alarm whose time has passed rings now. */
+export function retractCancellation(
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): OccurrenceWithPlan {
+  if (!canRetractCancellation(occurrence, atMs)) {
+    return occurrence;
+  }
+  const { leftAtMs, plan } = occurrence;
+  const resumed = {
+    ...occurrence,
+    cancellation: null,
+    isOutcomeAcknowledged: false,
+  };
+  if (leftAtMs !== null) {
+    return { ...resumed, status: "underway" };
+  }
+  return {
+    ...(atMs < plan.wakeAtMs
+      ? resumed
+      : dismissWakeAlarms(resumed, plan.wakeAtMs)),
+    status: "planned",
+    plan: { ...plan, leaveAtMs: Math.max(plan.leaveAtMs, atMs) },
+  };
 }
 
 export function requestCancellation(

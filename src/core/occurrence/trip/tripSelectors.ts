@@ -79,6 +79,20 @@ export function isFollowingConnection({ trip }: OccurrenceWithPlan): boolean {
   );
 }
 
+/** Whether the user is on the way to the planned ride, with no change of connection so far. */
+export function canTakeEarlierConnection({
+  plan,
+  status,
+  trip,
+}: OccurrenceWithPlan): boolean {
+  return (
+    status === "underway" &&
+    !isSelfPaced(plan.connection.legs[0]) &&
+    trip.replacementConnection === null &&
+    trip.missedConnection === null
+  );
+}
+
 /** Without a connection to follow, it assumes that the rest of the way takes as long as planned. */
 export function getEstimatedArrivalMs(occurrence: OccurrenceWithPlan): number {
   const legs = getExpectedLegs(occurrence);

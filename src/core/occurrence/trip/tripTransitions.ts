@@ -10,6 +10,7 @@ import { dismissWakeAlarms } from "../alarms/alarmTransitions";
 import { isArrivalUnconfirmed, isFinished } from "../occurrenceSelectors";
 import { withdrawCantGoRequest } from "../transitions/cantGoTransitions";
 import {
+  canTakeEarlierConnection,
   type ExpectedLeg,
   findDisruption,
   getActiveConnection,
@@ -67,11 +68,11 @@ export function missRide(
   });
 }
 
-/** Someone who sets out on foot after the first ride has gone has missed it. */
+/** Someone who sets out after the first ride has gone has missed it, unless they may be on board. */
 export function startTrip(
   occurrence: OccurrenceWithPlan,
   atMs: number,
-  mayBeRiding: boolean,
+  mayBeOnBoard: boolean,
 ): OccurrenceWithPlan {
   const underway: OccurrenceWithPlan = {
     ...withdrawCantGoRequest(dismissWakeAlarms(occurrence, atMs)),
@@ -82,7 +83,7 @@ export function startTrip(
   const isTooLate =
     firstRide &&
     atMs > firstRide.departureAtMs &&
-    !mayBeRiding &&
+    !mayBeOnBoard &&
     occurrence.trip.reachedLegIndex < 0;
   return isTooLate ? missRide(underway, firstRide, "detected", atMs) : underway;
 }
@@ -167,11 +168,22 @@ export function applyOnwardConnections(
       });
 }
 
-export function reportCarRide(
+export function setIsDriven(
   occurrence: OccurrenceWithPlan,
+  isDriven: boolean,
 ): OccurrenceWithPlan {
-  return occurrence.status === "underway" && !occurrence.trip.isDriven
-    ? updateTrip(occurrence, { isDriven: true })
+  return occurrence.status === "underway" &&
+    occurrence.trip.isDriven !== isDriven
+    ? updateTrip(occurrence, { isDriven })
+    : occurrence;
+}
+
+export function takeEarlierConnection(
+  occurrence: OccurrenceWithPlan,
+  connection: Connection,
+): OccurrenceWithPlan {
+  return canTakeEarlierConnection(occurrence)
+    ? updateTrip(occurrence, { replacementConnection: connection })
     : occurrence;
 }
 

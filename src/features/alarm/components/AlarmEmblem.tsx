@@ -11,6 +11,7 @@ import { radii } from "../../../app/spacing";
 import { Icon, type IconName } from "../../../components/Icon";
 import { FlexiblePicture } from "../../morning/components/FlexiblePicture";
 
+/** With less room the emblem gives way to the texts. */
 const MIN_SIZE = 56;
 const MAX_SIZE = 216;
 const DISC_RATIO = 0.72;
@@ -47,7 +48,10 @@ export function AlarmEmblem({
     );
   }, [scale]);
 
-  function renderEmblem(size: number): ReactElement {
+  function renderEmblem(size: number): ReactElement | null {
+    if (size < MIN_SIZE) {
+      return null;
+    }
     const discSize = size * DISC_RATIO;
     return (
       <View style={[styles.circle, { width: size, height: size }]}>
@@ -68,7 +72,7 @@ export function AlarmEmblem({
 
   return (
     <FlexiblePicture
-      minSize={MIN_SIZE}
+      minSize={0}
       maxSize={MAX_SIZE}
       renderPicture={renderEmblem}
     />

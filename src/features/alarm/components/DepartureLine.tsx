@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
+import { coarseNowMsAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { LineBadge } from "../../../components/LineBadge";
 import { formatDuration } from "../../../core/i18n/format";

@@ -34,7 +34,8 @@ export function DetectionCard({
   const { t } = useTranslation();
   const detectionStatus = useAtomValue(detectionStatusAtom);
   const fix = useAtomValue(usableFixAtom);
-  const { origin, originProximity } = occurrence;
+  const { origin, originProximity, trip } = occurrence;
+  const isAtStop = originProximity === "movingOut" && trip.reachedLegIndex >= 0;
   const distance =
     fix && detectionStatus === "working"
       ? Math.min(
@@ -61,6 +62,9 @@ export function DetectionCard({
         ),
       ];
     }
+    if (isAtStop) {
+      return [t("alarm.detection.atStop"), t("alarm.detection.awaitingRide")];
+    }
     return [
       t(
         originProximity === "movingOut"
@@ -82,7 +86,7 @@ export function DetectionCard({
       <LiveText variant="bodyStrong" color={color}>
         {title}
       </LiveText>
-      {distance !== null && originProximity !== "far" && (
+      {distance !== null && originProximity !== "far" && !isAtStop && (
         <View style={styles.track}>
           <View
             style={[

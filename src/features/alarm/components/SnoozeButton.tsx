@@ -1,7 +1,6 @@
-import { useAtomValue } from "jotai";
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { sizes, spacing } from "../../../app/spacing";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
@@ -18,6 +17,10 @@ import { snoozeAlarm } from "../../../core/occurrence/alarms/alarmService";
 import { SECOND_MS } from "../../../core/time/units";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useClockSelector } from "../../morning/hooks/useClockSelector";
+
+/** On a narrower screen the label would wrap beside the icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface SnoozeButtonProps extends Pick<
   ComponentProps<typeof Button>,
@@ -25,6 +28,19 @@ interface SnoozeButtonProps extends Pick<
 > {
   occurrence: OccurrenceWithPlan;
   countdownColor: string;
+}
+
+/** Null while no alarm is due. */
+function getSnoozeStatus(occurrence: OccurrenceWithPlan, nowMs: number) {
+  const alarm = getDueAlarm(occurrence, nowMs);
+  if (!alarm) {
+    return null;
+  }
+  const remainingMs = occurrence.alarms[alarm.name].snoozedUntilMs - nowMs;
+  return {
+    remainingSec: Math.max(0, Math.ceil(remainingMs / SECOND_MS)),
+    leftCount: countSnoozesLeft(occurrence, alarm),
+  };
 }
 
 /** Gives way to a countdown during the silence, and is disabled after the last snooze. */
@@ -35,39 +51,45 @@ export function SnoozeButton({
 }: SnoozeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const nowMs = useAtomValue(nowMsAtom);
+  const { width } = useWindowDimensions();
   const { runAction } = useAsyncAction();
-  const alarm = getDueAlarm(occurrence, nowMs);
-  if (!alarm) {
+  const snoozeStatus = useClockSelector(
+    useCallback((nowMs) => getSnoozeStatus(occurrence, nowMs), [occurrence]),
+    nowMsAtom,
+  );
+  if (!snoozeStatus) {
     return null;
   }
-  const seconds = Math.ceil(
-    (occurrence.alarms[alarm.name].snoozedUntilMs - nowMs) / SECOND_MS,
-  );
-  if (seconds > 0) {
+
+  const { remainingSec, leftCount } = snoozeStatus;
+  if (remainingSec > 0) {
     return (
       <View accessible role="timer" style={styles.countdown}>
         <Icon name="timer-sand" color={countdownColor} />
         <AppText variant="subtitle" color={countdownColor} isTabular>
-          {t("alarm.snoozing", { seconds })}
+          {t("alarm.snoozing", { seconds: remainingSec })}
         </AppText>
       </View>
     );
   }
-  const left = countSnoozesLeft(occurrence, alarm);
 
   return (
     <Button
       {...colorProps}
-      icon="volume-off"
-      label={t("alarm.snoozeWithCount", { left, limit: SNOOZE_LIMIT })}
-      isDisabled={left === 0}
+      icon={width >= MIN_WIDTH_FOR_ICON ? "volume-off" : undefined}
+      label={t("alarm.snoozeWithCount", {
+        left: leftCount,
+        limit: SNOOZE_LIMIT,
+      })}
+      isDisabled={leftCount === 0}
+      style={styles.button}
       onPress={() => runAction(() => snoozeAlarm(runtime, occurrence.id))}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.md },
   countdown: {
     flexDirection: "row",
     alignItems: "center",

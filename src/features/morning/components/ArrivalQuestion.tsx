@@ -1,12 +1,10 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
+import { ButtonRow } from "../../../components/ButtonRow";
 import { formatRelativeDate } from "../../../core/i18n/format";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { Occurrence } from "../../../models/Occurrence";
@@ -33,35 +31,21 @@ export function ArrivalQuestion({
           time: getBerlinTime(arriveByMs),
         })}
       </AppText>
-      <View style={styles.buttons}>
-        <Button
-          size="compact"
-          label={t("outcome.question.onTime")}
-          onPress={() =>
-            dispatch({ type: "arrivalConfirmed", wasOnTime: true })
-          }
-          style={styles.button}
-        />
-        <Button
-          size="compact"
-          variant="tonal"
-          label={t("outcome.question.late")}
-          onPress={() =>
-            dispatch({ type: "arrivalConfirmed", wasOnTime: false })
-          }
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            label: t("outcome.question.onTime"),
+            onPress: () =>
+              dispatch({ type: "arrivalConfirmed", wasOnTime: true }),
+          },
+          {
+            label: t("outcome.question.late"),
+            variant: "tonal",
+            onPress: () =>
+              dispatch({ type: "arrivalConfirmed", wasOnTime: false }),
+          },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-  button: { flexGrow: 1 },
-});

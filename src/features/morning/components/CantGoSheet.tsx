@@ -72,7 +72,13 @@ export function CantGoSheet({
       reset();
       onClose();
       if (!mustAskAdmin) {
-        showMessage({ text: t("cantGo.cancelled") });
+        showMessage({
+          text: t("cantGo.cancelled"),
+          action: {
+            label: t("common.undo"),
+            onPress: () => dispatch({ type: "cancellationRetracted" }),
+          },
+        });
       }
     }
   });

@@ -46,7 +46,10 @@ export function CurrentStepCard({
             {isStarted
               ? t("morning.step.until", {
                   time: getBerlinTime(
-                    getCurrentStepEndAtMs(occurrence, routineStartedAtMs),
+                    Math.min(
+                      getCurrentStepEndAtMs(occurrence, routineStartedAtMs),
+                      occurrence.plan.leaveAtMs,
+                    ),
                   ),
                 })
               : formatDuration(t, step.durationMin)}

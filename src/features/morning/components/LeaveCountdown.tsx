@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
+import { coarseNowMsAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { countMinutesUntil } from "../../../core/occurrence/countMinutesUntil";

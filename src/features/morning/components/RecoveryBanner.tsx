@@ -1,14 +1,13 @@
-import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
 import { Banner } from "../../../components/Banner";
 import { formatLine } from "../../../core/i18n/format";
 import { findRecoveryPlan } from "../../../core/occurrence/routine/findRecoveryPlan";
 import { isSelfPaced } from "../../../core/planning/connections";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useClockSelector } from "../hooks/useClockSelector";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 
 interface RecoveryBannerProps {
@@ -20,7 +19,9 @@ export function RecoveryBanner({
 }: RecoveryBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const steps = findRecoveryPlan(occurrence, useAtomValue(coarseNowMsAtom));
+  const steps = useClockSelector(
+    useCallback((nowMs) => findRecoveryPlan(occurrence, nowMs), [occurrence]),
+  );
   if (steps.length === 0) {
     return null;
   }

@@ -1,12 +1,12 @@
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useClockSelector } from "../../../atoms/morningAtoms";
 import { Button } from "../../../components/Button";
 import { canSkipWakeAlarm } from "../../../core/occurrence/alarms/alarmSelectors";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useClockSelector } from "../hooks/useClockSelector";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 
 interface SkipWakeAlarmButtonProps {

@@ -2,13 +2,13 @@ import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
-import { useClockSelector } from "../../../atoms/morningAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import {
   getLiveBuffer,
   type LiveBuffer,
 } from "../../../core/occurrence/getLiveBuffer";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { useClockSelector } from "./useClockSelector";
 
 /** Follows the clock, and tells a screen reader when the level changes. */
 export function useLiveBuffer(occurrence: OccurrenceWithPlan): LiveBuffer {

@@ -1,24 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
-import { LiveText } from "../../../components/LiveText";
-import { ProgressRing } from "../../../components/ProgressRing";
 import { Screen } from "../../../components/Screen";
 import { WeatherHint } from "../../../components/WeatherHint";
 import { getCurrentStep } from "../../../core/occurrence/routine/routineSelectors";
 import { CantGoButton } from "../components/CantGoButton";
+import { ChildStep } from "../components/ChildStep";
 import { EarlyDepartureBanner } from "../components/EarlyDepartureBanner";
-import { FlexiblePicture } from "../components/FlexiblePicture";
 import { LiveBufferChip } from "../components/LiveBufferChip";
 import { OccurrenceBanners } from "../components/OccurrenceBanners";
 import { RecoveryBanner } from "../components/RecoveryBanner";
@@ -29,10 +23,6 @@ import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 import { useReadAloud } from "../hooks/useReadAloud";
 import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
 
-const MIN_RING_SIZE = 96;
-const MAX_RING_SIZE = 268;
-const RING_STROKE_RATIO = 0.075;
-
 export function ChildStepScreen({
   occurrence,
   onCantGo,
@@ -40,46 +30,32 @@ export function ChildStepScreen({
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const navigation = useNavigation();
-  const nowMs = useAtomValue(coarseNowMsAtom);
+
   const buffer = useLiveBuffer(occurrence);
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const { icon, title, timeText, remainingRatio } = describeChildStep(
-    t,
-    occurrence,
-    nowMs,
-  );
   const step = getCurrentStep(occurrence);
-  const readAloud = useReadAloud(step?.id ?? "", `${title} – ${timeText}`);
+  const readAloud = useReadAloud(step?.id ?? "", (nowMs) => {
+    const { title, timeText } = describeChildStep(t, occurrence, nowMs);
+    return `${title} – ${timeText}`;
+  });
   const lastResult = occurrence.stepResults.at(-1);
   const isStarted = occurrence.routineStartedAtMs !== null;
   const insetColor = dark ? colors.outlineVariant : colors.surface;
   const color = colors.onPrimaryContainer;
 
-  const renderRing = (size: number) => (
-    <ProgressRing
-      size={size}
-      strokeWidth={size * RING_STROKE_RATIO}
-      growsWithText={false}
-      progress={remainingRatio}
-      trackColor={insetColor}
-    >
-      <Icon name={icon} size={size / 2} color={color} />
-    </ProgressRing>
-  );
-
   const footer = (
     <>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="volume-high"
-          iconSize={40}
-          label={t("morning.child.readAloud")}
-          color={colors.primary}
-          backgroundColor={insetColor}
-          onPress={readAloud}
-          style={styles.speakerButton}
-        />
-        {step && (
+      {step ? (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="volume-high"
+            iconSize={40}
+            label={t("morning.child.readAloud")}
+            color={colors.primary}
+            backgroundColor={insetColor}
+            onPress={readAloud}
+            style={styles.speakerButton}
+          />
           <Button
             size="child"
             icon={isStarted ? "check-bold" : undefined}
@@ -93,8 +69,16 @@ export function ChildStepScreen({
             }
             style={styles.mainButton}
           />
-        )}
-      </View>
+        </View>
+      ) : (
+        <Button
+          icon="volume-high"
+          label={t("morning.child.readAloud")}
+          color={colors.primary}
+          backgroundColor={insetColor}
+          onPress={readAloud}
+        />
+      )}
       <CantGoButton occurrence={occurrence} onCantGo={onCantGo} color={color} />
     </>
   );
@@ -130,25 +114,11 @@ export function ChildStepScreen({
       />
       <OccurrenceBanners occurrence={occurrence} />
       <RecoveryBanner occurrence={occurrence} />
-      <View style={styles.step}>
-        <FlexiblePicture
-          minSize={MIN_RING_SIZE}
-          maxSize={MAX_RING_SIZE}
-          renderPicture={renderRing}
-        />
-        <LiveText
-          role="heading"
-          variant="display"
-          color={color}
-          isCentered
-          style={styles.title}
-        >
-          {title}
-        </LiveText>
-        <AppText variant="title" color={color} isCentered>
-          {timeText}
-        </AppText>
-      </View>
+      <ChildStep
+        occurrence={occurrence}
+        color={color}
+        trackColor={insetColor}
+      />
       {!step && <WeatherHint occurrence={occurrence} />}
       <EarlyDepartureBanner occurrence={occurrence} />
     </Screen>
@@ -164,9 +134,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
   },
   chip: { alignSelf: "center" },
-  step: { flexGrow: 1, justifyContent: "center", gap: spacing.xs },
-  title: { marginTop: spacing.lg },
-  buttons: { flexDirection: "row", justifyContent: "center", gap: spacing.md },
+  buttons: { flexDirection: "row", gap: spacing.md },
   speakerButton: {
     width: sizes.childButton,
     height: sizes.childButton,

@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
+import { sizes, spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { Screen } from "../../../components/Screen";
@@ -10,6 +10,7 @@ import { WeatherHint } from "../../../components/WeatherHint";
 import { getGreeting } from "../../../core/occurrence/alarms/describeAlarm";
 import { getCurrentStep } from "../../../core/occurrence/routine/routineSelectors";
 import { getBerlinTime } from "../../../core/time/berlinTime";
+import type { Step } from "../../../models/Step";
 import { LiveDataBanner } from "../../trip/components/LiveDataBanner";
 import { NextRideCard } from "../../trip/components/NextRideCard";
 import { CantGoButton } from "../components/CantGoButton";
@@ -25,6 +26,10 @@ import { useLiveBuffer } from "../hooks/useLiveBuffer";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 import type { OccurrenceScreenProps } from "../OccurrenceScreenProps";
 
+/** The header, the ring and the texts below it. */
+const SUMMARY_HEIGHT = 420;
+const STEP_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
+
 export function StepsScreen({
   occurrence,
   onCantGo,
@@ -35,9 +40,47 @@ export function StepsScreen({
   const { plan, steps, stepResults } = occurrence;
   const currentStep = getCurrentStep(occurrence);
   const slackText = describeSlack(t, plan, buffer);
+  const { height, fontScale } = useWindowDimensions();
+  // In a list that does not fit, the current step would move out of view.
+  const isCurrentStepPinned =
+    SUMMARY_HEIGHT + steps.length * STEP_ROW_HEIGHT * fontScale > height;
+  const currentStepCard = currentStep && (
+    <CurrentStepCard
+      key={currentStep.id}
+      occurrence={occurrence}
+      step={currentStep}
+    />
+  );
+  const earlyDepartureBanner = <EarlyDepartureBanner occurrence={occurrence} />;
+
+  function renderStep(step: Step): ReactNode {
+    if (step === currentStep) {
+      return isCurrentStepPinned ? null : currentStepCard;
+    }
+    const outcome = stepResults.find(
+      ({ stepId }) => stepId === step.id,
+    )?.outcome;
+    return (
+      <StepRow
+        key={step.id}
+        step={step}
+        outcome={outcome}
+        onToggle={() =>
+          dispatch({
+            type: outcome ? "stepReopened" : "stepCompleted",
+            stepId: step.id,
+          })
+        }
+      />
+    );
+  }
 
   return (
-    <Screen title={getGreeting(t, occurrence)} leading="collapse">
+    <Screen
+      title={getGreeting(t, occurrence)}
+      leading="collapse"
+      footer={isCurrentStepPinned && currentStepCard}
+    >
       <OccurrenceBanners occurrence={occurrence} />
       <View style={styles.summary}>
         <LeaveCountdown plan={plan} level={buffer.level} />
@@ -59,36 +102,12 @@ export function StepsScreen({
           })}
         />
       )}
-      <View style={styles.steps}>
-        {steps.map((step) => {
-          const outcome = stepResults.find(
-            ({ stepId }) => stepId === step.id,
-          )?.outcome;
-          return step === currentStep ? (
-            <CurrentStepCard
-              key={step.id}
-              occurrence={occurrence}
-              step={step}
-            />
-          ) : (
-            <StepRow
-              key={step.id}
-              step={step}
-              outcome={outcome}
-              onToggle={() =>
-                dispatch({
-                  type: outcome ? "stepReopened" : "stepCompleted",
-                  stepId: step.id,
-                })
-              }
-            />
-          );
-        })}
-      </View>
+      {!currentStep && earlyDepartureBanner}
+      <View style={styles.steps}>{steps.map(renderStep)}</View>
       <WeatherHint occurrence={occurrence} />
       <NextRideCard occurrence={occurrence} />
       <LiveDataBanner occurrence={occurrence} />
-      <EarlyDepartureBanner occurrence={occurrence} />
+      {currentStep && earlyDepartureBanner}
       <CantGoButton occurrence={occurrence} onCantGo={onCantGo} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
+import { LiveText } from "../../../components/LiveText";
 import { formatMonth } from "../../../core/i18n/format";
 import { addMonths, getMonth } from "../../../core/statistics/months";
 import {
@@ -43,10 +44,10 @@ export function MonthCard({
           isDisabled={month <= getMonth(firstDate)}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
-        <View aria-live="polite" style={styles.title}>
-          <AppText role="heading" variant="subtitle" isCentered>
+        <View style={styles.title}>
+          <LiveText role="heading" variant="subtitle" isCentered>
             {formatMonth(t, month)}
-          </AppText>
+          </LiveText>
           {onTimePercent !== null && (
             <AppText variant="caption" isMuted isCentered>
               {t("statistics.onTimePercent", { percent: onTimePercent })}

@@ -9,7 +9,7 @@ import { Banner } from "../../../components/Banner";
 import { BarChart } from "../../../components/BarChart";
 import { ButtonRow } from "../../../components/ButtonRow";
 import { Card } from "../../../components/Card";
-import { STEP_KIND_ICONS } from "../../../components/icons";
+import { LEG_MODE_ICONS, STEP_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { formatDate, formatDuration } from "../../../core/i18n/format";
@@ -38,7 +38,9 @@ export function SuggestionCard({
   const { colors } = useAppTheme();
   const { target, proposedMin, samples } = suggestion;
   const icon =
-    target.kind === "step" ? STEP_KIND_ICONS[target.stepKind] : "walk";
+    target.kind === "step"
+      ? STEP_KIND_ICONS[target.stepKind]
+      : LEG_MODE_ICONS[target.kind === "bike" ? "bike" : "walk"];
   const bars = samples.map(({ date, durationMin }) => {
     const value = Math.round(durationMin);
     return {

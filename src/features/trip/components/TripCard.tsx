@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
-import { coarseNowMsAtom } from "../../../atoms/morningAtoms";
+import { coarseNowMsAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { TimeText } from "../../../components/TimeText";

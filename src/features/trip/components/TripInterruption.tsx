@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { Skeleton } from "../../../components/Skeleton";
 import { getMissedLeg } from "../../../core/occurrence/trip/tripSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
+import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 
 const SKELETON_HEIGHTS = [280, 160];
 
@@ -15,9 +17,10 @@ interface TripInterruptionProps {
 
 /** Stands in for the trip's cards while the user follows no connection. */
 export function TripInterruption({
-  occurrence: { trip, destination },
+  occurrence: { id, trip, destination },
 }: TripInterruptionProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useOccurrenceDispatch(id);
   const { missedConnection, isDriven } = trip;
   if (isDriven) {
     return (
@@ -26,7 +29,14 @@ export function TripInterruption({
         sideIcons={["bus-stop", PLACE_KIND_ICONS[destination.kind]]}
         title={t("trip.driven.title")}
         message={t("trip.driven.message")}
-      />
+      >
+        <Button
+          variant="surface"
+          icon="undo"
+          label={t("trip.driven.retract")}
+          onPress={() => dispatch({ type: "carRideRetracted" })}
+        />
+      </EmptyState>
     );
   }
   const status = missedConnection?.searchStatus;

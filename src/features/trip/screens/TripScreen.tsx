@@ -1,43 +1,27 @@
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useClockSelector } from "../../../atoms/morningAtoms";
 import { Button } from "../../../components/Button";
 import { RouteMap } from "../../../components/RouteMap";
 import { Screen } from "../../../components/Screen";
 import {
   getActiveConnection,
+  getExpectedRides,
   getTripPhase,
   isFollowingConnection,
 } from "../../../core/occurrence/trip/tripSelectors";
-import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { CantGoButton } from "../../morning/components/CantGoButton";
 import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
+import { useClockSelector } from "../../morning/hooks/useClockSelector";
 import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
 import type { OccurrenceScreenProps } from "../../morning/OccurrenceScreenProps";
 import { ArrivalButton } from "../components/ArrivalButton";
+import { EarlierConnectionBanner } from "../components/EarlierConnectionBanner";
 import { LiveDataBanner } from "../components/LiveDataBanner";
 import { MissedConnectionBanner } from "../components/MissedConnectionBanner";
 import { TripCard } from "../components/TripCard";
 import { TripInterruption } from "../components/TripInterruption";
 import { TripTimeline } from "../components/TripTimeline";
-
-const MAIN_BUTTONS = {
-  missedConnectionReported: { variant: "tonal", icon: "bus-alert" },
-  carRideReported: { variant: "primary", icon: "car" },
-} as const;
-
-function getMainAction(
-  occurrence: OccurrenceWithPlan,
-  nowMs: number,
-): keyof typeof MAIN_BUTTONS | "arrival" {
-  if (!isFollowingConnection(occurrence)) {
-    return occurrence.trip.isDriven ? "arrival" : "carRideReported";
-  }
-  return getTripPhase(occurrence, nowMs).kind === "toDestination"
-    ? "arrival"
-    : "missedConnectionReported";
-}
 
 export function TripScreen({
   occurrence,
@@ -45,30 +29,48 @@ export function TripScreen({
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const mainAction = useClockSelector(
-    useCallback((nowMs) => getMainAction(occurrence, nowMs), [occurrence]),
+  const isLastStretch = useClockSelector(
+    useCallback(
+      (nowMs) => getTripPhase(occurrence, nowMs).kind === "toDestination",
+      [occurrence],
+    ),
   );
-  const { origin, destination } = occurrence;
+  const { origin, destination, trip } = occurrence;
+  const isFollowing = isFollowingConnection(occurrence);
+  const isArrivalNext = isFollowing ? isLastStretch : trip.isDriven;
+
+  const missedButton = getExpectedRides(occurrence).length > 0 && (
+    <Button
+      variant={isArrivalNext ? "surface" : "tonal"}
+      icon="bus-alert"
+      label={t("trip.action.missedConnectionReported")}
+      onPress={() => dispatch({ type: "missedConnectionReported" })}
+    />
+  );
+  const carRideButton = (
+    <Button
+      icon="car"
+      label={t("trip.action.carRideReported")}
+      // It takes the place of the button that started the search, so a double tap would hit it.
+      isDisabled={trip.missedConnection?.searchStatus === "searching"}
+      onPress={() => dispatch({ type: "carRideReported" })}
+    />
+  );
+  const arrivalButton = (
+    <ArrivalButton occurrence={occurrence} isMain={isArrivalNext} />
+  );
+  const rideButton = isFollowing ? missedButton : carRideButton;
 
   return (
     <Screen
       title={t(`trip.title.${destination.kind}`)}
       leading="collapse"
-      footer={
-        mainAction === "arrival" ? (
-          <ArrivalButton occurrence={occurrence} isMain />
-        ) : (
-          <Button
-            {...MAIN_BUTTONS[mainAction]}
-            label={t(`trip.action.${mainAction}`)}
-            onPress={() => dispatch({ type: mainAction })}
-          />
-        )
-      }
+      footer={isArrivalNext ? arrivalButton : rideButton}
     >
       <OccurrenceBanners occurrence={occurrence} />
       <MissedConnectionBanner occurrence={occurrence} />
-      {isFollowingConnection(occurrence) ? (
+      <EarlierConnectionBanner occurrence={occurrence} />
+      {isFollowing ? (
         <>
           <TripCard occurrence={occurrence} />
           <LiveDataBanner occurrence={occurrence} />
@@ -82,7 +84,7 @@ export function TripScreen({
       ) : (
         <TripInterruption occurrence={occurrence} />
       )}
-      {mainAction !== "arrival" && <ArrivalButton occurrence={occurrence} />}
+      {isArrivalNext ? isFollowing && missedButton : arrivalButton}
       <CantGoButton occurrence={occurrence} onCantGo={onCantGo} />
     </Screen>
   );
