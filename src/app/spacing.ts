@@ -15,4 +15,10 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = { touchTarget: 48, button: 56, childButton: 88 } as const;
+export const sizes = {
+  touchTarget: 48,
+  button: 56,
+  childButton: 88,
+  /** The padding that lets content scroll clear of a floating button. */
+  floatingActionClearance: 88,
+} as const;

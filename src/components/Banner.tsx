@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../app/spacing";
 import { type AppTheme, useAppTheme } from "../app/theme";
+import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { CaptionIcon } from "./CaptionIcon";
@@ -50,6 +51,10 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { color, container } = getToneColors(tone, useAppTheme());
+  const isUrgent = tone === "warning" || tone === "error";
+  useLiveRegionFallback(
+    isUrgent ? [title, message].filter(Boolean).join(". ") : undefined,
+  );
 
   return (
     <View

@@ -3,6 +3,7 @@ import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   type ViewStyle,
 } from "react-native";
 
@@ -29,6 +30,9 @@ interface ButtonProps {
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
+
+/** Above this, most labels wrap and need the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 const SIZES = {
   compact: {
@@ -81,6 +85,7 @@ export function Button({
   const { background, content } = getVariantColors(variant, useAppTheme());
   const contentColor = color ?? content;
   const { textVariant, iconSize, style: sizeStyle } = SIZES[size];
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
 
   return (
     <Touchable
@@ -99,7 +104,10 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={contentColor} />
       ) : (
-        icon && <Icon name={icon} size={iconSize} color={contentColor} />
+        icon &&
+        hasRoomForIcon && (
+          <Icon name={icon} size={iconSize} color={contentColor} />
+        )
       )}
       <AppText variant={textVariant} color={contentColor} isCentered>
         {label}

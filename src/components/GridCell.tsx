@@ -7,6 +7,8 @@ import { AppText } from "./AppText";
 import { CELL_MAX_FONT_SCALE } from "./CalendarGrid";
 import { Touchable } from "./Touchable";
 
+const CELL_PADDING = 2;
+
 interface GridCellProps {
   role: "checkbox" | "radio";
   text: string;
@@ -66,9 +68,12 @@ export function GridCell({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, padding: 2 },
+  target: { minHeight: sizes.touchTarget, padding: CELL_PADDING },
   mark: {
     flexGrow: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.touchTarget - 2 * CELL_PADDING,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { radii, sizes } from "../app/spacing";
+import { useRepeatWhileHeld } from "../hooks/useRepeatWhileHeld";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -17,6 +18,7 @@ interface IconButtonProps extends IconAction {
   backgroundColor?: string;
   iconSize?: number;
   isDisabled?: boolean;
+  repeatsWhileHeld?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,10 +30,16 @@ export function IconButton({
   backgroundColor,
   iconSize,
   isDisabled = false,
+  repeatsWhileHeld = false,
   style,
 }: IconButtonProps): ReactElement {
+  const repeatProps = useRepeatWhileHeld(
+    repeatsWhileHeld && !isDisabled,
+    onPress,
+  );
   return (
     <Touchable
+      {...repeatProps}
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -31,7 +31,8 @@ export function MinuteStepper({
 }: MinuteStepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const buttonColors = {
+  const buttonProps = {
+    repeatsWhileHeld: true,
     color: colors.onPrimaryContainer,
     backgroundColor: colors.primaryContainer,
   };
@@ -41,7 +42,7 @@ export function MinuteStepper({
       {!isLabelHidden && <AppText variant="bodyMedium">{label}</AppText>}
       <View style={[styles.control, isLabelHidden && styles.wideControl]}>
         <IconButton
-          {...buttonColors}
+          {...buttonProps}
           icon="minus"
           label={t("common.decrease", { label })}
           isDisabled={valueMin <= minimumMin}
@@ -57,7 +58,7 @@ export function MinuteStepper({
           {formatDuration(t, valueMin)}
         </LiveText>
         <IconButton
-          {...buttonColors}
+          {...buttonProps}
           icon="plus"
           label={t("common.increase", { label })}
           isDisabled={valueMin >= maximumMin}

@@ -10,13 +10,12 @@ import {
 import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, spacing } from "../app/spacing";
+import { radii, sizes, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { ContrastingStatusBar } from "./ContrastingStatusBar";
 import type { IconAction } from "./IconButton";
 import { type LeadingAction, ScreenHeader } from "./ScreenHeader";
 
-const FLOATING_ACTION_CLEARANCE = 88;
 /** Shows on every background colour. */
 const FOOTER_DIVIDER_COLOR = "rgba(128, 128, 128, 0.3)";
 
@@ -99,7 +98,7 @@ export function Screen({
               {
                 paddingBottom:
                   contentBottomInset +
-                  (floatingAction ? FLOATING_ACTION_CLEARANCE : spacing.lg),
+                  (floatingAction ? sizes.floatingActionClearance : spacing.lg),
               },
               contentStyle,
             ]}

@@ -99,6 +99,46 @@ test("a stepper announces each changed value on iOS, but not its first", async (
   ]);
 });
 
+function HeldStepper() {
+  const [valueMin, setValueMin] = useState(20);
+  return (
+    <MinuteStepper
+      label="Weg"
+      valueMin={valueMin}
+      maximumMin={30}
+      onChange={setValueMin}
+    />
+  );
+}
+
+async function advanceRepeats(repeatCount) {
+  for (let index = 0; index < repeatCount; index += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+}
+
+test("the stepper counts on while a button is held", async () => {
+  await renderComponent(<HeldStepper />);
+  const button = screen.getByRole("button", { name: "Weg: mehr" });
+
+  fireEvent(button, "longPress");
+  await advanceRepeats(4);
+  fireEvent(button, "pressOut");
+  await advanceRepeats(4);
+
+  expect(screen.getByText("25 Min.")).toBeOnTheScreen();
+});
+
+test("a held button stays stopped once the stepper has reached its limit", async () => {
+  await renderComponent(<HeldStepper />);
+  fireEvent(screen.getByRole("button", { name: "Weg: mehr" }), "longPress");
+  await advanceRepeats(15);
+
+  await press("Weg: weniger");
+
+  expect(screen.getByText("29 Min.")).toBeOnTheScreen();
+});
+
 test("the weekday picker toggles a day and keeps the days sorted", async () => {
   const onChange = jest.fn();
   await renderComponent(<WeekdayPicker value={[2, 4]} onChange={onChange} />);

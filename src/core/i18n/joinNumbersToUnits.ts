@@ -1,7 +1,17 @@
-const SPACE_BEFORE_UNIT_PATTERN =
-  /(\d) (?=(?:Std|Min|Sek|Uhr|h|min|s|km|m)(?![\wäöüß])|%)/g;
+import { TRANSLATIONS } from "./translations";
 
-/** Replaces the space in "7 Min." or "350 m" by one at which a line does not break. */
+const UNITS = ["Std", "Min", "Sek", "Uhr", "h", "min", "s", "km", "m", "%"];
+
+const MONTHS = Object.values(TRANSLATIONS).flatMap(({ format }) =>
+  format.shortMonths.map((month) => month.replace(".", "")),
+);
+
+const SPACE_AFTER_NUMBER_PATTERN = new RegExp(
+  `(\\d\\.?) (?=(?:${[...UNITS, ...MONTHS].join("|")})(?![a-zäöüß]))`,
+  "g",
+);
+
+/** Replaces the space in "7 Min." or "12. Jan." by one at which a line does not break. */
 export function joinNumbersToUnits(text: string): string {
-  return text.replace(SPACE_BEFORE_UNIT_PATTERN, "$1\u00a0");
+  return text.replace(SPACE_AFTER_NUMBER_PATTERN, "$1\u00a0");
 }
