@@ -9,8 +9,8 @@ import { type ReactElement, useState } from "react";
 import { useAppTheme } from "../app/theme";
 import { useRuntime } from "../atoms/runtimeAtoms";
 import { settingsAtom } from "../atoms/stateAtoms";
+import { MorningPresenter } from "../features/morning/components/MorningPresenter";
 import { createLinking } from "./createLinking";
-import { NavigationEffects } from "./NavigationEffects";
 import type { StackParams } from "./routeTypes";
 import { StackNavigator } from "./StackNavigator";
 
@@ -41,7 +41,7 @@ export function AppNavigation({
       onReady={() => setIsReady(true)}
     >
       <StackNavigator />
-      {isReady && isOnboardingComplete && <NavigationEffects />}
+      {isReady && isOnboardingComplete && <MorningPresenter />}
     </NavigationContainer>
   );
 }

@@ -29,15 +29,8 @@ export interface Runtime extends AppContext {
 export async function createRuntime(
   dependencies: AppDependencies,
 ): Promise<Runtime> {
-  const {
-    clock,
-    deviceEvents,
-    lifecycle,
-    network,
-
-    storage,
-    systemSettings,
-  } = dependencies;
+  const { clock, deviceEvents, lifecycle, network, storage, systemSettings } =
+    dependencies;
   const dispatcher = createDispatcher(await loadState(storage), storage, clock);
   const getLanguage = () =>
     selectLanguage(
