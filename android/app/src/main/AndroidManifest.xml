@@ -221,6 +221,10 @@
         <meta-data
             android:name="firebase_messaging_auto_init_enabled"
             android:value="false" />
+        <!-- Otherwise Play services may show an alert on the app's behalf, without starting PushReceiver. -->
+        <meta-data
+            android:name="firebase_messaging_notification_delegation_enabled"
+            android:value="false" />
 
         <meta-data
             android:name="com.google.android.geo.API_KEY"
