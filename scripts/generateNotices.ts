@@ -1,8 +1,9 @@
-/** Writes the licence notices of the app's production dependencies. Usage: npm run licenses */
+/** Writes the licence notices of the app's npm packages, native libraries and fonts. Usage: npm run licenses */
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { buildReleaseBundle, PROJECT_DIRECTORY } from "./buildReleaseBundle";
+import { NATIVE_LIBRARIES } from "./native/nativeLibraries";
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "src/generated/notices.json");
 const PACKAGE_PATH_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
@@ -95,6 +96,15 @@ function readFontNotices(): Notice[] {
   ];
 }
 
+function listNativeNotices(): Notice[] {
+  return NATIVE_LIBRARIES.map(({ name, license, copyright, termsUrl }) => ({
+    name,
+    license,
+    copyright,
+    text: termsUrl ?? "",
+  }));
+}
+
 /** A package without a licence file gets the text of another one under the same licence. */
 function buildOutput(notices: Notice[]): object {
   const texts: string[] = [];
@@ -125,9 +135,11 @@ function buildOutput(notices: Notice[]): object {
 }
 
 const noticesByName = new Map(
-  [...readFontNotices(), ...listPackageDirectories().map(readNotice)].map(
-    (notice) => [notice.name, notice],
-  ),
+  [
+    ...readFontNotices(),
+    ...listNativeNotices(),
+    ...listPackageDirectories().map(readNotice),
+  ].map((notice) => [notice.name, notice]),
 );
 const sortedNotices = [...noticesByName.values()].sort((first, second) =>
   first.name.localeCompare(second.name, "en"),

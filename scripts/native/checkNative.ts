@@ -4,11 +4,19 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { androidChecks } from "./android/androidChecks";
+import { dependencyCheck } from "./dependencyCheck";
 import { iosChecks } from "./ios/iosChecks";
 import type { CheckContext, NativeCheck } from "./NativeCheck";
 import { soundCheck } from "./soundCheck";
+import { versionCheck } from "./versionCheck";
 
-const CHECKS: NativeCheck[] = [soundCheck, ...androidChecks, ...iosChecks];
+const CHECKS: NativeCheck[] = [
+  dependencyCheck,
+  soundCheck,
+  versionCheck,
+  ...androidChecks,
+  ...iosChecks,
+];
 
 async function runCheck(
   check: NativeCheck,
