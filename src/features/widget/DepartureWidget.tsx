@@ -1,47 +1,26 @@
 import type { ReactElement } from "react";
-import {
-  FlexWidget,
-  type HexColor,
-  TextWidget,
-} from "react-native-android-widget";
+import { FlexWidget, type HexColor } from "react-native-android-widget";
 
-import {
-  DARK_BUFFER_COLORS,
-  DARK_PALETTE,
-  LIGHT_BUFFER_COLORS,
-  LIGHT_PALETTE,
-} from "../../app/palettes";
+import { DARK_PALETTE, LIGHT_PALETTE } from "../../app/palettes";
 import { radii, spacing } from "../../app/spacing";
-import { fontFamilies } from "../../app/typography";
 import { MORNING_LINK } from "../../core/occurrence/morningLink";
-import type { BufferLevel } from "../../models/Plan";
 import type { WidgetEntry, WidgetSnapshot } from "../../models/WidgetSnapshot";
+import type { WidgetLayout } from "./getWidgetLayout";
+import { WidgetBufferChip } from "./WidgetBufferChip";
+import { WidgetText } from "./WidgetText";
 
-export type DepartureWidgetSize = "small" | "medium" | "large";
-
-const MAX_STEP_COUNT = 3;
-const TIME_FONT_SIZES: Record<DepartureWidgetSize, number> = {
-  small: 32,
-  medium: 44,
-  large: 44,
-};
+/** Without a time, its lines are free for the message. */
+const TIME_LINE_COUNT = 4;
 const RUNNING_PHASES: WidgetEntry["phase"][] = [
   "getReady",
   "leave",
   "underway",
 ];
 
-/** The level is never shown by colour alone. */
-const LEVEL_SYMBOLS: Record<BufferLevel, string> = {
-  relaxed: "✓",
-  tight: "!",
-  hurry: "!!",
-};
-
 interface DepartureWidgetProps {
   entry: WidgetEntry;
   steps: WidgetSnapshot["steps"];
-  size: DepartureWidgetSize;
+  layout: WidgetLayout;
   isDark: boolean;
 }
 
@@ -49,26 +28,23 @@ interface DepartureWidgetProps {
 export function DepartureWidget({
   entry,
   steps,
-  size,
+  layout,
   isDark,
 }: DepartureWidgetProps): ReactElement {
-  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  const levelColors =
-    entry.bufferLevel &&
-    (isDark ? DARK_BUFFER_COLORS : LIGHT_BUFFER_COLORS)[entry.bufferLevel];
-  const textStyle = {
-    color: palette.onHero as HexColor,
-    fontFamily: fontFamilies.medium,
-    fontSize: 14,
-  };
-  const hasTime = entry.timeText !== "";
-  const openSteps = steps.filter(
-    ({ occurrenceId, isCompleted }) =>
-      occurrenceId === entry.occurrenceId && !isCompleted,
-  );
-  const showsSteps =
-    size === "large" && entry.phase === "getReady" && openSteps.length > 0;
-  const showsDetail = !showsSteps && (size !== "small" || !hasTime);
+  const { title, caption, timeText, bufferLevel, bufferText, detailText } =
+    entry;
+  const { hero, onHero } = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const hasTime = timeText !== "";
+  const lineCount = layout.detailLineCount + (hasTime ? 0 : TIME_LINE_COUNT);
+  const listedSteps =
+    entry.phase === "getReady" && !layout.isNarrow
+      ? steps
+          .filter(
+            (step) =>
+              step.occurrenceId === entry.occurrenceId && !step.isCompleted,
+          )
+          .slice(0, lineCount)
+      : [];
 
   return (
     <FlexWidget
@@ -78,75 +54,61 @@ export function DepartureWidget({
           ? MORNING_LINK
           : "startklar://appointments",
       }}
-      accessibilityLabel={[
-        entry.title,
-        entry.caption,
-        entry.timeText,
-        entry.bufferText,
-        entry.detailText,
-      ]
+      accessibilityLabel={[title, caption, timeText, bufferText, detailText]
         .filter(Boolean)
         .join(", ")}
-      style={{ ...styles.widget, backgroundColor: palette.hero as HexColor }}
+      style={{
+        ...styles.widget,
+        padding: layout.paddingDp,
+        backgroundColor: hero as HexColor,
+      }}
     >
-      <TextWidget
-        text={entry.title}
-        maxLines={1}
-        truncate="END"
-        style={{ ...textStyle, fontFamily: fontFamilies.bold }}
-      />
+      {layout.hasTitle && (
+        <WidgetText text={title} color={onHero} weight="bold" />
+      )}
       {/* `space-between` would also leave a gap for each absent child. */}
       <FlexWidget style={styles.flexible} />
       {hasTime && (
-        <FlexWidget style={size === "small" ? styles.column : styles.row}>
+        <FlexWidget style={layout.isNarrow ? styles.column : styles.row}>
           <FlexWidget>
-            <TextWidget text={entry.caption} style={textStyle} />
-            <TextWidget
-              text={entry.timeText}
-              style={{
-                ...textStyle,
-                fontFamily: fontFamilies.extraBold,
-                fontSize: TIME_FONT_SIZES[size],
-              }}
+            <WidgetText text={caption} color={onHero} />
+            <WidgetText
+              text={timeText}
+              color={onHero}
+              weight="extraBold"
+              fontSize={layout.timeFontSize}
             />
           </FlexWidget>
-          {entry.bufferLevel && levelColors && (
-            <TextWidget
-              text={`${LEVEL_SYMBOLS[entry.bufferLevel]} ${entry.bufferText}`}
-              maxLines={1}
-              style={{
-                ...styles.chip,
-                color: levelColors.color as HexColor,
-                backgroundColor: levelColors.container as HexColor,
-              }}
+          {bufferLevel && (
+            <WidgetBufferChip
+              level={bufferLevel}
+              text={bufferText}
+              isDark={isDark}
             />
           )}
         </FlexWidget>
       )}
-      {showsDetail && (
-        <TextWidget
-          text={entry.detailText}
-          maxLines={hasTime ? 1 : 4}
-          truncate="END"
-          style={textStyle}
-        />
+      {listedSteps.length === 0 && lineCount > 0 && (
+        <FlexWidget style={styles.detail}>
+          <WidgetText
+            text={detailText}
+            color={onHero}
+            maxLineCount={lineCount}
+          />
+        </FlexWidget>
       )}
-      {showsSteps &&
-        openSteps
-          .slice(0, MAX_STEP_COUNT)
-          .map(({ id, label, durationText }) => (
-            <FlexWidget key={id} style={styles.row}>
-              <FlexWidget style={styles.flexible}>
-                <TextWidget
-                  text={label}
-                  maxLines={1}
-                  truncate="END"
-                  style={textStyle}
-                />
-              </FlexWidget>
-              <TextWidget text={durationText} style={textStyle} />
-            </FlexWidget>
-          ))}
+      {listedSteps.map(({ id, label, durationText }, index) => (
+        <FlexWidget key={id} style={styles.step}>
+          <FlexWidget style={styles.flexible}>
+            <WidgetText
+              text={label}
+              color={onHero}
+              weight={index === 0 ? "bold" : "medium"}
+            />
+          </FlexWidget>
+          <WidgetText text={durationText} color={onHero} />
+        </FlexWidget>
+      ))}
     </FlexWidget>
   );
 }
@@ -156,7 +118,6 @@ const styles = {
     width: "match_parent",
     height: "match_parent",
     borderRadius: radii.card,
-    padding: spacing.lg,
   },
   flexible: { flex: 1 },
   column: { flexDirection: "column" },
@@ -166,11 +127,6 @@ const styles = {
     alignItems: "center",
     justifyContent: "space-between",
   },
-  chip: {
-    fontFamily: fontFamilies.bold,
-    fontSize: 13,
-    borderRadius: radii.tile,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  detail: { marginTop: spacing.xs },
+  step: { width: "match_parent", flexDirection: "row", marginTop: spacing.xs },
 } as const;

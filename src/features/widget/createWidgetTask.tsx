@@ -5,14 +5,8 @@ import {
   buildWidgetSnapshot,
   findCurrentEntry,
 } from "../../core/widget/buildWidgetSnapshot";
-import { DepartureWidget, type DepartureWidgetSize } from "./DepartureWidget";
-
-/** By the class name of the Android widget provider. */
-const SIZES: Record<string, DepartureWidgetSize> = {
-  DepartureSmall: "small",
-  DepartureMedium: "medium",
-  DepartureLarge: "large",
-};
+import { DepartureWidget } from "./DepartureWidget";
+import { getWidgetLayout } from "./getWidgetLayout";
 
 /** Draws an Android widget. Native code runs the task whenever the snapshot's current entry changes. */
 export function createWidgetTask(
@@ -31,7 +25,7 @@ export function createWidgetTask(
       const props = {
         entry,
         steps,
-        size: SIZES[widgetInfo.widgetName] ?? "medium",
+        layout: getWidgetLayout(widgetInfo.width, widgetInfo.height),
       };
       renderWidget({
         light: <DepartureWidget {...props} isDark={false} />,
