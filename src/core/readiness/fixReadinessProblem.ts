@@ -45,9 +45,10 @@ export async function fixReadinessProblem(
   const requestableKind = permissionKinds.find(
     (kind) => state.device.permissions?.[kind] === "requestable",
   );
-  if (requestableKind) {
-    await requestPermission(context, requestableKind);
-  } else {
+  // Only a request reveals a prompt that the system no longer shows.
+  const status =
+    requestableKind && (await requestPermission(context, requestableKind));
+  if (status !== "granted" && status !== "requestable") {
     await dependencies.systemSettings.openPage(page);
   }
 }

@@ -67,6 +67,22 @@ test("the button shows the system's prompt where there still is one", async () =
   await app.press("Einstellung öffnen");
 
   expect(app.screen.getByText("Dein Wecker ist bereit")).toBeOnTheScreen();
+  expect(app.device.systemSettings.openedPages).toEqual([]);
+});
+
+test("the button opens the setting when the request turns out to be blocked", async () => {
+  const app = await renderSchoolWeek();
+  await returnToApp(
+    app,
+    ({ permissions }) => (permissions.statuses.notifications = "requestable"),
+  );
+  jest
+    .spyOn(app.device.permissions, "requestPermission")
+    .mockResolvedValue("blocked");
+
+  await app.press("Einstellung öffnen");
+
+  expect(app.device.systemSettings.openedPages).toEqual(["notifications"]);
 });
 
 test("a plan that could not be refreshed for days is reported", async () => {
@@ -120,7 +136,7 @@ test("the test alarm rings after 10 seconds", async () => {
   const app = await renderSchoolWeek();
   await app.navigate("Readiness");
 
-  await app.press("Testwecker in 10 Sekunden");
+  await app.press("Wecker testen");
   await app.world.advanceSeconds(10);
 
   expect(app.device.alarms.getRingingAlarms()).toMatchObject([

@@ -54,7 +54,6 @@ export function ReadinessScreen(): ReactElement {
   return (
     <Screen
       title={t("readiness.title")}
-      leading="back"
       footer={
         <Button
           icon="alarm"
@@ -70,17 +69,6 @@ export function ReadinessScreen(): ReactElement {
       {failedChecks.map((check) => (
         <ProblemBanner key={check} check={check} />
       ))}
-      <SectionLabel>{t("readiness.passed")}</SectionLabel>
-      <RowGroup>
-        {passedChecks.map((check) => (
-          <Row
-            key={check}
-            icon={READINESS_ICONS[check]}
-            label={t(`readiness.checks.${check}.ok`)}
-            trailing={<Icon name="check-circle" color={buffer.relaxed.color} />}
-          />
-        ))}
-      </RowGroup>
       <RowGroup>
         <SwitchRow
           icon="weather-night"
@@ -102,6 +90,17 @@ export function ReadinessScreen(): ReactElement {
             runAction(() => systemSettings.openPage(isIos ? "app" : "battery")),
         }}
       />
+      <SectionLabel>{t("readiness.passed")}</SectionLabel>
+      <RowGroup>
+        {passedChecks.map((check) => (
+          <Row
+            key={check}
+            icon={READINESS_ICONS[check]}
+            label={t(`readiness.checks.${check}.ok`)}
+            trailing={<Icon name="check-circle" color={buffer.relaxed.color} />}
+          />
+        ))}
+      </RowGroup>
     </Screen>
   );
 }
