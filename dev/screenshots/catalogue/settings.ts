@@ -41,6 +41,13 @@ const pressImport: CatalogueEntry["interact"] = (page, t) =>
 export const entries: CatalogueEntry[] = [
   createEntry("hub", "Settings"),
   {
+    ...createEntry("hub-end", "Settings"),
+    interact: (page, t) =>
+      page
+        .getByText(t("settings.version"), { exact: true })
+        .scrollIntoViewIfNeeded(),
+  },
+  {
     ...createEntry("delete-all", "Settings", grantPhonePlus),
     interact: (page, t) =>
       page.getByRole("button", { name: t("settings.deletion.label") }).click(),
@@ -63,6 +70,9 @@ export const entries: CatalogueEntry[] = [
     interact: pressImport,
   },
   createEntry("credits", "Credits"),
+  createEntry("credits-loading", "Credits", ({ runtime }) => {
+    runtime.dependencies.publicApi.getSources = () => new Promise(() => {});
+  }),
   createEntry("credits-offline", "Credits", ({ device }) =>
     device.network.setOnline(false),
   ),

@@ -23,6 +23,12 @@ test("reading aloud can be switched on once child mode is", async () => {
   });
 });
 
+test("the hub shows the app's version", async () => {
+  const app = await openSettings();
+
+  expect(app.screen.getByText(manifest.version)).toBeVisible();
+});
+
 test("choosing a sound plays it and gives it to the alarms", async () => {
   const app = await openSettings();
   await app.press(/^Weckton/);
@@ -84,7 +90,7 @@ test("maps load automatically only after the switch", async () => {
   expect(app.getState().settings.loadsMapsAutomatically).toBe(true);
 });
 
-test("offline the credits name what the phone holds, and a retry adds the server's", async () => {
+test("offline the credits name what the phone holds, and the server's follow once online", async () => {
   const app = await openSettings();
   await app.world.settle(() => app.device.network.setOnline(false));
   await app.press("Datenquellen");
@@ -92,6 +98,17 @@ test("offline the credits name what the phone holds, and a retry adds the server
   expect(app.screen.getByText(/Deutscher Wetterdienst/)).toBeVisible();
 
   await app.world.settle(() => app.device.network.setOnline(true));
+
+  expect(app.screen.getByText(/Der Fahrplan gilt vom/)).toBeVisible();
+});
+
+test("a retry loads the credits that the server failed to send", async () => {
+  const app = await openSettings();
+  jest
+    .spyOn(app.runtime.dependencies.publicApi, "getSources")
+    .mockRejectedValueOnce(new Error("status=503"));
+  await app.press("Datenquellen");
+
   await app.press("Noch mal versuchen");
 
   expect(app.screen.getByText(/Der Fahrplan gilt vom/)).toBeVisible();

@@ -1,3 +1,4 @@
+import type { SourcesResponse } from "@startklar/api-schema/public";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +11,8 @@ import { Screen } from "../../../components/Screen";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Skeleton } from "../../../components/Skeleton";
 import { formatFullDate } from "../../../core/i18n/format";
-import { useSources } from "../hooks/useSources";
+import type { Runtime } from "../../../core/state/createRuntime";
+import { useAsyncValue } from "../../../hooks/useAsyncValue";
 
 const CREDIT_ICONS = {
   timetable: "bus-clock",
@@ -29,19 +31,26 @@ interface Credit {
   text: string;
 }
 
+function loadSources({ dependencies }: Runtime): Promise<SourcesResponse> {
+  return dependencies.publicApi.getSources();
+}
+
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [sources, reloadSources] = useSources();
+  const {
+    value: sources,
+    isLoading,
+    reload,
+  } = useAsyncValue(loadSources, undefined);
   const bundledCredits: Credit[] = [
     { kind: "towns", text: t("credits.towns") },
     { kind: "font", text: t("credits.font") },
     { kind: "icons", text: t("credits.icons") },
   ];
   // A stored forecast is shown offline too, so its source is named without the server.
-  const serverCredits: Credit[] =
-    typeof sources === "string"
-      ? [{ kind: "weather", text: t("weather.credit") }]
-      : sources.credits;
+  const serverCredits: Credit[] = sources?.credits ?? [
+    { kind: "weather", text: t("weather.credit") },
+  ];
 
   function renderCredit({ kind, text }: Credit): ReactElement {
     return (
@@ -57,19 +66,19 @@ export function CreditsScreen(): ReactElement {
   return (
     <Screen title={t("credits.title")}>
       <SectionLabel>{t("credits.server")}</SectionLabel>
-      {sources === "failed" && (
+      {!sources && !isLoading && (
         <Banner
           icon="cloud-off-outline"
           message={t("credits.loadFailed")}
-          action={{ label: t("common.retry"), onPress: reloadSources }}
+          action={{ label: t("common.retry"), onPress: reload }}
         />
       )}
-      {sources === "loading" ? (
+      {!sources && isLoading ? (
         <Skeleton heights={[240]} />
       ) : (
         <RowGroup>{serverCredits.map(renderCredit)}</RowGroup>
       )}
-      {typeof sources !== "string" && (
+      {sources && (
         <Footnote icon="calendar-range">
           {t("credits.validity", {
             from: formatFullDate(t, sources.validFrom),

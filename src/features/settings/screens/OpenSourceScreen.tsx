@@ -1,10 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { spacing } from "../../../app/spacing";
+import { radii, spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
 import { Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
@@ -15,18 +16,29 @@ type Notice = (typeof notices.packages)[number];
 
 export function OpenSourceScreen(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const [openNotice, setOpenNotice] = useState<Notice | null>(null);
 
-  function renderNotice({ item }: { item: Notice }): ReactElement {
+  function renderNotice({
+    item,
+    index,
+  }: ListRenderItemInfo<Notice>): ReactElement {
     return (
-      <>
-        <Divider bold />
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === notices.packages.length - 1 && styles.lastRow,
+          { backgroundColor: colors.surface },
+        ]}
+      >
+        {index > 0 && <Divider bold />}
         <Row
           label={item.name}
           description={item.license}
           onPress={() => setOpenNotice(item)}
         />
-      </>
+      </View>
     );
   }
 
@@ -64,7 +76,16 @@ export function OpenSourceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.xl },
-  introduction: { marginBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  introduction: { marginHorizontal: spacing.sm, marginBottom: spacing.lg },
+  row: { paddingHorizontal: spacing.lg },
+  firstRow: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   text: { marginHorizontal: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { version } from "../../../../package.json";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { hasPlusAtom, settingsAtom } from "../../../atoms/stateAtoms";
 import { IconTile } from "../../../components/IconTile";
@@ -114,6 +115,11 @@ export function SettingsHubScreen(): ReactElement {
           icon="scale-balance"
           label={t("openSource.title")}
           onPress={() => navigation.navigate("OpenSource")}
+        />
+        <Row
+          icon="information-outline"
+          label={t("settings.version")}
+          value={version}
         />
       </RowGroup>
     </Screen>
