@@ -3,6 +3,9 @@ import type {
   PlaceSearchResult,
 } from "@startklar/api-schema/public";
 
+/** A place within this distance of a town's centre can belong to it. */
+export const TOWN_RADIUS_METERS = 15_000;
+
 /** A search result before its federal state is looked up. */
 export type Place = Omit<PlaceSearchResult, "federalState">;
 

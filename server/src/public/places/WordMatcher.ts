@@ -1,4 +1,6 @@
-import { expandAbbreviation, listTypoVariants } from "./searchTerms";
+import { isNumber } from "./queryWords";
+import { getFullForm } from "./searchTerms";
+import { listTypoVariants } from "./spellingVariants";
 import {
   findEntriesByPrefix,
   findEntriesByTerm,
@@ -8,9 +10,19 @@ import {
 
 const MIN_TYPO_WORD_LENGTH = 4;
 const PENALTIES = { exact: 0, prefix: 0.75, typo: 3, typoInPrefix: 4 };
+const OPTIONAL_WORD_BONUSES = { number: 0.75, other: 0.3 };
+
+/** All words are normalized. */
+export interface WordQuery {
+  /** Each must be a term of the entry, or the start of one. */
+  requiredWords: string[];
+  /** Each that is a term of the entry lowers its penalty. */
+  optionalWords: string[];
+  allowsTypos?: boolean;
+}
 
 interface WordMatches {
-  /** The entries that match every word. */
+  /** The entries that match every required word. */
   entryIndexes: Uint32Array;
   /** By entry: the sum of the words' penalties for an inexact match. */
   penalties: Float32Array;
@@ -27,12 +39,12 @@ function listPostings(
   word: string,
   allowsTypo: boolean,
 ): PostingList[] {
-  const fullForm = expandAbbreviation(word);
+  const fullForm = getFullForm(word);
   const lists = [
     { entries: findEntriesByTerm(index, fullForm), penalty: PENALTIES.exact },
     { entries: findEntriesByPrefix(index, word), penalty: PENALTIES.prefix },
   ];
-  if (!allowsTypo || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) {
+  if (!allowsTypo || word.length < MIN_TYPO_WORD_LENGTH || isNumber(word)) {
     return lists;
   }
   const variants = listTypoVariants(fullForm).filter((variant) =>
@@ -51,6 +63,10 @@ function listPostings(
   ];
 }
 
+function hasEntries(postings: PostingList[]): boolean {
+  return postings.some(({ entries }) => entries.length > 0);
+}
+
 /** Reuses its arrays, since allocating megabytes per query triggers full garbage collections. */
 export class WordMatcher {
   private readonly matchedWordCounts: Uint8Array;
@@ -64,36 +80,54 @@ export class WordMatcher {
     this.entryIndexes = new Uint32Array(entryCount);
   }
 
-  /**
-   * Finds the entries in which each of the normalized `words` is a term or the start of one.
-   * The result is valid until the next call.
-   */
-  matchWords(words: string[], allowsTypos: boolean): WordMatches {
+  /** The result is valid until the next call. */
+  matchWords({
+    requiredWords,
+    optionalWords,
+    allowsTypos = false,
+  }: WordQuery): WordMatches {
     const { index, matchedWordCounts, penalties, entryIndexes } = this;
-    matchedWordCounts.fill(0);
-    penalties.fill(0);
+    const wordPostings = [...new Set(requiredWords)].map((word) =>
+      listPostings(index, word, allowsTypos),
+    );
     let matchCount = 0;
-    for (const [wordIndex, word] of words.entries()) {
-      matchCount = 0;
-      for (const { entries, penalty } of listPostings(
-        index,
-        word,
-        allowsTypos,
-      )) {
-        for (let offset = 0; offset < entries.length; offset++) {
-          const entryIndex = entries[offset];
-          // True once per word, and only if the entry matched all earlier words.
-          if (matchedWordCounts[entryIndex] === wordIndex) {
-            matchedWordCounts[entryIndex]++;
-            penalties[entryIndex] += penalty;
-            entryIndexes[matchCount++] = entryIndex;
-          }
-        }
-      }
-      if (matchCount === 0) {
-        break;
-      }
+    if (wordPostings.length > 0 && wordPostings.every(hasEntries)) {
+      matchedWordCounts.fill(0);
+      penalties.fill(0);
+      wordPostings.forEach((postings, wordIndex) => {
+        matchCount = this.narrowMatches(postings, wordIndex);
+      });
+      new Set(optionalWords).forEach((word) => this.applyBonus(word));
     }
     return { entryIndexes: entryIndexes.subarray(0, matchCount), penalties };
+  }
+
+  /** Keeps the matches of the earlier words that are in `postings` too, and returns their number. */
+  private narrowMatches(postings: PostingList[], wordIndex: number): number {
+    const { matchedWordCounts, penalties, entryIndexes } = this;
+    let matchCount = 0;
+    for (const { entries, penalty } of postings) {
+      for (let offset = 0; offset < entries.length; offset++) {
+        const entryIndex = entries[offset];
+        // True once per word, and only if the entry matched all earlier words.
+        if (matchedWordCounts[entryIndex] === wordIndex) {
+          matchedWordCounts[entryIndex]++;
+          penalties[entryIndex] += penalty;
+          entryIndexes[matchCount++] = entryIndex;
+        }
+      }
+    }
+    return matchCount;
+  }
+
+  private applyBonus(word: string): void {
+    const entries = findEntriesByTerm(this.index, word);
+    const bonus = OPTIONAL_WORD_BONUSES[isNumber(word) ? "number" : "other"];
+    for (let offset = 0; offset < entries.length; offset++) {
+      // A name that has the word twice is listed twice.
+      if (entries[offset] !== entries[offset - 1]) {
+        this.penalties[entries[offset]] -= bonus;
+      }
+    }
   }
 }

@@ -10,7 +10,10 @@ const MAX_RESPONSE_BYTES = 1024 * 1024;
 const GERMANY_BOUNDING_BOX = "5.8,47.2,15.1,55.1";
 const SCHOOL_VALUES = ["school", "college", "university", "kindergarten"];
 const TOWN_VALUES = ["city", "town", "village", "hamlet", "suburb"];
-/** The timetable's own stops are the ones that can be planned with. */
+/**
+ * The timetable's own stops are the ones that can be planned with. Photon 1.0
+ * deprecates `osm_tag` in favour of `exclude`, which older servers do not have.
+ */
 const EXCLUDED_OSM_TAGS = ["!highway:bus_stop", "!railway", "!boundary"];
 
 const featureSchema = z.object({
@@ -22,6 +25,8 @@ const featureSchema = z.object({
       housenumber: z.string(),
       postcode: z.string(),
       city: z.string(),
+      county: z.string(),
+      state: z.string(),
       osm_key: z.string(),
       osm_value: z.string(),
     })
@@ -53,13 +58,26 @@ function joinParts(separator: string, ...parts: (string | undefined)[]) {
 }
 
 function toPlace({ geometry, properties }: Feature): Place {
-  const { name, street, housenumber, postcode, city } = properties;
+  const { name, street, housenumber, postcode, city, county, state } =
+    properties;
+  const [lon, lat] = geometry.coordinates;
+  const kind = getKind(properties);
+  // Named as the place index names them, so that `mergePlaces` lists them once.
+  if (kind === "town" || kind === "postcode") {
+    const fullName = joinParts(" ", name, kind === "postcode" ? city : "");
+    return {
+      kind,
+      name: fullName,
+      detail: county ?? city ?? state ?? "",
+      lat,
+      lon,
+    };
+  }
   // A house in a village without street names is addressed by the village.
   const address = joinParts(" ", street ?? (housenumber && city), housenumber);
   const town = joinParts(" ", postcode, city);
-  const [lon, lat] = geometry.coordinates;
   return {
-    kind: getKind(properties),
+    kind,
     name: name || address,
     detail: name ? joinParts(", ", address, town) : town,
     lat,
@@ -67,10 +85,15 @@ function toPlace({ geometry, properties }: Feature): Place {
   };
 }
 
+/** Turns "Hauptstr.12" into "Hauptstr. 12", and leaves "B27" and Mannheim's block "N7" alone. */
+function separateHouseNumber(text: string): string {
+  return text.replace(/(\p{L}{3}\.?)(\d)/gu, "$1 $2");
+}
+
 function buildSearchUrl(baseUrl: string, { text, position }: PlaceQuery): URL {
   const url = new URL(baseUrl);
   url.pathname = `${url.pathname.replace(/\/$/, "")}/api`;
-  url.searchParams.set("q", text);
+  url.searchParams.set("q", separateHouseNumber(text));
   url.searchParams.set("limit", String(RESULT_LIMIT));
   url.searchParams.set("lang", "de");
   url.searchParams.set("bbox", GERMANY_BOUNDING_BOX);

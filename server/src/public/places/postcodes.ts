@@ -1,7 +1,9 @@
 import type { Coordinate } from "@startklar/api-schema/public";
 import { z } from "zod";
 
+import { createRadiusSearch } from "../createRadiusSearch";
 import { parseCsvRows } from "../io/operatorFiles";
+import { TOWN_RADIUS_METERS } from "./Place";
 import { splitWords } from "./searchTerms";
 
 export interface PostcodeArea extends Coordinate {
@@ -73,28 +75,47 @@ function removeRepeatedTown(placeName: string): string {
 }
 
 /**
- * Parses GeoNames' postcodes, without those of large recipients. In the twelve states without
- * provinces, a town has the `province_code` 00 and an organisation none. In the other four, one
- * organisation's name marks all rows of its postcode.
+ * In the twelve states without provinces, a town has the `province_code` 00 and an organisation
+ * none. In the other four, one organisation's name marks all rows of its postcode.
  */
-export function parsePostcodes(text: string): PostcodeArea[] {
-  const rows = parseCsvRows(text, rowSchema);
-  const recipientPostcodes = new Set(
+function listTownRows(rows: Row[]): Row[] {
+  const organisationPostcodes = new Set(
     rows.filter(hasOrganisationName).map(({ zipcode }) => zipcode),
   );
-  return rows
-    .filter(
-      (row) =>
-        /^0+$/.test(row.province_code ?? "") ||
-        (row.province_code !== "" &&
-          !recipientPostcodes.has(row.zipcode) &&
-          !isForeignToCity(row)),
-    )
-    .map((row) => ({
-      postcode: row.zipcode,
-      townName: removeRepeatedTown(row.place),
-      districtName: row.community,
-      lat: row.latitude,
-      lon: row.longitude,
-    }));
+  return rows.filter(
+    (row) =>
+      /^0+$/.test(row.province_code ?? "") ||
+      (row.province_code !== "" &&
+        !organisationPostcodes.has(row.zipcode) &&
+        !isForeignToCity(row)),
+  );
+}
+
+function toPostcodeArea(row: Row): PostcodeArea {
+  return {
+    postcode: row.zipcode,
+    townName: removeRepeatedTown(row.place),
+    districtName: row.community,
+    lat: row.latitude,
+    lon: row.longitude,
+  };
+}
+
+/** Parses GeoNames' postcodes, without those of organisations. */
+export function parsePostcodes(text: string): PostcodeArea[] {
+  const rows = parseCsvRows(text, rowSchema);
+  const townRows = new Set(listTownRows(rows));
+  const townAreas = [...townRows].map(toPostcodeArea);
+  const findTownAreas = createRadiusSearch(townAreas);
+  // A row that is coded like an organisation still belongs to the nearby town that it names.
+  const miscodedAreas = rows
+    .filter((row) => !townRows.has(row) && !hasOrganisationName(row))
+    .map(toPostcodeArea)
+    .flatMap((area) => {
+      const town = findTownAreas(area, TOWN_RADIUS_METERS).find(
+        ({ townName }) => townName === area.townName,
+      );
+      return town ? { ...area, districtName: town.districtName } : [];
+    });
+  return [...townAreas, ...miscodedAreas];
 }

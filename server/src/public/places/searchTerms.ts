@@ -1,12 +1,43 @@
-const ABBREVIATIONS = new Map([
-  ["abzw", "abzweig"],
-  ["bf", "bahnhof"],
-  ["bhf", "bahnhof"],
-  ["gymn", "gymnasium"],
-  ["hbf", "hauptbahnhof"],
-  ["pl", "platz"],
-  ["st", "sankt"],
-]);
+/** Abbreviations and synonyms, normalized as by `normalizeWord`. */
+const FULL_FORMS = new Map(
+  Object.entries({
+    abzw: "abzweig",
+    abzweigung: "abzweig",
+    airport: "flughafen",
+    bgm: "burgermeister",
+    bln: "berlin",
+    cologne: "koln",
+    dr: "doktor",
+    erzgeb: "erzgebirge",
+    ev: "evangelische",
+    evang: "evangelische",
+    fa: "firma",
+    gasth: "gasthaus",
+    gh: "gasthaus",
+    gymn: "gymnasium",
+    hanover: "hannover",
+    hh: "hamburg",
+    kath: "katholische",
+    krzg: "kreuzung",
+    meckl: "mecklenburg",
+    mfr: "mittelfranken",
+    munich: "munchen",
+    nuremberg: "nurnberg",
+    oberpf: "oberpfalz",
+    odw: "odenwald",
+    ofr: "oberfranken",
+    opf: "oberpfalz",
+    prof: "professor",
+    rhld: "rheinland",
+    st: "sankt",
+    thur: "thuringen",
+    ufr: "unterfranken",
+    vogtl: "vogtland",
+    westf: "westfalen",
+    wurtt: "wurttemberg",
+    zob: "busbahnhof",
+  }),
+);
 
 /** Words that German writes both joined to a name and apart from it. */
 const COMPOUND_HEADS = [
@@ -20,8 +51,9 @@ const COMPOUND_HEADS = [
   "bahnhof",
 ];
 
+/** A number is a word of its own, also in "Hauptstraße12" and "B27". */
 export function splitWords(text: string): string[] {
-  return text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return text.match(/\p{L}[\p{L}\p{M}]*|\p{N}+/gu) ?? [];
 }
 
 /** Makes "München", "Muenchen" and "munchen" equal. */
@@ -35,14 +67,23 @@ export function normalizeWord(word: string): string {
 }
 
 export function splitNormalizedWords(text: string): string[] {
-  return splitWords(text).map(normalizeWord).filter(Boolean);
+  return splitWords(text).map(normalizeWord);
 }
 
-export function expandAbbreviation(normalizedWord: string): string {
+function expandAbbreviation(normalizedWord: string): string {
   return (
-    ABBREVIATIONS.get(normalizedWord) ??
-    normalizedWord.replace(/str$/, "strasse").replace(/bh?f$/, "bahnhof")
+    FULL_FORMS.get(normalizedWord) ??
+    normalizedWord
+      .replace(/str$/, "strasse")
+      .replace(/pl$/, "platz")
+      .replace(/hbf$/, "hauptbahnhof")
+      .replace(/bh?f$/, "bahnhof")
   );
+}
+
+/** Makes "Bahnhofstraße", "Bahnhofstr" and "Bahnhofsstraße" equal. */
+export function getFullForm(normalizedWord: string): string {
+  return expandAbbreviation(normalizedWord).replace(/s+trasse$/, "strasse");
 }
 
 export function isCompoundHead(term: string): boolean {
@@ -51,32 +92,17 @@ export function isCompoundHead(term: string): boolean {
 
 /** The terms under which a word of a name is indexed. The first is its full form. */
 export function getIndexTerms(normalizedWord: string): string[] {
-  const fullForm = expandAbbreviation(normalizedWord);
-  const head = COMPOUND_HEADS.find((suffix) => fullForm.endsWith(suffix));
+  const fullForm = getFullForm(normalizedWord);
   const terms = [fullForm];
+  const head = COMPOUND_HEADS.find((suffix) => fullForm.endsWith(suffix));
   if (head && head !== fullForm) {
     terms.push(head);
   }
-  if (!fullForm.startsWith(normalizedWord)) {
-    terms.push(normalizedWord);
-  }
-  return terms;
-}
-
-const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
-
-/** The words that one deleted, swapped, replaced or inserted letter leads to. */
-export function listTypoVariants(word: string): string[] {
-  const variants = new Set<string>();
-  for (let index = 0; index < word.length; index++) {
-    const start = word.slice(0, index);
-    const end = word.slice(index + 1);
-    variants.add(start + end);
-    variants.add(start + end.slice(0, 1) + word[index] + end.slice(1));
-    for (const letter of ALPHABET) {
-      variants.add(start + letter + end);
-      variants.add(start + letter + word[index] + end);
+  // Every prefix of the word as written must match too.
+  for (const form of [expandAbbreviation(normalizedWord), normalizedWord]) {
+    if (!terms.some((term) => term.startsWith(form))) {
+      terms.push(form);
     }
   }
-  return [...variants];
+  return terms;
 }

@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { findLowerBound } from "../findLowerBound";
 import { getGroup, groupIndexes } from "../timetable/collections/groupIndexes";
 import {
+  getFullForm,
   getIndexTerms,
   isCompoundHead,
   normalizeWord,
@@ -50,7 +51,10 @@ class PostingCollector {
         this.addPosting(termId, entryIndex);
       }
       if (isHead && previousForm) {
-        this.addPosting(this.getTermId(previousForm + fullForm), entryIndex);
+        this.addPosting(
+          this.getTermId(getFullForm(previousForm + fullForm)),
+          entryIndex,
+        );
       }
       previousForm = fullForm;
     }
@@ -88,7 +92,7 @@ class PostingCollector {
 /** Sorts the terms of one first character at a time, and yields in between. */
 async function sortTermIds(terms: string[]): Promise<number[]> {
   const { offsets, members } = groupIndexes(
-    terms.map((term) => term.charCodeAt(0) || 0),
+    terms.map((term) => term.charCodeAt(0)),
     CHAR_CODE_COUNT,
   );
   for (let charCode = 0; charCode < CHAR_CODE_COUNT; charCode++) {

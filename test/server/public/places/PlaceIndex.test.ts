@@ -50,6 +50,14 @@ async function findPlaces(text, position = FREIBURG) {
   return (await buildIndex(STATIONS, AREAS)).findPlaces({ text, position });
 }
 
+async function findNames(text, stations) {
+  const places = (await buildIndex(stations)).findPlaces({
+    text,
+    position: FREIBURG,
+  });
+  return places.map(({ name }) => name);
+}
+
 test.each([
   ["muenchen hbf", "München Hauptbahnhof"],
   ["MUNCHEN Hauptbahnhof", "München Hauptbahnhof"],
@@ -69,6 +77,15 @@ test.each([
   ["Bertolds Brunnen", "Bertoldsbrunnen"],
   ["München Hauptbhf", "München Hauptbahnhof"],
   ["80333 München", "80333 München"],
+  ["Goethestrasse12", "Goethe-Str."],
+  ["Goethestr.12-14 b", "Goethe-Str."],
+  ["Goethestraße Nr. 12, 80331München, Deutschland", "Goethestraße, München"],
+  ["D-79098 Freiburg", "79098 Freiburg im Breisgau"],
+  ["Haltestelle Bertoldsbrunnen", "Bertoldsbrunnen"],
+  ["U-Bahn München Ost", "München Ost"],
+  ["Goethestraße in München", "Goethestraße, München"],
+  ["münchenhbf", "München Hauptbahnhof"],
+  ["Munich Ost", "München Ost"],
   ["Bertoldsbrunen", "Bertoldsbrunnen"],
   ["Bretoldsbrunnen", "Bertoldsbrunnen"],
   ["Bertoltsbr", "Bertoldsbrunnen"],
@@ -79,10 +96,89 @@ test.each([
   expect((await findPlaces(text))[0].name).toBe(name);
 });
 
-test.each(["Zugspitze", "?!", "79099", "München Bertoldsbrunnen"])(
-  "%j finds nothing",
+test.each([
+  "Zugspitze",
+  "?!",
+  "79099",
+  "München Bertoldsbrunnen",
+  "Bertoldsbrunnen in München",
+])("%j finds nothing", async (text) => {
+  expect(await findPlaces(text)).toEqual([]);
+});
+
+describe("a town's qualifier", () => {
+  const SPELLINGS = [
+    "Frankfurt an der Oder",
+    "Frankfurt a. d. Oder",
+    "Frankfurt (Oder)",
+    "Frankfurt/Oder",
+  ];
+
+  test.each(SPELLINGS)("in %j is found in every spelling", async (town) => {
+    const index = await buildIndex([
+      { name: "An der Bahnhofstraße, Frankfurt (Oder)", ...MUNICH },
+      { name: `${town} Bahnhof`, ...MUNICH },
+    ]);
+    for (const spelling of SPELLINGS) {
+      const [place] = index.findPlaces({
+        text: `${spelling} Bahnhof`,
+        position: null,
+      });
+      expect(place.name).toBe(`${town} Bahnhof`);
+    }
+  });
+
+  test.each([
+    ["Halle in Westfalen", "Halle (Westf)"],
+    ["Weiden i.d.OPf.", "Weiden in der Oberpfalz"],
+    ["Frankfurt am Main Hauptwache", "Hauptwache, Frankfurt a.M."],
+    ["Kempten im Allgäu ZOB", "Kempten Busbahnhof"],
+  ])("in %j may be abbreviated or absent in %j", async (text, name) => {
+    expect(await findNames(text, [{ name, ...MUNICH }])).toEqual([name]);
+  });
+});
+
+test("a near street ranks above a distant stop with the same house number", async () => {
+  const stations = [
+    { name: "Hauptstraße 12", ...MUNICH },
+    { name: "Hauptstraße", ...FREIBURG },
+  ];
+  expect(await findNames("Hauptstraße 12", stations)).toEqual([
+    "Hauptstraße",
+    "Hauptstraße 12",
+  ]);
+});
+
+test.each([
+  ["Werk Tor 3", "Werk Tor 1", "Werk Tor 3"],
+  ["Erfurt Am Markt", "Erfurt Markt", "Erfurt Am Markt"],
+])("%j ranks %j below %j", async (text, otherName, name) => {
+  const stations = [
+    { name: otherName, ...FREIBURG },
+    { name, ...FREIBURG },
+  ];
+  expect(await findNames(text, stations)).toEqual([name, otherName]);
+});
+
+test("a road's number is required, with or without a space", async () => {
+  const stations = ["Abzw. B27", "Abzw. B 27", "Abzw. B 3"].map((name) => ({
+    name,
+    ...FREIBURG,
+  }));
+  expect(await findNames("B 27", stations)).toEqual([
+    "Abzw. B27",
+    "Abzw. B 27",
+  ]);
+});
+
+test.each(["Bahnhofstraße", "Bahnhofsstr."])(
+  "%j finds the street with and without a linking s",
   async (text) => {
-    expect(await findPlaces(text)).toEqual([]);
+    const stations = ["Bahnhofstr.", "Bahnhofsstraße"].map((name) => ({
+      name,
+      ...FREIBURG,
+    }));
+    expect(await findNames(text, stations)).toHaveLength(2);
   },
 );
 
@@ -138,6 +234,8 @@ test("a stop is found by every prefix of its name", async () => {
     "Mühl",
     "St",
     "Hbf",
+    "s",
+    "an",
     "7",
     "-",
     " ",

@@ -29,6 +29,18 @@ test("the text and the position are sent to /api below the base URL", async () =
 });
 
 test.each([
+  ["Hauptstrasse12", "Hauptstrasse 12"],
+  ["Hauptstr.12a", "Hauptstr. 12a"],
+  ["N7 3, Mannheim", "N7 3, Mannheim"],
+])("%j is sent as %j", async (text, expectedText) => {
+  const { url, requests } = await startPhoton();
+  await createPhotonGeocoder(url).findPlaces({ text, position: null });
+  expect(new URL(requests[0].url, url).searchParams.get("q")).toBe(
+    expectedText,
+  );
+});
+
+test.each([
   [
     { street: "Mühlweg", housenumber: "3", ...TOWN },
     "address",
@@ -60,12 +72,23 @@ test.each([
     "IGS",
     "Mühlweg 3, 29399 Erlenbrück",
   ],
-  [{ name: "Au", osm_key: "place", osm_value: "village" }, "town", "Au", ""],
   [
-    { name: "29399", osm_key: "place", osm_value: "postcode" },
+    { name: "Au", osm_key: "place", osm_value: "village", county: "Celle" },
+    "town",
+    "Au",
+    "Celle",
+  ],
+  [
+    {
+      name: "29399",
+      osm_key: "place",
+      osm_value: "postcode",
+      ...TOWN,
+      county: "Celle",
+    },
     "postcode",
-    "29399",
-    "",
+    "29399 Erlenbrück",
+    "Celle",
   ],
   [
     { name: "Brandt", osm_key: "shop", osm_value: "bakery" },

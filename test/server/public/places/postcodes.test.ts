@@ -50,6 +50,18 @@ test("an independent city has only its own quarters, each named once", () => {
   ]);
 });
 
+test("a row without a province code belongs to the nearby town that it names", () => {
+  const areas =
+    parsePostcodes(`zipcode,place,province_code,community,latitude,longitude
+99084,Erfurt,00,"Erfurt, Stadt",50.97,11.03
+99095,Erfurt,,Kreisfreie Stadt Erfurt,51.05,11.05
+12154,Erfurt,,"Berlin, Stadt",52.5,13.4`);
+  expect(areas).toMatchObject([
+    { postcode: "99084" },
+    { postcode: "99095", districtName: "Erfurt, Stadt" },
+  ]);
+});
+
 test("a bad coordinate is named by line and column", () => {
   expect(() =>
     parsePostcodes(POSTCODES_CSV.replace("52.82", "52°49'")),
