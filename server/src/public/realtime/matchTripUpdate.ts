@@ -1,15 +1,18 @@
 import { transit_realtime } from "gtfs-realtime-bindings";
 
-import { HOUR_MS } from "../../shared/timeUnits";
+import { HOUR_MS, MINUTE_MS } from "../../shared/timeUnits";
 import type { ScheduledStopTime, ScheduledTrip } from "../timetable/Timetable";
 
 type TripUpdate = transit_realtime.ITripUpdate;
 export type StopTimeUpdate = transit_realtime.TripUpdate.IStopTimeUpdate;
 
-const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
+const { CANCELED, SCHEDULED, UNSCHEDULED } =
+  transit_realtime.TripDescriptor.ScheduleRelationship;
+/** The bindings predate this value, which is a cancellation that departure boards need not show. */
+const DELETED = 7;
 const HALF_DAY_MS = 12 * HOUR_MS;
 /** Some publishers round `start_time` to the minute. */
-const START_TIME_TOLERANCE_MS = 60_000;
+const START_TIME_TOLERANCE_MS = MINUTE_MS;
 
 export interface MatchedTripUpdate {
   tripUpdate: TripUpdate;
@@ -70,11 +73,13 @@ function hasTimesOfAnotherDay(
   });
 }
 
-/** An added or duplicated trip can carry the ID of a scheduled one without describing it. */
-function isForScheduledRun({ trip: descriptor }: TripUpdate): boolean {
+/** An added, duplicated or replacing trip can carry the ID of a scheduled one without describing it. */
+function isForScheduledRun(tripUpdate: TripUpdate): boolean {
+  const relationship = tripUpdate.trip.scheduleRelationship ?? SCHEDULED;
   return (
-    descriptor.scheduleRelationship !== TripRelationship.ADDED &&
-    descriptor.scheduleRelationship !== TripRelationship.DUPLICATED
+    relationship === SCHEDULED ||
+    relationship === UNSCHEDULED ||
+    isCancelled(tripUpdate)
   );
 }
 
@@ -123,10 +128,8 @@ function matchStopTimes(
 }
 
 export function isCancelled({ trip: descriptor }: TripUpdate): boolean {
-  // The bindings predate DELETED, which is a cancellation that boards need not show.
-  const DELETED = 7;
-  const relationship: number = descriptor.scheduleRelationship ?? 0;
-  return relationship === TripRelationship.CANCELED || relationship === DELETED;
+  const relationship: number = descriptor.scheduleRelationship ?? SCHEDULED;
+  return relationship === CANCELED || relationship === DELETED;
 }
 
 /** Picks the update that describes this run. Of a trip's duplicates, one that still runs wins. */

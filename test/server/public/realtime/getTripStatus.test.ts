@@ -250,10 +250,11 @@ describe("the status is unknown", () => {
     expect(getStatus([buildTripUpdate([update])])).toMatchObject(UNKNOWN);
   });
 
-  test("for an update that describes an added copy of the trip", () => {
-    const update = buildTripUpdate(LATE_FROM_START, {
-      scheduleRelationship: "DUPLICATED",
-    });
-    expect(getStatus([update])).toMatchObject(UNKNOWN);
-  });
+  test.each(["ADDED", "DUPLICATED", "REPLACEMENT"])(
+    "for an update that describes another run as %s",
+    (scheduleRelationship) => {
+      const update = buildTripUpdate(LATE_FROM_START, { scheduleRelationship });
+      expect(getStatus([update])).toMatchObject(UNKNOWN);
+    },
+  );
 });
