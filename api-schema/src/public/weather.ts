@@ -14,7 +14,7 @@ export const weatherConditionSchema = z.enum([
 ]);
 export type WeatherCondition = z.infer<typeof weatherConditionSchema>;
 
-/** A value that the forecast lacks is null. */
+/** The probability is that of the hour before `time`. A value that the forecast lacks is null. */
 const weatherHourSchema = z.object({
   time: isoInstantSchema,
   temperatureCelsius: z.number().nullable(),
