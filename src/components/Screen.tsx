@@ -1,5 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactElement, type ReactNode, useContext, useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useRef,
+  useState,
+} from "react";
 import {
   ScrollView,
   type StyleProp,
@@ -39,6 +47,16 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+/** A component of its own, because the hook throws on a screen outside the navigator. */
+function ScrollToTopOnTabPress({
+  scrollViewRef,
+}: {
+  scrollViewRef: RefObject<ScrollView | null>;
+}): null {
+  useScrollToTop(scrollViewRef);
+  return null;
+}
+
 /** The frame of every screen, which keeps its content inside the safe area. */
 export function Screen({
   children,
@@ -58,6 +76,7 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
+  const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isContentCutOff = contentHeight > viewportHeight + spacing.lg;
@@ -74,6 +93,7 @@ export function Screen({
         },
       ]}
     >
+      {isTab && <ScrollToTopOnTabPress scrollViewRef={scrollViewRef} />}
       {backgroundColor && (
         <ContrastingStatusBar backgroundColor={backgroundColor} />
       )}
@@ -88,6 +108,7 @@ export function Screen({
       <View style={styles.fill}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) =>
               setViewportHeight(nativeEvent.layout.height)

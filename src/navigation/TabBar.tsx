@@ -86,7 +86,15 @@ export function TabBar({
       getBadge={getBadge}
       getAccessibilityLabel={getAccessibilityLabel}
       renderIcon={renderIcon}
-      onTabPress={({ route }) => navigation.navigate(route.name)}
+      onTabPress={({ route }) => {
+        // A tab that is already in front scrolls to its top on this event.
+        navigation.emit({
+          type: "tabPress",
+          target: route.key,
+          canPreventDefault: true,
+        });
+        navigation.navigate(route.name);
+      }}
     />
   );
 }

@@ -1,11 +1,9 @@
 import type { LinkingOptions } from "@react-navigation/native";
 
 import type { AppDependencies } from "../core/platform/AppDependencies";
-import { editorLinkPaths } from "./routes/editorRoutes";
 import { familyLinkPaths } from "./routes/familyRoutes";
 import { morningLinkPaths } from "./routes/morningRoutes";
 import { planLinkPaths } from "./routes/planRoutes";
-import { progressLinkPaths } from "./routes/progressRoutes";
 import { readinessLinkPaths } from "./routes/readinessRoutes";
 import { settingsLinkPaths } from "./routes/settingsRoutes";
 import type { StackParams } from "./routeTypes";
@@ -30,11 +28,9 @@ export function createLinking({
             Family: "family",
           },
         },
-        ...editorLinkPaths,
         ...familyLinkPaths,
         ...morningLinkPaths,
         ...planLinkPaths,
-        ...progressLinkPaths,
         ...readinessLinkPaths,
         ...settingsLinkPaths,
       },

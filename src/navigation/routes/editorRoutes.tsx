@@ -2,7 +2,6 @@ import type { AddedPlace } from "../../features/appointmentEditor/AddedPlace";
 import { AppointmentEditorScreen } from "../../features/appointmentEditor/screens/AppointmentEditorScreen";
 import { PlaceEditorScreen } from "../../features/places/screens/PlaceEditorScreen";
 import type { PlaceKind } from "../../models/Place";
-import type { LinkPaths } from "../routeTypes";
 import { MODAL_OPTIONS, Stack } from "../Stack";
 
 export type EditorParams = {
@@ -14,8 +13,6 @@ export type EditorParams = {
     appointmentField?: AddedPlace["field"];
   };
 };
-
-export const editorLinkPaths: LinkPaths = {};
 
 export const editorRoutes = (
   <Stack.Group screenOptions={MODAL_OPTIONS}>

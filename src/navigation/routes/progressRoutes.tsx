@@ -1,7 +1,6 @@
 import { BadgesScreen } from "../../features/statistics/screens/BadgesScreen";
 import { HistoryScreen } from "../../features/statistics/screens/HistoryScreen";
 import { SuggestionsScreen } from "../../features/suggestions/screens/SuggestionsScreen";
-import type { LinkPaths } from "../routeTypes";
 import { Stack } from "../Stack";
 
 export type ProgressParams = {
@@ -9,8 +8,6 @@ export type ProgressParams = {
   History: undefined;
   Suggestions: undefined;
 };
-
-export const progressLinkPaths: LinkPaths = {};
 
 export const progressRoutes = (
   <Stack.Group>
