@@ -1,8 +1,10 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from "../../src/core/time/units";
 
 const DURATIONS_MS = {
   trial: 7 * DAY_MS,
   active: 365 * DAY_MS,
+  /** Still paid for, but not renewing. */
+  cancelled: 2 * DAY_MS,
   expired: -DAY_MS,
   refunded: 30 * DAY_MS,
   refused: 0,

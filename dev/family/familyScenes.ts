@@ -23,6 +23,15 @@ export async function openFamilyTab(phone: Phone): Promise<void> {
   await phone.navigate("Tabs", { screen: "Family" });
 }
 
+export function openFamilyTabAfter(
+  prepareState: (phone: Phone) => Promise<unknown>,
+): (phone: Phone) => Promise<void> {
+  return async (phone) => {
+    await prepareState(phone);
+    await openFamilyTab(phone);
+  };
+}
+
 export function startAsParent(phone: Phone): Promise<void> {
   return foundFamily(phone.runtime, createInboxReader(phone));
 }
@@ -43,7 +52,31 @@ export async function startCompanionParent(phone: Phone): Promise<Companion> {
   return parent;
 }
 
-async function advanceTrip(
+/** Makes `phone` Mia's, and returns her mother's. */
+export async function startAsChild(
+  phone: Phone,
+  options?: Parameters<typeof addChild>[2],
+): Promise<Companion> {
+  const parent = await startCompanionParent(phone);
+  await addChild(parent, phone.runtime, options);
+  return parent;
+}
+
+/** Mia shares her school trip with `phone`. */
+export async function addSharingChild(
+  phone: Phone,
+  shareMode: Appointment["shareMode"],
+): Promise<Companion> {
+  await startAsParent(phone);
+  const child = await addCompanionChild(phone);
+  await saveSchoolExample(child, {
+    shareWith: [getMemberId(phone.runtime)],
+    shareMode,
+  });
+  return child;
+}
+
+export async function advanceTrip(
   phone: Phone,
   child: Companion,
   timeOfDay: string,
@@ -57,12 +90,7 @@ export async function startSharedTrip(
   phone: Phone,
   shareMode: Appointment["shareMode"],
 ): Promise<Companion> {
-  await startAsParent(phone);
-  const child = await addCompanionChild(phone);
-  await saveSchoolExample(child, {
-    shareWith: [getMemberId(phone.runtime)],
-    shareMode,
-  });
+  const child = await addSharingChild(phone, shareMode);
   const { stopTimes } =
     child.dispatcher.getState().occurrences[0].plan!.connection.legs[0];
   await advanceTrip(phone, child, "06:58");

@@ -1,5 +1,6 @@
 import type { InviteRequest, Profile } from "@startklar/api-schema/account";
 
+import { submitReceipt } from "../../src/core/account/billingService";
 import { parseInviteLink } from "../../src/core/account/inviteLink";
 import {
   confirmJoin,
@@ -15,7 +16,6 @@ import {
   signIn,
   updateProfile,
 } from "../../src/core/account/sessionService";
-import { submitCall } from "../../src/core/account/syncService";
 import type { Runtime } from "../../src/core/state/createRuntime";
 import {
   buildFakeReceipt,
@@ -73,11 +73,7 @@ export async function grantPlus(
     storeAccountToken,
     runtime.dependencies.clock.getNowMs(),
   );
-  await submitCall(runtime, {
-    name: "submitReceipt",
-    subjectId: receipt,
-    input: { body: { store: "googlePlay", receipt } },
-  });
+  await submitReceipt(runtime, { store: "googlePlay", token: receipt });
   await runtime.synchronize("update");
 }
 

@@ -60,7 +60,6 @@ async function signInByMail(parent) {
     "Code",
     mails.find(({ to }) => to === EMAIL).text.match(/\d{6}/)[0],
   );
-  await parent.press("Anmelden");
   await enterProfile(parent, "Mama", "1986", "Weiter");
 }
 
@@ -82,7 +81,7 @@ async function inviteChild(parent, child) {
     "Oder Link einfügen",
     await parent.page.evaluate("phone.device.sharing.sharedTexts[0]"),
   );
-  await child.press("Link öffnen");
+
   await enterProfile(child, "Mia", "2015", "Familie beitreten");
   await child.waitForText("Fast geschafft");
   await parent.bringToForeground();

@@ -12,7 +12,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).email();
 
 export const signInCodeSchema = z
   .string()
-  .trim()
+  .overwrite((code) => code.replace(/\s/g, ""))
   .regex(/^\d{6}$/);
 
 export const codeRequestSchema = z.object({
@@ -31,6 +31,20 @@ export const profileSchema = z.object({
   birthYear: z.number().int().min(1900).max(2200),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+export interface AgeGroup {
+  isAdult: boolean;
+  isChild: boolean;
+}
+
+/** Only the birth year is known, so this year's birthday counts as not yet reached. */
+export function getAgeGroupByYear(
+  birthYear: number,
+  currentYear: number,
+): AgeGroup {
+  const minimumAge = currentYear - birthYear - 1;
+  return { isAdult: minimumAge >= 18, isChild: minimumAge < 16 };
+}
 
 export const accountSchema = z.object({
   id: idSchema,

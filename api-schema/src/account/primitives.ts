@@ -34,6 +34,10 @@ export const occurrenceIdSchema = z
   .string()
   .regex(/^[\w-]{1,64}:\d{4}-\d{2}-\d{2}$/);
 
+export function getOccurrenceDate(occurrenceId: string): string {
+  return occurrenceId.slice(occurrenceId.lastIndexOf(":") + 1);
+}
+
 export const titleSchema = buildTextSchema(1, MAX_TITLE_LENGTH);
 
 export const messageSchema = buildTextSchema(0, MAX_MESSAGE_LENGTH);

@@ -14,6 +14,9 @@ import {
 /** The server refuses an older position. */
 export const LOCATION_MAX_AGE_MS = 2 * 60_000;
 
+/** Sharing ends at the latest this long after the estimated arrival. */
+export const SHARING_GRACE_MS = 30 * 60_000;
+
 /** All that the server learns about an occurrence before its `wakeAt`. */
 export const shareRegistrationSchema = z.object({
   recipientIds: z
@@ -108,3 +111,13 @@ export const noticeSchema = z.object({
   createdAt: isoInstantSchema,
 });
 export type Notice = z.infer<typeof noticeSchema>;
+
+/** Tells an admin that a child's coming trip changed without an admin's answer. It has no title. */
+export const planChangeSchema = noticeSchema.extend({
+  kind: z.enum([
+    /** The trip was paused or deleted, or is no longer shared with this admin. */
+    "removed",
+    "postponed",
+  ]),
+});
+export type PlanChange = z.infer<typeof planChangeSchema>;

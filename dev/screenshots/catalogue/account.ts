@@ -5,45 +5,55 @@ import {
   requestSignInCode,
   signIn,
 } from "../../../src/core/account/sessionService";
+import type { FakePurchaseKind } from "../../account/fakeReceipt";
 import {
   saveSchoolExample,
   saveTrainingExample,
 } from "../../examples/schoolExample";
+import type { FakeBilling } from "../../fakes/accountFakes";
+import { startAsChild, startAsParent } from "../../family/familyScenes";
 import { createInboxReader, grantPhonePlus } from "../../family/phoneFamily";
 import { grantPlus, signUp } from "../../family/sampleFamily";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
+import { pressButtons } from "../pressButtons";
 
-async function openPaywall(phone: Phone): Promise<void> {
-  await signUp(phone.runtime, createInboxReader(phone));
-  await phone.navigate("Paywall", { feature: "family" });
-}
+type SetUp = (phone: Phone) => Promise<unknown>;
 
-async function endPlus(phone: Phone): Promise<void> {
-  await grantPhonePlus(phone);
-  await saveSchoolExample(phone.runtime);
-  await saveTrainingExample(phone.runtime);
-  await grantPlus(phone.runtime, createInboxReader(phone), "expired");
-}
-
-async function cancelRenewal(phone: Phone): Promise<void> {
-  await grantPhonePlus(phone);
-  await saveSchoolExample(phone.runtime);
-  await saveTrainingExample(phone.runtime);
-  await phone.settle();
-  const { dispatcher } = phone.runtime;
-  const { sessionId, snapshot, verified } = dispatcher.getState().account;
-  const plus = {
-    ...snapshot!.plus!,
-    willRenew: false,
-    plusUntil: "2027-01-13T19:00:00Z",
+function openAfter(
+  routeName: "Account" | "FreeAppointment" | "Profile",
+  prepareState: SetUp,
+): SetUp {
+  return async (phone) => {
+    await prepareState(phone);
+    await phone.navigate(routeName);
   };
-  await dispatcher.dispatch({
-    type: "accountFetched",
-    sessionId: sessionId!,
-    verified,
-    snapshot: { ...snapshot!, plus },
-  });
+}
+
+function openPaywall(purchaseOutcome: FakeBilling["purchaseOutcome"]): SetUp {
+  return async (phone) => {
+    phone.device.billing.purchaseOutcome = purchaseOutcome;
+    await signUpPhone(phone);
+    await phone.navigate("Paywall", { feature: "family" });
+  };
+}
+
+function signUpPhone(phone: Phone): Promise<void> {
+  return signUp(phone.runtime, createInboxReader(phone));
+}
+
+/** Saves two appointments with Plus, and then changes the subscription. */
+function changeSubscription(kind: FakePurchaseKind): SetUp {
+  return async (phone) => {
+    await grantPhonePlus(phone);
+    await saveSchoolExample(phone.runtime);
+    await saveTrainingExample(phone.runtime);
+    await grantPlus(phone.runtime, createInboxReader(phone), kind);
+  };
+}
+
+function startTrial(page: Page, t: TFunction): Promise<void> {
+  return pressButtons(page, t("paywall.startTrial"));
 }
 
 export const entries: CatalogueEntry[] = [
@@ -51,16 +61,13 @@ export const entries: CatalogueEntry[] = [
     name: "paywall-signed-out",
     setUp: (phone) => phone.navigate("Paywall", { feature: "appointments" }),
   },
-  { name: "paywall-trial", setUp: openPaywall },
+  { name: "paywall-trial", setUp: openPaywall("trial") },
   {
     name: "paywall-refused",
-    setUp: (phone: Phone): Promise<void> => {
-      phone.device.billing.purchaseOutcome = "refused";
-      return openPaywall(phone);
-    },
-    interact: (page, t) =>
-      page.getByRole("button", { name: t("paywall.startTrial") }).click(),
+    setUp: openPaywall("refused"),
+    interact: startTrial,
   },
+  { name: "paywall-store-down", setUp: openPaywall("unavailable") },
   {
     name: "paywall-unsupported",
     setUp: (phone: Phone): Promise<void> => {
@@ -70,9 +77,8 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "paywall-purchased",
-    setUp: openPaywall,
-    interact: (page, t) =>
-      page.getByRole("button", { name: t("paywall.startTrial") }).click(),
+    setUp: openPaywall("trial"),
+    interact: startTrial,
   },
   { name: "sign-in-email", setUp: (phone) => phone.navigate("SignIn") },
   {
@@ -82,9 +88,7 @@ export const entries: CatalogueEntry[] = [
       await page
         .getByLabel(t("signIn.email.label"))
         .fill(`mama.${crypto.randomUUID().slice(0, 4)}@example.org`);
-      await page
-        .getByRole("button", { name: t("signIn.email.submit") })
-        .click();
+      await pressButtons(page, t("signIn.email.submit"));
       await page
         .getByLabel(t("signIn.code.label"), { exact: true })
         .fill("12345");
@@ -101,45 +105,22 @@ export const entries: CatalogueEntry[] = [
     },
   },
   { name: "signed-out", setUp: (phone) => phone.navigate("Account") },
-  {
-    name: "trial",
-    setUp: async (phone: Phone): Promise<void> => {
-      await grantPlus(phone.runtime, createInboxReader(phone), "trial");
-      await phone.navigate("Account");
-    },
-  },
-  {
-    name: "profile",
-    setUp: async (phone: Phone): Promise<void> => {
-      await grantPhonePlus(phone);
-      await phone.navigate("Profile");
-    },
-  },
-  {
-    name: "ending-banner",
-    setUp: cancelRenewal,
-  },
+  { name: "free", setUp: openAfter("Account", signUpPhone) },
+  { name: "trial", setUp: openAfter("Account", changeSubscription("trial")) },
+  { name: "child", setUp: openAfter("Account", startAsChild) },
+  { name: "profile", setUp: openAfter("Profile", startAsParent) },
+  { name: "ending-banner", setUp: changeSubscription("cancelled") },
   {
     name: "lapsed",
-    setUp: async (phone: Phone): Promise<void> => {
-      await endPlus(phone);
-      await phone.navigate("Account");
-    },
+    setUp: openAfter("Account", changeSubscription("expired")),
   },
   {
     name: "free-appointment",
-    setUp: async (phone: Phone): Promise<void> => {
-      await endPlus(phone);
-      await phone.navigate("FreeAppointment");
-    },
+    setUp: openAfter("FreeAppointment", changeSubscription("expired")),
   },
   {
     name: "delete",
-    setUp: async (phone: Phone): Promise<void> => {
-      await grantPhonePlus(phone);
-      await phone.navigate("Account");
-    },
-    interact: (page, t) =>
-      page.getByRole("button", { name: t("account.delete.action") }).click(),
+    setUp: openAfter("Account", grantPhonePlus),
+    interact: (page, t) => pressButtons(page, t("account.delete.action")),
   },
 ];

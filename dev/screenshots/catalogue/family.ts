@@ -1,46 +1,32 @@
 import type { TFunction } from "i18next";
 import type { Page } from "playwright-core";
 
-import { createInvite } from "../../../src/core/account/inviteService";
-import { createFamily } from "../../../src/core/account/membershipService";
 import { createPushGateway } from "../../../src/core/account/PushGateway";
 import { startSession } from "../../../src/core/account/sessionService";
-import { deleteKeyring } from "../../../src/core/crypto/keyring";
 import {
   saveHomeAndSchool,
   saveSchoolExample,
 } from "../../examples/schoolExample";
 import {
   addCompanionChild,
+  addSharingChild,
+  advanceTrip,
   openFamilyTab,
+  openFamilyTabAfter,
   proposeTraining,
   reportArrival,
   requestCantGo,
+  startAsChild,
   startAsParent,
-  startCompanionParent,
   startSharedTrip,
 } from "../../family/familyScenes";
 import { createInboxReader, startCompanion } from "../../family/phoneFamily";
-import {
-  addChild,
-  getMemberId,
-  requestJoin,
-  SAMPLE_PROFILES,
-  signUp,
-} from "../../family/sampleFamily";
+import { addAdult, getMemberId } from "../../family/sampleFamily";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
+import { pressButtons } from "../pressButtons";
 
-function onFamilyTab(
-  prepareState: (phone: Phone) => Promise<unknown>,
-): CatalogueEntry["setUp"] {
-  return async (phone) => {
-    await prepareState(phone);
-    await openFamilyTab(phone);
-  };
-}
-
-function onChildScreen(
+function openChildScreen(
   routeName: "Member" | "Consent" | "Proposal",
 ): CatalogueEntry["setUp"] {
   return async (phone) => {
@@ -53,29 +39,19 @@ function onChildScreen(
   };
 }
 
-function onInviteLink(kind: "child" | "member"): CatalogueEntry["setUp"] {
+function openEditor(hasConsent: boolean): CatalogueEntry["setUp"] {
   return async (phone) => {
-    const { link } = await createInvite(await startCompanionParent(phone), {
-      kind,
-    });
-    await phone.navigate("Join", { link });
-  };
-}
-
-async function openInvite(phone: Phone): Promise<void> {
-  await startAsParent(phone);
-  await phone.navigate("Invite");
-}
-
-function onEditor(hasConsent: boolean): CatalogueEntry["setUp"] {
-  return async (phone) => {
-    const parent = await startCompanionParent(phone);
-    await addChild(parent, phone.runtime, { hasConsent });
+    const parent = await startAsChild(phone, { hasConsent });
     await saveSchoolExample(phone.runtime, {
       shareWith: hasConsent ? [getMemberId(parent)] : [],
     });
     await phone.navigate("AppointmentEditor", { appointmentId: "lessons" });
   };
+}
+
+async function receiveProposal(phone: Phone): Promise<void> {
+  await saveHomeAndSchool(phone.runtime);
+  await proposeTraining(await startAsChild(phone), phone.runtime);
 }
 
 function scrollToSharing(page: Page, t: TFunction): Promise<void> {
@@ -89,24 +65,50 @@ export const entries: CatalogueEntry[] = [
   {
     name: "live-map",
     settings: { loadsMapsAutomatically: true },
-    setUp: onFamilyTab(async (phone) => {
+    setUp: openFamilyTabAfter(async (phone) => {
       await startSharedTrip(phone, "liveMap");
       await requestCantGo(phone);
     }),
   },
   {
     name: "live-sketch",
-    setUp: onFamilyTab((phone) => startSharedTrip(phone, "liveMap")),
+    setUp: openFamilyTabAfter((phone) => startSharedTrip(phone, "liveMap")),
   },
   {
     name: "arrived",
-    setUp: onFamilyTab(async (phone) =>
+    setUp: openFamilyTabAfter(async (phone) =>
       reportArrival(phone, await startSharedTrip(phone, "status")),
     ),
   },
   {
+    name: "leaving",
+    setUp: openFamilyTabAfter(async (phone) =>
+      advanceTrip(phone, await addSharingChild(phone, "status"), "06:54"),
+    ),
+  },
+  {
+    name: "plan-change",
+    setUp: openFamilyTabAfter(async (phone) => {
+      const child = await addSharingChild(phone, "status");
+      await child.synchronize("update");
+      await child.dispatcher.dispatch({
+        type: "appointmentDeleted",
+        appointmentId: "lessons",
+      });
+      await child.synchronize("update");
+    }),
+  },
+  {
+    name: "request-later",
+    setUp: openFamilyTabAfter(async (phone) => {
+      await startAsParent(phone);
+      await requestCantGo(phone);
+    }),
+    interact: (page, t) => pressButtons(page, t("cantGoRequest.okLater")),
+  },
+  {
     name: "stale",
-    setUp: onFamilyTab(async (phone) => {
+    setUp: openFamilyTabAfter(async (phone) => {
       const child = await startSharedTrip(phone, "liveMap");
       await phone.runtime.synchronize("refresh");
       phone.device.network.setOnline(false);
@@ -117,92 +119,74 @@ export const entries: CatalogueEntry[] = [
     }),
   },
   {
-    name: "alone-without-plus",
-    setUp: onFamilyTab(async (phone) => {
-      await signUp(phone.runtime, createInboxReader(phone));
-      await createFamily(phone.runtime);
-    }),
-  },
-  {
-    name: "join-request",
-    setUp: onFamilyTab(async (phone) => {
-      await startAsParent(phone);
-      await addCompanionChild(phone, { hasConsent: false });
-      const father = await startCompanion(phone);
-      await signUp(father, createInboxReader(phone), SAMPLE_PROFILES.father);
-      await requestJoin(phone.runtime, father, { kind: "member" });
-    }),
-  },
-  {
     name: "proposal-received",
-    setUp: onFamilyTab(async (phone) => {
-      const parent = await startCompanionParent(phone);
-      await addChild(parent, phone.runtime);
-      await saveHomeAndSchool(phone.runtime);
-      await proposeTraining(parent, phone.runtime);
-    }),
+    setUp: openFamilyTabAfter(receiveProposal),
+  },
+  {
+    name: "proposal-needs-home",
+    setUp: openFamilyTabAfter(async (phone) =>
+      proposeTraining(await startAsChild(phone), phone.runtime),
+    ),
+  },
+  {
+    name: "proposal-counter",
+    setUp: openFamilyTabAfter(receiveProposal),
+    interact: (page, t) => pressButtons(page, t("proposal.counter")),
   },
   {
     name: "proposal-sent",
-    setUp: onFamilyTab(async (phone) => {
+    setUp: openFamilyTabAfter(async (phone) => {
       await startAsParent(phone);
       await proposeTraining(phone.runtime, await addCompanionChild(phone));
     }),
   },
   {
-    name: "new-phone",
-    setUp: onFamilyTab(async (phone) => {
-      await startAsParent(phone);
-      await deleteKeyring(phone.device.keychain);
-    }),
-  },
-  {
     name: "load-failed",
-    setUp: onFamilyTab((phone) => {
+    setUp: openFamilyTabAfter((phone) => {
       phone.device.network.unreachableServers.add("account");
       return startSession(phone.runtime, "token");
     }),
   },
-  { name: "proposal-form", setUp: onChildScreen("Proposal") },
-  { name: "sharing-options", setUp: onEditor(true), interact: scrollToSharing },
+  { name: "proposal-form", setUp: openChildScreen("Proposal") },
   {
-    name: "sharing-needs-consent",
-    setUp: onEditor(false),
+    name: "proposal-incomplete",
+    setUp: openChildScreen("Proposal"),
+    interact: (page, t) => pressButtons(page, t("proposal.send")),
+  },
+  {
+    name: "sharing-options",
+    setUp: openEditor(true),
     interact: scrollToSharing,
   },
-  { name: "member", setUp: onChildScreen("Member") },
-  { name: "consent", setUp: onChildScreen("Consent") },
-  { name: "invite", setUp: openInvite },
   {
-    name: "invite-code",
-    setUp: openInvite,
-    interact: (page, t) =>
-      page.getByRole("button", { name: t("invite.child") }).click(),
+    name: "sharing-needs-consent",
+    setUp: openEditor(false),
+    interact: scrollToSharing,
   },
-  { name: "scan", setUp: (phone) => phone.navigate("ScanInvite") },
+  { name: "member", setUp: openChildScreen("Member") },
   {
-    name: "scan-permission",
-    permissionStatus: "requestable",
-    setUp: (phone) => phone.navigate("ScanInvite"),
+    name: "member-adult",
+    setUp: async (phone: Phone): Promise<void> => {
+      await startAsParent(phone);
+      const father = await startCompanion(phone);
+      await addAdult(phone.runtime, father, createInboxReader(phone));
+      await phone.navigate("Member", { memberId: getMemberId(father) });
+    },
   },
-  { name: "join-child", setUp: onInviteLink("child") },
-  { name: "join-member", setUp: onInviteLink("member") },
   {
-    name: "join-pending",
-    setUp: onFamilyTab(async (phone) =>
-      requestJoin(
-        await startCompanionParent(phone),
-        phone.runtime,
-        { kind: "child" },
-        SAMPLE_PROFILES.daughter,
-      ),
-    ),
+    name: "member-gone",
+    setUp: (phone) => phone.navigate("Member", { memberId: "former" }),
+  },
+  { name: "consent", setUp: openChildScreen("Consent") },
+  {
+    name: "invite-replacement",
+    setUp: openChildScreen("Member"),
+    interact: (page, t) => pressButtons(page, t("member.replacePhone")),
   },
   {
     name: "sharer-nudged",
     setUp: async (phone: Phone): Promise<void> => {
-      const parent = await startCompanionParent(phone);
-      await addChild(parent, phone.runtime);
+      const parent = await startAsChild(phone);
       await saveSchoolExample(phone.runtime, {
         shareWith: [getMemberId(parent)],
         shareMode: "liveMap",

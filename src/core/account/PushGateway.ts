@@ -1,4 +1,4 @@
-import type { Nudge } from "@startklar/api-schema/account";
+import { languageSchema, type Nudge } from "@startklar/api-schema/account";
 
 import type { PushToken } from "../platform/accountInterfaces";
 import type { Unsubscribe } from "../platform/systemInterfaces";
@@ -22,7 +22,7 @@ export function createPushGateway(context: AppContext): PushGateway {
   const { dependencies, i18n } = context;
   return {
     async registerToken(token) {
-      const language = i18n.language === "de" ? "de" : "en";
+      const language = languageSchema.parse(i18n.language);
       await callAccountApi(context, "registerPushToken", {
         body: { ...token, language },
       });

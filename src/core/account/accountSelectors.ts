@@ -1,14 +1,18 @@
-import type {
-  Member,
-  Nudge,
-  Proposal,
-  SharedTrip,
+import {
+  type CantGoRequest,
+  type Member,
+  type Notice,
+  type Nudge,
+  type PlanChange,
+  type Proposal,
+  type SharedTrip,
+  SHARING_GRACE_MS,
 } from "@startklar/api-schema/account";
 
 import type { AccountState } from "../../models/AccountState";
 import type { Appointment } from "../../models/Appointment";
-import { MINUTE_MS } from "../time/units";
 import { hasPlus } from "./hasPlus";
+import { hasQueuedCalls } from "./outbox";
 
 const NO_MEMBERS: Member[] = [];
 
@@ -108,16 +112,14 @@ export function getTripKey(trip: {
   return `${trip.memberId}:${trip.occurrenceId}`;
 }
 
-/** The server hides a trip this long after its estimated arrival, and so does a phone that is offline. */
-const TRIP_VISIBILITY_MS = 30 * MINUTE_MS;
-
+/** Without those that the server has hidden since the snapshot. */
 export function getVisibleTrips(
   { snapshot }: AccountState,
   nowMs: number,
 ): SharedTrip[] {
   return (snapshot?.sharedTrips ?? []).filter(
     ({ estimatedArrivalAt }) =>
-      nowMs < Date.parse(estimatedArrivalAt) + TRIP_VISIBILITY_MS,
+      nowMs < Date.parse(estimatedArrivalAt) + SHARING_GRACE_MS,
   );
 }
 
@@ -134,12 +136,33 @@ export function isProposalOpen({ status }: Proposal): boolean {
   return status === "open" || status === "countered";
 }
 
-/** An occurrence ID is `<appointmentId>:<date>`. */
-export function getOccurrenceDate(occurrenceId: string): string {
-  return occurrenceId.slice(occurrenceId.lastIndexOf(":") + 1);
+/** Of both kinds, without those whose dismissal is queued. */
+export function getNotices(account: AccountState): (Notice | PlanChange)[] {
+  const { notices = [], planChanges = [] } = account.snapshot ?? {};
+  return [...notices, ...planChanges].filter(
+    ({ id }) => !hasQueuedCalls(account, id),
+  );
 }
 
-/** This year's birthday counts as not yet reached. */
-export function mayBeUnder16(birthYear: number, today: string): boolean {
-  return Number(today.slice(0, 4)) - birthYear <= 16;
+/** The requests that wait for this admin's answer. */
+export function getPendingCantGoRequests(
+  account: AccountState,
+): CantGoRequest[] {
+  const isAdmin = getOwnMember(account)?.role === "admin";
+  return (account.snapshot?.cantGoRequests ?? []).filter(
+    ({ answer }) => isAdmin && answer === "pending",
+  );
+}
+
+/** The requests, joins and proposals that the user has yet to answer. */
+export function countPendingDecisions(account: AccountState): number {
+  const { pendingJoins = [], proposals = [] } = account.snapshot ?? {};
+  const ownId = account.snapshot?.account.id;
+  const unanswered = [
+    ...getPendingCantGoRequests(account),
+    ...proposals.filter(
+      (proposal) => isProposalOpen(proposal) && proposal.authorId !== ownId,
+    ),
+  ].filter(({ id }) => !hasQueuedCalls(account, id));
+  return unanswered.length + pendingJoins.length;
 }

@@ -82,7 +82,7 @@ async function applyDraft(
     originPlaceId: home.id,
     destinationPlaceId: place.id,
     steps: [],
-    skipSchoolHolidays: false,
+    skipSchoolHolidays: place.kind === "school",
     createdAtMs: dependencies.clock.getNowMs(),
   };
   await dispatcher.dispatch({ type: "placeSaved", place });

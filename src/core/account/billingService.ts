@@ -5,7 +5,7 @@ import { hasPlus } from "./hasPlus";
 import { submitCall, type SubmitOutcome } from "./syncService";
 
 /** Queued, so that a purchase is not lost with the connection. */
-function submitReceipt(
+export function submitReceipt(
   context: AppContext,
   { store, token }: Receipt,
 ): Promise<SubmitOutcome> {

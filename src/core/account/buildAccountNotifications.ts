@@ -5,7 +5,11 @@ import { formatDate } from "../i18n/format";
 import type { ScheduledNotification } from "../platform/alarmInterfaces";
 import { getBerlinDate, toBerlinInstant } from "../time/berlinTime";
 import { addCalendarDays } from "../time/calendar";
-import { getPlusEndMs, PLUS_NOTICE_LEAD_DAY_COUNT } from "./plusEnding";
+import {
+  getPlusEndingKind,
+  getPlusEndMs,
+  PLUS_NOTICE_LEAD_DAY_COUNT,
+} from "./plusEnding";
 
 const NOTICE_TIME = "18:00";
 
@@ -22,9 +26,9 @@ export function buildAccountNotifications(
     return [];
   }
   const endDate = getBerlinDate(Date.parse(snapshot.plus.plusUntil));
-  const mustChoose = isEnding && appointments.length > 1;
-  const endingKind = mustChoose ? "choose" : "ending";
-  const kind = isEnding ? endingKind : "trial";
+  const kind = isEnding
+    ? getPlusEndingKind({ account, appointments })
+    : "trial";
   // The second notice also reaches someone who cancels after the time of the first.
   const leadDayCounts = isEnding
     ? [PLUS_NOTICE_LEAD_DAY_COUNT, 1]
@@ -37,6 +41,9 @@ export function buildAccountNotifications(
       date: formatDate(t, endDate),
     }),
     body: t(`plusEnding.message.${kind}`),
-    link: mustChoose ? "startklar://free-appointment" : "startklar://account",
+    link:
+      kind === "choose"
+        ? "startklar://free-appointment"
+        : "startklar://account",
   }));
 }

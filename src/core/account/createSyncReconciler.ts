@@ -10,12 +10,9 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** A push can be late or lost, so the app asks by itself while it expects news. */
 function getPollIntervalMs({ account, occurrences }: AppState): number {
   const isAwaitingAnswer =
-    (Object.keys(account.cantGoRequestIds).length > 0 &&
-      occurrences.some(
-        ({ id, status }) =>
-          id in account.cantGoRequestIds && status !== "missed",
-      )) ||
-    account.snapshot?.ownJoin?.status === "pending";
+    occurrences.some(
+      ({ id, status }) => id in account.cantGoRequestIds && status !== "missed",
+    ) || account.snapshot?.ownJoin?.status === "pending";
   if (isAwaitingAnswer) {
     return 10 * SECOND_MS;
   }

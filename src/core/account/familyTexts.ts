@@ -1,11 +1,17 @@
-import type { CantGoRequest, Notice } from "@startklar/api-schema/account";
+import {
+  type CantGoRequest,
+  getOccurrenceDate,
+  type Notice,
+  type PendingJoin,
+  type PlanChange,
+} from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
 import type { AccountState } from "../../models/AccountState";
 import { formatDate } from "../i18n/format";
-import { getBerlinDate, getBerlinTime } from "../time/berlinTime";
+import { getBerlinTime } from "../time/berlinTime";
 import { addCalendarDays } from "../time/calendar";
-import { findMember, getOccurrenceDate } from "./accountSelectors";
+import { findMember } from "./accountSelectors";
 
 // Texts that both a notification and the family tab show.
 
@@ -30,20 +36,22 @@ export function formatNames(t: TFunction, names: string[]): string {
 export function describeNotice(
   t: TFunction,
   account: AccountState,
-  notice: Notice,
+  notice: Notice | PlanChange,
 ): { title: string; body: string } {
-  const reportedAtMs = Date.parse(notice.reportedAt);
-  const reportDate = getBerlinDate(reportedAtMs);
-  const isSameDay = reportDate === getBerlinDate(Date.parse(notice.createdAt));
-  const time = getBerlinTime(reportedAtMs);
+  // Without a report, `reportedAt` is the time of the registration, which can be weeks old.
+  const key =
+    notice.kind === "noNews" && notice.title === null
+      ? "noReport"
+      : notice.kind;
   const values = {
     name: getMemberName(t, account, notice.memberId),
-    time: isSameDay ? time : `${formatDate(t, reportDate)}, ${time}`,
+    time: getBerlinTime(Date.parse(notice.reportedAt)),
+    date: formatDate(t, getOccurrenceDate(notice.occurrenceId)),
     title: notice.title ?? t("familyNotice.unknownTitle"),
   };
   return {
-    title: t(`familyNotice.${notice.kind}.title`, values),
-    body: t(`familyNotice.${notice.kind}.body`, values),
+    title: t(`familyNotice.${key}.title`, values),
+    body: t(`familyNotice.${key}.body`, values),
   };
 }
 
@@ -61,5 +69,28 @@ export function describeCantGoRequest(
   }
   return date === addCalendarDays(today, 1)
     ? t("cantGoRequest.tomorrow", { name })
-    : t("cantGoRequest.onDate", { name, date: formatDate(t, date) });
+    : t(date < today ? "cantGoRequest.past" : "cantGoRequest.onDate", {
+        name,
+        date: formatDate(t, date),
+      });
+}
+
+/** "Go now" fits only on the day of the trip. */
+export function getRefusalTextKey(
+  { occurrenceId }: CantGoRequest,
+  today: string,
+): "goNow" | "no" {
+  return getOccurrenceDate(occurrenceId) === today ? "goNow" : "no";
+}
+
+export function describeJoin(
+  t: TFunction,
+  { kind, displayName }: PendingJoin,
+): string {
+  return t(
+    kind === "replacement"
+      ? "join.request.replacementTitle"
+      : "join.request.title",
+    { name: displayName },
+  );
 }

@@ -1,7 +1,4 @@
-import {
-  type AccountRouteInput,
-  type Envelope,
-} from "@startklar/api-schema/account";
+import type { AccountRouteInput } from "@startklar/api-schema/account";
 
 import type { OutboxEntry, QueuedRouteName } from "../../models/AccountCall";
 import {
@@ -21,7 +18,7 @@ async function encryptRoute(
   if (!plaintextRoute) {
     return entry;
   }
-  const routeEnvelopes: Envelope[] = await encryptContent(context, {
+  const routeEnvelopes = await encryptContent(context, {
     recipientIds: plaintextRoute.recipientIds,
     subjectId: getRouteSubjectId(entry.subjectId),
     content: plaintextRoute.route,

@@ -8,12 +8,14 @@ import type { AccountSnapshot, AccountState } from "../../models/AccountState";
 import type { LocalNotification } from "../platform/alarmInterfaces";
 import { getBerlinDate } from "../time/berlinTime";
 import { HOUR_MS } from "../time/units";
-import { getReceivedNudges } from "./accountSelectors";
+import { getNotices, getReceivedNudges } from "./accountSelectors";
 import { describeCantGoReason } from "./cantGo/cantGoReason";
 import {
   describeCantGoRequest,
+  describeJoin,
   describeNotice,
   getMemberName,
+  getRefusalTextKey,
 } from "./familyTexts";
 
 /** Older news, such as after signing in, appears on the family tab only. */
@@ -41,13 +43,8 @@ function isRecent(isoInstant: string, nowMs: number): boolean {
   return nowMs - Date.parse(isoInstant) < MAX_NEWS_AGE_MS;
 }
 
-function listNotices({
-  t,
-  account,
-  snapshot,
-  nowMs,
-}: NewsSource): FamilyNotification[] {
-  return snapshot.notices
+function listNotices({ t, account, nowMs }: NewsSource): FamilyNotification[] {
+  return getNotices(account)
     .filter(({ createdAt }) => isRecent(createdAt, nowMs))
     .map((notice) => ({
       subjectId: notice.id,
@@ -69,17 +66,13 @@ function listCantGoNews({
   snapshot,
   nowMs,
 }: NewsSource): FamilyNotification[] {
+  const today = getBerlinDate(nowMs);
   return snapshot.cantGoRequests
     .filter(({ createdAt }) => isRecent(createdAt, nowMs))
     .flatMap((request): FamilyNotification[] => {
       const { id, childId, answer, answeredById, laterTime } = request;
       if (childId !== snapshot.account.id && answer === "pending") {
-        const title = describeCantGoRequest(
-          t,
-          account,
-          request,
-          getBerlinDate(nowMs),
-        );
+        const title = describeCantGoRequest(t, account, request, today);
         const body = describeCantGoReason(t, request.reason);
         const ageMs = nowMs - Date.parse(request.createdAt);
         const version =
@@ -88,7 +81,9 @@ function listCantGoNews({
       }
       if (childId === snapshot.account.id && answer !== "pending") {
         const title = getMemberName(t, account, answeredById);
-        const body = t(`cantGoRequest.answered.${answer}`, { time: laterTime });
+        const key =
+          answer === "goNow" ? getRefusalTextKey(request, today) : answer;
+        const body = t(`cantGoRequest.answered.${key}`, { time: laterTime });
         return [
           { subjectId: id, title, body, link: "startklar://appointments" },
         ];
@@ -130,14 +125,9 @@ function listProposalNews({
 }
 
 function listJoins({ t, snapshot }: NewsSource): FamilyNotification[] {
-  return snapshot.pendingJoins.map(({ inviteId, kind, displayName }) => ({
-    subjectId: inviteId,
-    title: t(
-      kind === "replacement"
-        ? "join.request.replacementTitle"
-        : "join.request.title",
-      { name: displayName },
-    ),
+  return snapshot.pendingJoins.map((join) => ({
+    subjectId: join.inviteId,
+    title: describeJoin(t, join),
     body: t("join.request.notification"),
   }));
 }

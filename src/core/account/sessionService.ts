@@ -1,4 +1,4 @@
-import type { Profile } from "@startklar/api-schema/account";
+import { languageSchema, type Profile } from "@startklar/api-schema/account";
 
 import { deleteKeyring } from "../crypto/keyring";
 import { createId } from "../platform/createId";
@@ -10,7 +10,7 @@ export async function requestSignInCode(
   context: AppContext,
   email: string,
 ): Promise<void> {
-  const language = context.i18n.language === "de" ? "de" : "en";
+  const language = languageSchema.parse(context.i18n.language);
   await callAccountApi(context, "requestCode", { body: { email, language } });
 }
 

@@ -1,12 +1,17 @@
-import { getOtherPartyId, type Notice } from "@startklar/api-schema/account";
+import {
+  getOtherPartyId,
+  type Notice,
+  type PlanChange,
+} from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
+import { getNotices } from "../../core/account/accountSelectors";
 import {
   describeCantGoRequest,
   describeNotice,
   getMemberName,
+  getRefusalTextKey,
 } from "../../core/account/familyTexts";
-import { hasQueuedCalls } from "../../core/account/outbox";
 import { formatRelativeDate } from "../../core/i18n/format";
 import { getBerlinDate } from "../../core/time/berlinTime";
 import { countDaysBetween } from "../../core/time/calendar";
@@ -15,7 +20,8 @@ import { formatSchedule } from "../account/formatSchedule";
 
 export interface NewsItem {
   id: string;
-  kind: Notice["kind"] | "cantGoAnswer" | "accepted" | "rejected";
+  kind:
+    (Notice | PlanChange)["kind"] | "cantGoAnswer" | "accepted" | "rejected";
   title: string;
   body: string;
   /** ISO instant */
@@ -23,9 +29,25 @@ export interface NewsItem {
   isDismissible?: boolean;
 }
 
+/** The answered request already says so. */
+function isApprovedCancellation(
+  { snapshot }: AccountState,
+  notice: Notice | PlanChange,
+): boolean {
+  return (
+    notice.kind === "cancelled" &&
+    (snapshot?.cantGoRequests ?? []).some(
+      ({ childId, occurrenceId, answer }) =>
+        answer === "ok" &&
+        childId === notice.memberId &&
+        occurrenceId === notice.occurrenceId,
+    )
+  );
+}
+
 function listNotices(t: TFunction, account: AccountState): NewsItem[] {
-  return (account.snapshot?.notices ?? [])
-    .filter(({ id }) => !hasQueuedCalls(account, id))
+  return getNotices(account)
+    .filter((notice) => !isApprovedCancellation(account, notice))
     .map((notice) => ({
       id: notice.id,
       kind: notice.kind,
@@ -43,14 +65,15 @@ function listAnsweredRequests(
   return (account.snapshot?.cantGoRequests ?? []).flatMap((request) => {
     const { id, answer, answeredById, laterTime, createdAt } = request;
     const name = getMemberName(t, account, answeredById);
-    return answer === "pending"
+    const key = answer === "goNow" ? getRefusalTextKey(request, today) : answer;
+    return key === "pending"
       ? []
       : {
           id,
           kind: "cantGoAnswer",
           at: createdAt,
           title: describeCantGoRequest(t, account, request, today),
-          body: t(`cantGoRequest.outcome.${answer}`, { name, time: laterTime }),
+          body: t(`cantGoRequest.outcome.${key}`, { name, time: laterTime }),
         };
   });
 }

@@ -1,4 +1,4 @@
-import { messageSchema, titleSchema } from "@startklar/api-schema/account";
+import { messageSchema } from "@startklar/api-schema/account";
 import { z } from "zod";
 
 import {
@@ -9,12 +9,8 @@ import {
 const { destination: destinationSchema } = appointmentDraftSchema.shape;
 
 const fieldsSchema = appointmentDraftSchema.extend({
-  title: z
-    .string()
-    .refine(
-      (title) => titleSchema.safeParse(title).success,
-      "proposal.titleInvalid",
-    ),
+  /** If empty, the destination's name. */
+  title: z.string(),
   destination: destinationSchema
     .nullable()
     .refine(
@@ -52,7 +48,7 @@ export function buildProposalFormSchema(
       message,
       draft: appointmentDraftSchema.parse({
         ...fields,
-        title: fields.title.trim(),
+        title: fields.title.trim() || fields.destination?.name,
         weekdays: fields.oneOffDate ? [] : fields.weekdays,
       }),
     }));

@@ -9,6 +9,7 @@ import {
 } from "../../../dev/family/sampleFamily";
 import { createSampleServer } from "../../../dev/region/createSampleServer";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { createPushGateway } from "../../../src/core/account/PushGateway";
 import { createRuntime } from "../../../src/core/state/createRuntime";
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
 import { createFamilyBackend } from "../../support/createFamilyBackend";
@@ -18,6 +19,13 @@ export const OCCURRENCE_ID = `lessons:${SCHOOL_DATE}`;
 export const POSITION_ON_THE_WAY = {
   lat: SAMPLE_PLACES.home.lat + 0.002137,
   lon: SAMPLE_PLACES.home.lon + 0.001213,
+};
+
+export const CANT_GO_EVENT = {
+  type: "cantGoReported",
+  occurrenceId: OCCURRENCE_ID,
+  reason: "sick",
+  note: "Bauchweh",
 };
 
 export const PROPOSAL_CONTENT = {
@@ -123,6 +131,8 @@ export async function createHeadlessWorld(
         device.location.setPosition(position, activity);
         await settle();
       },
+      sendNudge: (recipient, kind = "goNow") =>
+        createPushGateway(phone.runtime).sendMessage(recipient.id, { kind }),
       async restart() {
         phone.runtime.stop();
         phone.runtime = await createRuntime(device);

@@ -9,20 +9,13 @@ import {
   acceptProposal,
   createProposal,
 } from "../../../src/core/account/proposalService";
-import { createPushGateway } from "../../../src/core/account/PushGateway";
 import {
+  CANT_GO_EVENT,
   OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
   PROPOSAL_CONTENT,
   startFamily,
 } from "./createHeadlessWorld";
-
-const CANT_GO_EVENT = {
-  type: "cantGoReported",
-  occurrenceId: OCCURRENCE_ID,
-  reason: "sick",
-  note: "",
-};
 
 const getRequests = (phone) => phone.account.snapshot.cantGoRequests;
 
@@ -252,13 +245,32 @@ describe("a proposal", () => {
     expect(child.state.places).toHaveLength(2);
     expect(child.state.appointments[1].destinationPlaceId).toBe(school.id);
   });
+
+  it.each([
+    ["school", true],
+    ["training", false],
+  ])(
+    "to a place of kind %s sets skipSchoolHolidays to %s",
+    async (kind, expected) => {
+      const { world, mother, child } = await startFamily();
+      const { draft } = PROPOSAL_CONTENT;
+      await createProposal(mother.runtime, child.id, {
+        message: "",
+        draft: { ...draft, destination: { ...draft.destination, kind } },
+      });
+      await world.settle();
+
+      await acceptProposal(child.runtime, child.account.snapshot.proposals[0]);
+      await world.settle();
+
+      expect(child.state.appointments[1].skipSchoolHolidays).toBe(expected);
+    },
+  );
 });
 
 it("hands the latest nudge to the watch until it expires", async () => {
   const { world, mother, child } = await startFamily();
-  await createPushGateway(mother.runtime).sendMessage(child.id, {
-    kind: "allOk",
-  });
+  await mother.sendNudge(child, "allOk");
   await world.settle();
   const getNudgeAfter = (delayMs) =>
     getLatestNudge(

@@ -1,18 +1,12 @@
 import { createProposal } from "../../../src/core/account/proposalService";
-import { createPushGateway } from "../../../src/core/account/PushGateway";
 import { PROPOSAL_CONTENT, startFamily } from "./createHeadlessWorld";
-
-const sendNudge = (sender, recipient) =>
-  createPushGateway(sender.runtime).sendMessage(recipient.id, {
-    kind: "goNow",
-  });
 
 const listDelivered = ({ device }) =>
   device.notifications.delivered.filter(({ channel }) => channel === "family");
 
 it("sounds once in the foreground, where the system shows no alert", async () => {
   const { world, mother, child } = await startFamily();
-  await sendNudge(mother, child);
+  await mother.sendNudge(child);
   await world.settle();
 
   expect(listDelivered(child)).toMatchObject([
@@ -21,7 +15,7 @@ it("sounds once in the foreground, where the system shows no alert", async () =>
 });
 
 it.each([
-  ["a nudge", sendNudge],
+  ["a nudge", (sender, recipient) => sender.sendNudge(recipient)],
   [
     "a proposal",
     (sender, { id }) => createProposal(sender.runtime, id, PROPOSAL_CONTENT),
@@ -43,7 +37,7 @@ it("leaves the system's alert while the app cannot run, and replaces it at the n
   const { world, mother, child } = await startFamily();
   child.device.lifecycle.setInForeground(false);
   child.runtime.stop();
-  await sendNudge(mother, child);
+  await mother.sendNudge(child);
   await world.settle();
   expect(await child.device.push.listAlertIds()).toHaveLength(1);
   await child.restart();
@@ -56,7 +50,7 @@ it("removes an alert that arrives after the app's own notification", async () =>
   const { world, mother, child } = await startFamily();
   child.device.lifecycle.setInForeground(false);
   world.backend.push.setMode("delay");
-  await sendNudge(mother, child);
+  await mother.sendNudge(child);
   await child.refresh();
   world.backend.push.setMode("deliver");
   await world.settle();
@@ -69,7 +63,7 @@ it("registers a token that the push service has renewed", async () => {
   const { world, mother, child } = await startFamily();
   child.device.push.renewToken();
   await child.refresh();
-  await sendNudge(mother, child);
+  await mother.sendNudge(child);
   await world.settle();
 
   expect(child.listNotifications()).toEqual(["Mama | Jetzt los!"]);

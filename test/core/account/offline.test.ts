@@ -1,26 +1,14 @@
 import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { answerCantGoRequest } from "../../../src/core/account/messageService";
 import { createProposal } from "../../../src/core/account/proposalService";
-import { createPushGateway } from "../../../src/core/account/PushGateway";
 import {
+  CANT_GO_EVENT,
   createHeadlessWorld,
   OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
   PROPOSAL_CONTENT,
   startFamily,
 } from "./createHeadlessWorld";
-
-const CANT_GO_EVENT = {
-  type: "cantGoReported",
-  occurrenceId: OCCURRENCE_ID,
-  reason: "sick",
-  note: "Bauchweh",
-};
-
-const sendNudge = (sender, recipient) =>
-  createPushGateway(sender.runtime).sendMessage(recipient.id, {
-    kind: "goNow",
-  });
 
 it("contacts no account API, push service or store without an account", async () => {
   const world = await createHeadlessWorld();
@@ -114,7 +102,7 @@ describe("the outbox", () => {
   it("lets a nudge expire rather than arrive late", async () => {
     const { world, mother, child } = await startFamily();
     await mother.setOnline(false);
-    await sendNudge(mother, child);
+    await mother.sendNudge(child);
     await world.advanceSeconds(301);
     await mother.setOnline(true);
 
@@ -127,10 +115,10 @@ describe("the outbox", () => {
   it("drops a rate-limited nudge, with the reason", async () => {
     const { mother, child } = await startFamily();
     for (let count = 0; count < 3; count += 1) {
-      await sendNudge(mother, child);
+      await mother.sendNudge(child);
     }
 
-    await expect(sendNudge(mother, child)).rejects.toMatchObject({
+    await expect(mother.sendNudge(child)).rejects.toMatchObject({
       code: "rate_limited",
     });
     expect(mother.account.outbox).toEqual([]);
@@ -146,7 +134,7 @@ describe("the outbox", () => {
       path === "/proposals" ? unavailable : response;
     await createProposal(mother.runtime, child.id, PROPOSAL_CONTENT);
 
-    expect(await sendNudge(mother, child)).toBe("sent");
+    expect(await mother.sendNudge(child)).toBe("sent");
     expect(mother.account.outbox).toMatchObject([{ name: "createProposal" }]);
   });
 });
@@ -167,7 +155,7 @@ describe("push", () => {
     async (mode) => {
       const { world, mother, child } = await startFamily();
       world.backend.push.setMode(mode);
-      await sendNudge(mother, child);
+      await mother.sendNudge(child);
       await world.settle();
       expect(child.listNotifications()).toEqual([]);
       child.device.lifecycle.setInForeground(true);
@@ -180,7 +168,7 @@ describe("push", () => {
   it("that arrives late does not repeat the notification", async () => {
     const { world, mother, child } = await startFamily();
     world.backend.push.setMode("delay");
-    await sendNudge(mother, child);
+    await mother.sendNudge(child);
     await child.refresh();
     world.backend.push.setMode("deliver");
     await world.settle();

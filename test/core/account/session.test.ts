@@ -20,7 +20,7 @@ import {
   signIn,
   signOut,
 } from "../../../src/core/account/sessionService";
-import { createHeadlessWorld } from "./createHeadlessWorld";
+import { createHeadlessWorld, startFamily } from "./createHeadlessWorld";
 
 async function startSignedIn() {
   const world = await createHeadlessWorld();
@@ -67,8 +67,7 @@ describe("the session", () => {
   });
 
   it("ends when the server revokes it, and the appointments stay", async () => {
-    const world = await createHeadlessWorld();
-    const { mother, child } = await world.startMembers();
+    const { mother, child } = await startFamily();
     await removeMember(mother.runtime, child.id);
     await child.refresh();
 
@@ -93,8 +92,7 @@ describe("the session", () => {
   });
 
   it("needs no new invite after signing in again on the same phone", async () => {
-    const world = await createHeadlessWorld();
-    const { father } = await world.startMembers();
+    const { world, father } = await startFamily();
     const { email } = father.account.snapshot.account;
     await signOut(father.runtime);
     await requestSignInCode(father.runtime, email);

@@ -10,9 +10,9 @@ import { refreshPositions } from "../../../src/core/account/syncService";
 import { decryptPositions } from "../../../src/core/account/verifySnapshot";
 import { readKeyring } from "../../../src/core/crypto/keyring";
 import {
-  createHeadlessWorld,
   OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
+  startFamily,
 } from "./createHeadlessWorld";
 
 const LATER_POSITION = {
@@ -20,10 +20,7 @@ const LATER_POSITION = {
   lat: POSITION_ON_THE_WAY.lat + 0.001,
 };
 
-async function startSharing(shareMode = "liveMap") {
-  const world = await createHeadlessWorld();
-  return { world, ...(await world.startMembers({ shareMode })) };
-}
+const startSharing = (shareMode = "liveMap") => startFamily({ shareMode });
 
 async function startTrip(shareMode = "liveMap") {
   const family = await startSharing(shareMode);
@@ -54,9 +51,12 @@ describe("in free time", () => {
     expect(getTrips(mother)).toEqual([]);
   });
 
-  it("does not announce a cancellation, and raises no alert for it", async () => {
-    const { world, mother, child } = await startSharing();
-    await child.dispatch({
+  it("does not announce an adult's skipped trip, and raises no alert for it", async () => {
+    const { world, mother, father } = await startSharing(null);
+    await saveSchoolExample(father.runtime, { shareWith: [mother.id] });
+    await world.settle();
+
+    await father.dispatch({
       type: "dateChanged",
       appointmentId: "lessons",
       date: "2027-01-12",
@@ -64,7 +64,10 @@ describe("in free time", () => {
     });
     await world.setTime("07:10");
 
-    expect(mother.account.snapshot.notices).toEqual([]);
+    expect(mother.account.snapshot).toMatchObject({
+      notices: [],
+      planChanges: [],
+    });
   });
 
   it("sends nothing for an appointment that is not shared", async () => {
@@ -185,7 +188,7 @@ describe("from the wake time", () => {
 });
 
 describe("a phone that stays off", () => {
-  it("is still reported after a week", async () => {
+  it("is still reported after a week, without the time of the registration", async () => {
     const { world, mother, child } = await startSharing();
     child.runtime.stop();
     await world.setTime("07:03", "2027-01-20");
@@ -193,6 +196,9 @@ describe("a phone that stays off", () => {
     expect(mother.account.snapshot.notices).toMatchObject([
       { kind: "noNews", occurrenceId: "lessons:2027-01-20" },
     ]);
+    expect(mother.listNotifications().at(-1)).toMatch(
+      /^Nichts Neues von Mia \|/,
+    );
   });
 
   it("is reported on the first day after six weeks without trips", async () => {

@@ -1,6 +1,10 @@
 import { saveSchoolExample } from "../../../dev/examples/schoolExample";
 import { FakeMapView } from "../../../dev/fakes/FakeMapView";
-import { addAdult, getMemberId } from "../../../dev/family/sampleFamily";
+import {
+  addAdult,
+  getMemberId,
+  grantPlus,
+} from "../../../dev/family/sampleFamily";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
 import { createProposal } from "../../../src/core/account/proposalService";
 import { startSession } from "../../../src/core/account/sessionService";
@@ -44,6 +48,18 @@ describe("a shared trip", () => {
         "Mama sieht deinen Status und unterwegs deinen Standort",
       ),
     ).toBeOnTheScreen();
+  });
+
+  it("is no longer named on the sharer's screen after the arrival", async () => {
+    const { world, child } = await startTrip();
+
+    await world.setTime("07:23");
+    await world.settle(() =>
+      child.device.location.setPosition(SAMPLE_PLACES.school, "walking"),
+    );
+
+    expect(child.getRouteName()).toBe("Morning");
+    expect(child.screen.queryByText(/Mama sieht deinen Status/)).toBeNull();
   });
 
   it("loads the map on request, and follows the position", async () => {
@@ -119,6 +135,20 @@ it("shows why a queued call was given up", async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  ["cancelled", /Für die ganze Familie enden Teilen/],
+  ["expired", /Ohne Plus sagen Kinder ab, ohne zu fragen/],
+])(
+  "tells an admin what a subscription that is %s means for the children",
+  async (kind, expectedText) => {
+    const { world, parent, readCode } = await renderFamily();
+
+    await world.settle(() => grantPlus(parent.runtime, readCode, kind));
+
+    expect(parent.screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 it("offers a retry when the account cannot be loaded after sign-in", async () => {
   const { world, parent } = await renderFamily();
   parent.device.network.unreachableServers.add("account");
@@ -165,6 +195,33 @@ describe("a can't-go request", () => {
     expect(child.getState().occurrences[0].status).toBe("cancelled");
   });
 
+  it("is listed once among the news after an OK for a shared trip", async () => {
+    const { parent, child } = await startTrip();
+    await askFamily(child);
+
+    await parent.press("OK");
+
+    expect(parent.screen.getByText("Mama hat OK gesagt")).toBeOnTheScreen();
+    expect(parent.screen.queryByText("Mia hat abgesagt")).toBeNull();
+  });
+
+  it("offers no later time once its day has passed", async () => {
+    const { world, parent, child } = await renderRingingChild();
+    await askFamily(child);
+
+    await world.setTime("05:00", "2027-01-13");
+
+    expect(
+      parent.screen.getByText("Mia konnte am Di, 12. Jan. nicht"),
+    ).toBeOnTheScreen();
+    expect(
+      parent.screen.getByRole("button", { name: "Nein" }),
+    ).toBeOnTheScreen();
+    expect(
+      parent.screen.queryByRole("button", { name: "Später …" }),
+    ).toBeNull();
+  });
+
   it("tells an offline child that nobody has received it", async () => {
     const { world, child } = await renderRingingChild();
     await world.settle(() => child.device.network.setOnline(false));
@@ -200,6 +257,15 @@ describe("a received proposal", () => {
     expect(screen.queryByRole("button", { name: "Annehmen" })).toBeNull();
   });
 
+  it("cannot be accepted once its date has passed", async () => {
+    const screen = await receiveProposal({ oneOffDate: "2027-01-10" });
+
+    expect(
+      screen.getByText("Dieses Datum ist schon vorbei."),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Annehmen" })).toBeNull();
+  });
+
   it("offers a child without consent no counter-proposal", async () => {
     const screen = await receiveProposal({}, { hasConsent: false });
 
@@ -213,13 +279,47 @@ it("names what a proposal still lacks", async () => {
   await parent.navigate("Proposal", { memberId: childId });
   await parent.press("Vorschlag senden");
 
-  for (const text of [
-    "Gib dem Termin einen Namen.",
-    "Wähle ein Ziel.",
-    "Wähle mindestens einen Tag.",
-  ]) {
+  for (const text of ["Wähle ein Ziel.", "Wähle mindestens einen Tag."]) {
     expect(parent.screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it("proposes a place that was just added, under its name", async () => {
+  const { parent, childId } = await renderFamily();
+  await parent.navigate("Proposal", { memberId: childId });
+  await parent.dispatch({
+    type: "placeSaved",
+    place: {
+      ...PROPOSAL_CONTENT.draft.destination,
+      id: "practice",
+      federalState: null,
+      municipalHolidays: [],
+      schoolGroup: "general",
+    },
+  });
+
+  await parent.press("Mittwoch", "checkbox");
+  await parent.press("Vorschlag senden");
+
+  expect(
+    Object.values(parent.getState().account.verified.drafts),
+  ).toMatchObject([{ title: "Praxis", destination: { name: "Praxis" } }]);
+});
+
+it("shows a child's pause as news that the admin can close", async () => {
+  const { world, parent, child, parentId } = await renderFamily();
+  await world.settle(() =>
+    saveSchoolExample(child.runtime, { shareWith: [parentId] }),
+  );
+  await child.dispatch({
+    type: "pauseAdded",
+    appointmentIds: ["lessons"],
+    pause: { startDate: "2027-01-12", endDate: "2027-01-15" },
+  });
+
+  await parent.press("Schließen: Mia: Die Fahrt am Di, 12. Jan. fällt weg");
+
+  expect(parent.getState().account.snapshot.planChanges).toEqual([]);
 });
 
 describe("the member screen", () => {

@@ -24,6 +24,12 @@ async function renderParent() {
   return { ...family, parent, createLink };
 }
 
+async function enterChildProfile(child) {
+  await child.typeText("Name", "Mia");
+  await child.typeText("Geburtsjahr", "2015");
+  await child.press("Familie beitreten");
+}
+
 it("founds a family, invites a child by QR code and confirms the join", async () => {
   const { world, renderApp, readCode } = await createFamilyWorld();
   const parent = await renderApp({
@@ -41,9 +47,7 @@ it("founds a family, invites a child by QR code and confirms the join", async ()
   await world.settle(() =>
     child.camera.showQrCode(parent.screen.UNSAFE_getByType(QrCode).props.text),
   );
-  await child.typeText("Name", "Mia");
-  await child.typeText("Geburtsjahr", "2015");
-  await child.press("Familie beitreten");
+  await enterChildProfile(child);
   expect(child.screen.getByText("Fast geschafft")).toBeOnTheScreen();
   await parent.press("Bestätigen");
 
@@ -62,7 +66,7 @@ it("joins by a shared link that is pasted, after signing in", async () => {
     "Oder Link einfügen",
     parent.device.sharing.sharedTexts[0],
   );
-  await teenager.press("Link öffnen");
+
   expect(
     teenager.screen.getByRole("button", { name: "Anmelden" }),
   ).toBeOnTheScreen();
@@ -70,10 +74,58 @@ it("joins by a shared link that is pasted, after signing in", async () => {
     signUp(teenager.runtime, readCode, { displayName: "Tom", birthYear: 2005 }),
   );
   await teenager.press("Familie beitreten");
-  await parent.press(/Kind unter 16/, "checkbox");
+  await parent.press(/Kind unter 16/, "radio");
   await parent.press("Bestätigen");
 
   expect(teenager.getState().account.snapshot.account.isChild).toBe(true);
+});
+
+describe("a join request", () => {
+  async function receiveJoin(profile) {
+    const { world, parent, renderApp, readCode } = await renderParent();
+    const newcomer = await renderApp({
+      setUp: (runtime) => signUp(runtime, readCode, profile),
+    });
+    await world.settle(() =>
+      requestJoin(parent.runtime, newcomer.runtime, { kind: "member" }),
+    );
+    return parent;
+  }
+
+  it("can admit an adult as an admin", async () => {
+    const parent = await receiveJoin(SAMPLE_PROFILES.father);
+
+    await parent.press(/^Admin/, "radio");
+    await parent.press("Bestätigen");
+
+    expect(parent.getState().account.snapshot.family.members[1].role).toBe(
+      "admin",
+    );
+  });
+
+  it("does not offer the admin role for a 17-year-old", async () => {
+    const parent = await receiveJoin({ displayName: "Tom", birthYear: 2009 });
+
+    expect(
+      parent.screen.getByRole("radio", { name: /^Mitglied/ }),
+    ).toBeChecked();
+    expect(parent.screen.queryByRole("radio", { name: /^Admin/ })).toBeNull();
+  });
+});
+
+it("stops showing a code that a withdrawn join has used up", async () => {
+  const { parent, renderApp, world } = await renderParent();
+  await parent.press("Einladen");
+  await parent.press(/Ein Kind/);
+  const child = await renderApp({
+    initialLink: parent.screen.UNSAFE_getByType(QrCode).props.text,
+  });
+  await enterChildProfile(child);
+
+  await child.press("Anfrage zurückziehen");
+  await world.advanceSeconds(3);
+
+  expect(parent.screen.getByText("Wen lädst du ein?")).toBeOnTheScreen();
 });
 
 describe("an invite link", () => {
@@ -128,9 +180,7 @@ describe("an invite link", () => {
     const { parent, renderApp, createLink } = await renderParent();
     const child = await renderApp({ initialLink: await createLink("child") });
     await parent.press("Einladung zurückziehen");
-    await child.typeText("Name", "Mia");
-    await child.typeText("Geburtsjahr", "2015");
-    await child.press("Familie beitreten");
+    await enterChildProfile(child);
 
     expect(
       child.screen.getByText(/Diese Einladung gilt nicht mehr/),

@@ -108,7 +108,7 @@ describe("App Store purchases", () => {
       })
     ).body;
 
-  async function notify(notificationType, { sign } = signer) {
+  async function sendNotification(notificationType, { sign } = signer) {
     const data = {
       bundleId: BUNDLE_ID,
       appAppleId: APP_ID,
@@ -203,7 +203,7 @@ describe("App Store purchases", () => {
       transaction: { expiresDate: START_MS + 37 * DAY_MS },
       renewal: { autoRenewStatus: 0 },
     };
-    await notify("DID_RENEW");
+    await sendNotification("DID_RENEW");
 
     expect(await getSubscription()).toMatchObject({
       expiresAt: scenario.getInstant(37 * 24 * 60),
@@ -225,15 +225,17 @@ describe("App Store purchases", () => {
     const receipt = await signTransaction();
     await submitReceipt(receipt);
     storeState = { status: 5, transaction: { revocationDate: START_MS } };
-    await notify("REFUND");
+    await sendNotification("REFUND");
 
     expect((await getSubscription()).status).toBe("refunded");
     expect((await submitReceipt(receipt)).status).toBe("refunded");
   });
 
   it("refuses a forged notification, and accepts a test notification without effect", async () => {
-    expect(await notify("SUBSCRIBED", createAppStoreSigner())).toBe(422);
-    expect(await notify("TEST")).toBe(200);
+    expect(await sendNotification("SUBSCRIBED", createAppStoreSigner())).toBe(
+      422,
+    );
+    expect(await sendNotification("TEST")).toBe(200);
     expect(await getSubscription()).toBeNull();
   });
 
@@ -243,6 +245,6 @@ describe("App Store purchases", () => {
     expect((await submitReceipt(signTransaction())).code).toBe(
       "service_unavailable",
     );
-    expect(await notify("DID_RENEW")).toBe(503);
+    expect(await sendNotification("DID_RENEW")).toBe(503);
   });
 });

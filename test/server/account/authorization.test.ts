@@ -62,7 +62,7 @@ const SHARE_OWNER = [
  * `family.admin` and `family.child`, who hold none of these roles.
  */
 function defineRows(scenario) {
-  const byId = (record, body) => ({ params: { id: record.id }, body });
+  const buildIdInput = (record, body) => ({ params: { id: record.id }, body });
   return {
     requestCode: [
       PUBLIC,
@@ -103,14 +103,17 @@ function defineRows(scenario) {
       ({ child }) => ({ body: { kind: "replacement", memberId: child.id } }),
     ],
     confirmJoin: [OWNER_IN_FAMILY, ({ confirmation }) => confirmation],
-    revokeInvite: [OWNER, ({ invite }) => byId(invite)],
+    revokeInvite: [OWNER, ({ invite }) => buildIdInput(invite)],
     acknowledgeIntroduction: [
       OWN_DATA,
-      ({ introduction }) => byId(introduction),
+      ({ introduction }) => buildIdInput(introduction),
     ],
-    updateMember: [ADMINS, ({ admin }) => byId(admin, { role: "member" })],
+    updateMember: [
+      ADMINS,
+      ({ admin }) => buildIdInput(admin, { role: "member" }),
+    ],
     updateConsent: [ADMINS, ({ child }) => scenario.buildConsent(child, false)],
-    removeMember: [ADMINS, ({ child }) => byId(child)],
+    removeMember: [ADMINS, ({ child }) => buildIdInput(child)],
     registerShare: [
       SHARERS,
       ({ admin }) => scenario.buildRegistration([admin]),
@@ -122,28 +125,34 @@ function defineRows(scenario) {
       ({ admin }) => scenario.buildLocation([admin]),
     ],
     getLocations: [[NO_SESSION, NO_FAMILY, OK, OK, OK, NO_FAMILY]],
-    dismissNotice: [OWN_DATA, ({ notice }) => byId(notice)],
+    dismissNotice: [OWN_DATA, ({ notice }) => buildIdInput(notice)],
     createProposal: [SHARERS, ({ admin }) => scenario.buildProposal(admin)],
     counterProposal: [
       OWNER,
       ({ admin, proposal }) =>
-        byId(proposal, {
+        buildIdInput(proposal, {
           revision: 1,
           message: "",
           appointmentDraft: scenario.buildEnvelope(admin),
         }),
     ],
-    acceptProposal: [OWNER, ({ proposal }) => byId(proposal, { revision: 1 })],
-    rejectProposal: [OWNER, ({ proposal }) => byId(proposal)],
+    acceptProposal: [
+      OWNER,
+      ({ proposal }) => buildIdInput(proposal, { revision: 1 }),
+    ],
+    rejectProposal: [OWNER, ({ proposal }) => buildIdInput(proposal)],
     createCantGoRequest: [
       [NO_SESSION, NO_FAMILY, NOT_CHILD, NOT_CHILD, OK, NO_FAMILY],
       () => scenario.buildCantGo(),
     ],
     answerCantGoRequest: [
       ADMINS,
-      ({ request }) => byId(request, { answer: "ok" }),
+      ({ request }) => buildIdInput(request, { answer: "ok" }),
     ],
-    withdrawCantGoRequest: [OWNER_IN_FAMILY, ({ request }) => byId(request)],
+    withdrawCantGoRequest: [
+      OWNER_IN_FAMILY,
+      ({ request }) => buildIdInput(request),
+    ],
     sendNudge: [
       [NO_SESSION, NO_FAMILY, NOT_FOUND, OK, OK, NO_FAMILY],
       ({ admin }) => scenario.buildNudge(admin),

@@ -7,12 +7,12 @@ import { accountEnvironmentSchema } from "../../../server/src/account/configurat
 import { createOptionalServices } from "../../../server/src/account/createOptionalServices";
 import { systemClock as clock } from "../../../server/src/shared/Clock";
 import { parseEnvironment } from "../../../server/src/shared/configuration";
+import { createRecordingLogger } from "../createRecordingLogger";
 import { createApiClient } from "./support/apiClient";
 import {
   createAppStoreSigner,
   createP8Key,
 } from "./support/createAppStoreSigner";
-import { createRecordingLogger } from "./support/createRecordingLogger";
 
 const REQUIRED_VARIABLES = {
   PORT: "0",
@@ -66,13 +66,13 @@ describe("account API configuration", () => {
       APNS_PRIVATE_KEY: createP8Key().replaceAll("\n", "\\n"),
       FCM_SERVICE_ACCOUNT: serviceAccount,
     });
-    const { logger, getLogText } = createRecordingLogger();
+    const { logger, getOutput } = createRecordingLogger();
 
     expect(
       JSON.stringify(createOptionalServices(environment, clock, logger)),
     ).not.toContain("missingVariables");
     expect(environment.APP_STORE_ROOT_CERTIFICATES).toHaveLength(2);
-    expect(getLogText()).toBe("");
+    expect(getOutput()).toBe("");
   });
 
   it.each([
@@ -100,7 +100,7 @@ describe("account API configuration", () => {
   ])(
     "answers %s %j with 503 and logs %s",
     async (routeName, body, variableName) => {
-      const { logger, getLogText } = createRecordingLogger();
+      const { logger, getOutput } = createRecordingLogger();
       const services = createOptionalServices(
         parseVariables({}),
         clock,
@@ -128,7 +128,7 @@ describe("account API configuration", () => {
         status: 503,
         body: { code: "not_configured" },
       });
-      expect(getLogText()).toContain(variableName);
+      expect(getOutput()).toContain(variableName);
     },
   );
 });

@@ -57,7 +57,10 @@ describe("Google Play purchases", () => {
     ).body;
   const getSubscription = async () => (await user.getState()).subscription;
 
-  async function notify(event, idToken = mock.signIdToken(PUSH_CLAIMS)) {
+  async function sendNotification(
+    event,
+    idToken = mock.signIdToken(PUSH_CLAIMS),
+  ) {
     const data = Buffer.from(
       JSON.stringify({ packageName: PACKAGE_NAME, ...event }),
     ).toString("base64");
@@ -170,9 +173,10 @@ describe("Google Play purchases", () => {
       item: { expiryTime: scenario.getInstant(37 * DAY_MIN) },
     });
 
-    expect([await notify(buildEvent(2)), await notify(buildEvent(2))]).toEqual([
-      200, 200,
-    ]);
+    expect([
+      await sendNotification(buildEvent(2)),
+      await sendNotification(buildEvent(2)),
+    ]).toEqual([200, 200]);
     expect((await getSubscription()).expiresAt).toBe(
       scenario.getInstant(37 * DAY_MIN),
     );
@@ -185,7 +189,7 @@ describe("Google Play purchases", () => {
     setPurchase("first", "ACTIVE");
     await submitReceipt("first");
     setPurchase("first", "EXPIRED");
-    await notify(event);
+    await sendNotification(event);
 
     expect((await getSubscription()).status).toBe("refunded");
   });
@@ -198,7 +202,7 @@ describe("Google Play purchases", () => {
       externalAccountIdentifiers: undefined,
       item: { expiryTime: scenario.getInstant(DAY_MIN) },
     });
-    await notify(buildEvent(4, "second"));
+    await sendNotification(buildEvent(4, "second"));
 
     expect((await getSubscription()).expiresAt).toBe(
       scenario.getInstant(DAY_MIN),
@@ -227,7 +231,7 @@ describe("Google Play purchases", () => {
         ),
     ],
   ])("refuses a notification with %s", async (_title, signIdToken) => {
-    expect(await notify(buildEvent(4), signIdToken())).toBe(401);
+    expect(await sendNotification(buildEvent(4), signIdToken())).toBe(401);
   });
 
   it.each([
@@ -237,7 +241,7 @@ describe("Google Play purchases", () => {
   ])("changes nothing on %j", async (event, expectedStatus) => {
     setPurchase("first", "ACTIVE");
 
-    expect(await notify(event)).toBe(expectedStatus);
+    expect(await sendNotification(event)).toBe(expectedStatus);
     expect(await getSubscription()).toBeNull();
   });
 

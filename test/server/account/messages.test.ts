@@ -33,9 +33,9 @@ describeWithEachStore("family messages", (scenario) => {
       await parent.call("createProposal", proposal);
     });
 
-    const accept = (user, revision) =>
+    const acceptRevision = (user, revision) =>
       user.getOutcome("acceptProposal", { params, body: { revision } });
-    const counter = (user, recipient, revision) =>
+    const counterRevision = (user, recipient, revision) =>
       user.getOutcome("counterProposal", {
         params,
         body: {
@@ -56,41 +56,43 @@ describeWithEachStore("family messages", (scenario) => {
     });
 
     it("does not let the author accept", async () => {
-      expect(await accept(parent, 1)).toBe("proposal_changed");
+      expect(await acceptRevision(parent, 1)).toBe("proposal_changed");
     });
 
     it("passes the turn with a counter-proposal", async () => {
-      await counter(child, parent, 1);
+      await counterRevision(child, parent, 1);
 
-      expect(await accept(child, 2)).toBe("proposal_changed");
-      expect(await accept(parent, 2)).toBe("ok");
+      expect(await acceptRevision(child, 2)).toBe("proposal_changed");
+      expect(await acceptRevision(parent, 2)).toBe("ok");
       expect((await child.getState()).proposals).toMatchObject([
         { status: "accepted", toMemberId: child.id, message: "Lieber später" },
       ]);
     });
 
     it("refuses to accept a revision that the member has not read", async () => {
-      await counter(child, parent, 1);
-      await counter(parent, child, 2);
+      await counterRevision(child, parent, 1);
+      await counterRevision(parent, child, 2);
 
-      expect(await accept(child, 1)).toBe("proposal_changed");
+      expect(await acceptRevision(child, 1)).toBe("proposal_changed");
     });
 
     it("lets a child without consent accept, but send no draft of its own", async () => {
       await parent.call("updateConsent", scenario.buildConsent(child, false));
 
-      expect(await counter(child, parent, 1)).toBe("adult_consent_required");
-      expect(await accept(child, 1)).toBe("ok");
+      expect(await counterRevision(child, parent, 1)).toBe(
+        "adult_consent_required",
+      );
+      expect(await acceptRevision(child, 1)).toBe("ok");
     });
 
     it("refuses a draft that is addressed to someone else", async () => {
-      expect(await counter(child, child, 1)).toBe("invalid_request");
+      expect(await counterRevision(child, child, 1)).toBe("invalid_request");
     });
 
     it("cannot be accepted after its withdrawal", async () => {
       await parent.call("rejectProposal", { params });
 
-      expect(await accept(child, 1)).toBe("already_answered");
+      expect(await acceptRevision(child, 1)).toBe("already_answered");
     });
 
     it("does not overwrite a proposal with the same ID", async () => {
@@ -112,7 +114,7 @@ describeWithEachStore("family messages", (scenario) => {
       await child.call("createCantGoRequest", request);
     });
 
-    const answer = (user, body) =>
+    const sendAnswer = (user, body) =>
       user.getOutcome("answerCantGoRequest", { params, body });
     const getRequests = async (user) => (await user.getState()).cantGoRequests;
 
@@ -129,7 +131,7 @@ describeWithEachStore("family messages", (scenario) => {
       { answer: "okLater", laterTime: "08:30" },
     ])("tells the child %j, also after Plus has ended", async (body) => {
       await endPlus();
-      await answer(parent, body);
+      await sendAnswer(parent, body);
 
       expect(await getRequests(child)).toMatchObject([
         { laterTime: null, ...body, answeredById: parent.id },
@@ -140,7 +142,7 @@ describeWithEachStore("family messages", (scenario) => {
     it.each([undefined, "24:00"])(
       "refuses okLater with laterTime %s",
       async (laterTime) => {
-        expect(await answer(parent, { answer: "okLater", laterTime })).toBe(
+        expect(await sendAnswer(parent, { answer: "okLater", laterTime })).toBe(
           "invalid_request",
         );
       },
@@ -149,8 +151,8 @@ describeWithEachStore("family messages", (scenario) => {
     it("gives one answer when two admins answer at once", async () => {
       const secondAdmin = await scenario.addMember(parent, { role: "admin" });
       const outcomes = await Promise.all([
-        answer(parent, { answer: "ok" }),
-        answer(secondAdmin, { answer: "goNow" }),
+        sendAnswer(parent, { answer: "ok" }),
+        sendAnswer(secondAdmin, { answer: "goNow" }),
       ]);
 
       expect([...outcomes].sort()).toEqual(["already_answered", "ok"]);
@@ -172,7 +174,7 @@ describeWithEachStore("family messages", (scenario) => {
     });
 
     it("sends no reminder for an answered request", async () => {
-      await answer(parent, { answer: "ok" });
+      await sendAnswer(parent, { answer: "ok" });
       scenario.advanceMinutes(5);
 
       expect(await scenario.takeAlertKinds(parent)).toEqual(["cantGoRequest"]);
@@ -194,7 +196,7 @@ describeWithEachStore("family messages", (scenario) => {
     });
 
     it("does not let the child erase an answer", async () => {
-      await answer(parent, { answer: "goNow" });
+      await sendAnswer(parent, { answer: "goNow" });
 
       expect(await child.getOutcome("withdrawCantGoRequest", { params })).toBe(
         "already_answered",

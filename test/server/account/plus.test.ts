@@ -7,7 +7,7 @@ import { describeWithEachStore } from "./support/describeWithEachStore";
 const DAY_MIN = 24 * 60;
 
 describeWithEachStore("Plus", (scenario) => {
-  const notify = (user, kind) =>
+  const sendNotification = (user, kind) =>
     sendRequest(scenario.backend.server, {
       method: "POST",
       url: "/store-notifications/googlePlay",
@@ -102,7 +102,7 @@ describeWithEachStore("Plus", (scenario) => {
 
   it("learns of a purchase from the store when the app never submits it", async () => {
     const user = await scenario.createUser();
-    await notify(user, "active");
+    await sendNotification(user, "active");
 
     expect((await user.getState()).subscription.status).toBe("active");
   });
@@ -110,7 +110,7 @@ describeWithEachStore("Plus", (scenario) => {
   it("ends Plus for the whole family on a refund", async () => {
     const admin = await scenario.createAdmin();
     const child = await scenario.addChild(admin);
-    await notify(admin, "refunded");
+    await sendNotification(admin, "refunded");
 
     expect((await admin.getState()).subscription.status).toBe("refunded");
     expect(await child.getOutcome("issuePlusToken")).toBe("plus_required");
@@ -119,7 +119,7 @@ describeWithEachStore("Plus", (scenario) => {
   it("keeps the later of two store answers that arrive out of order", async () => {
     const admin = await scenario.createAdmin();
     scenario.advanceMinutes(1);
-    await notify(admin, "refunded");
+    await sendNotification(admin, "refunded");
     scenario.advanceMinutes(-1);
 
     expect(

@@ -3,23 +3,16 @@ import { randomBytes } from "node:crypto";
 import { pushPayloadSchema } from "@startklar/api-schema/account";
 
 import { createFakeAccountBackend } from "../../../dev/account/createFakeAccountBackend";
-import { createRecordingLogger } from "./support/createRecordingLogger";
+import { dumpDatabase } from "../../support/dumpDatabase";
+import { createRecordingLogger } from "../createRecordingLogger";
 import { setUpScenario } from "./support/describeWithEachStore";
 import { createScenario } from "./support/scenario";
 
-const HOSTILE_TEXT = `'); drop table members;-- <b>&"$1\\😀`;
+const TEXT_WITH_METACHARACTERS = `'); drop table members;-- <b>&"$1\\😀`;
 
 describe("what the account API keeps", () => {
-  const { logger, getLogText } = createRecordingLogger();
+  const { logger, getOutput } = createRecordingLogger();
   const scenario = setUpScenario("PostgreSQL", { logger });
-
-  /** Every row of every table, the job queue included. */
-  async function dumpDatabase() {
-    const rows = await scenario.database.runQuery(`
-      select query_to_xml(format('select * from %I.%I', table_schema, table_name), true, false, '') as content
-      from information_schema.tables where table_schema in ('public', 'pgboss')`);
-    return rows.map((row) => row.content).join("");
-  }
 
   async function createActiveFamily() {
     const parent = await scenario.createAdmin();
@@ -48,13 +41,13 @@ describe("what the account API keeps", () => {
   it("stores and logs neither a sign-in code nor a session token", async () => {
     const user = await scenario.signIn("hashed@example.org");
     await user.call("requestCode", { body: { email: user.email } });
-    const storedText = (await dumpDatabase()) + getLogText();
+    const storedText = (await dumpDatabase(scenario.database)) + getOutput();
 
     expect(storedText).toContain(user.email);
     expect(storedText).not.toContain(user.token);
     expect(storedText).not.toMatch(
       new RegExp(
-        `[>"]${scenario.backend.mailer.getLatestCode(user.email)}[<"]`,
+        `[(,"]${scenario.backend.mailer.getLatestCode(user.email)}[),"]`,
       ),
     );
   });
@@ -84,8 +77,8 @@ describe("what the account API keeps", () => {
     await scenario.backend.runDueJobs();
 
     expect(
-      (await dumpDatabase()) +
-        getLogText() +
+      (await dumpDatabase(scenario.database)) +
+        getOutput() +
         JSON.stringify(scenario.backend.push.deliveredMessages),
     ).not.toMatch(/52\.37051|9\.73322/);
   });
@@ -94,10 +87,10 @@ describe("what the account API keeps", () => {
     const { parent, child } = await createActiveFamily();
     const { deliveredMessages } = scenario.backend.push;
 
-    expect(getLogText() + JSON.stringify(deliveredMessages)).not.toMatch(
+    expect(getOutput() + JSON.stringify(deliveredMessages)).not.toMatch(
       /Alex|Mia|Schwimmkurs|Zahnweh|Reitstunde|@example/,
     );
-    expect(getLogText()).not.toMatch(new RegExp(`${parent.id}|${child.id}`));
+    expect(getOutput()).not.toMatch(new RegExp(`${parent.id}|${child.id}`));
     expect(
       deliveredMessages.map(
         ({ payload }) => pushPayloadSchema.strict().parse(payload).kind,
@@ -120,18 +113,18 @@ describe("what the account API keeps", () => {
         body: { email: "refused@example.org" },
       }),
     ).toBe("service_unavailable");
-    expect(getLogText()).toContain("550 <address> rejected");
+    expect(getOutput()).toContain("550 <address> rejected");
   });
 
   it("leaves no trace of a deleted account", async () => {
     const { parent, child } = await createActiveFamily();
     await child.call("deleteAccount");
     await scenario.backend.runDueJobs();
-    expect(await dumpDatabase()).not.toContain(child.id);
+    expect(await dumpDatabase(scenario.database)).not.toContain(child.id);
 
     await parent.call("deleteAccount");
     await scenario.backend.runDueJobs();
-    expect(await dumpDatabase()).not.toMatch(
+    expect(await dumpDatabase(scenario.database)).not.toMatch(
       new RegExp(
         `${parent.id}|${parent.email}|${parent.storeAccountToken}|${parent.pushToken}`,
       ),
@@ -146,7 +139,7 @@ describe("what the account API keeps", () => {
     for (const ageHours of [1, 2, 26, 7 * 24, 30 * 24]) {
       scenario.clock.setNowMs(startMs + ageHours * 3_600_000);
       await scenario.store.deleteExpiredRecords();
-      const dump = await dumpDatabase();
+      const dump = await dumpDatabase(scenario.database);
       remainingContents.push(
         contents.filter((content) => dump.includes(content)),
       );
@@ -161,16 +154,16 @@ describe("what the account API keeps", () => {
     const parent = await scenario.createAdmin();
     const child = await scenario.addChild(parent);
     await child.call("updateProfile", {
-      body: { ...child.profile, displayName: HOSTILE_TEXT },
+      body: { ...child.profile, displayName: TEXT_WITH_METACHARACTERS },
     });
     await child.call(
       "createCantGoRequest",
-      scenario.buildCantGo({ reason: HOSTILE_TEXT }),
+      scenario.buildCantGo({ reason: TEXT_WITH_METACHARACTERS }),
     );
 
     expect(await parent.getState()).toMatchObject({
-      family: { members: [{}, { displayName: HOSTILE_TEXT }] },
-      cantGoRequests: [{ reason: HOSTILE_TEXT }],
+      family: { members: [{}, { displayName: TEXT_WITH_METACHARACTERS }] },
+      cantGoRequests: [{ reason: TEXT_WITH_METACHARACTERS }],
     });
   });
 

@@ -10,9 +10,9 @@ describeWithEachStore("sharing", (scenario) => {
     child = await scenario.addChild(parent);
   });
 
-  const report = (status, overrides) =>
+  const reportStatus = (status, overrides) =>
     child.call("reportStatus", scenario.buildReport(status, overrides));
-  const register = (deadlineOffsetMin) =>
+  const registerShare = (deadlineOffsetMin) =>
     child.call(
       "registerShare",
       scenario.buildRegistration([parent], deadlineOffsetMin),
@@ -27,7 +27,7 @@ describeWithEachStore("sharing", (scenario) => {
 
   describe("visibility", () => {
     it("shows a registered occurrence to the sharer only", async () => {
-      await register();
+      await registerShare();
 
       expect(await getTrips()).toEqual([]);
       expect((await child.getState()).ownShares).toEqual([
@@ -42,8 +42,8 @@ describeWithEachStore("sharing", (scenario) => {
 
     it("shows a trip to the chosen members from waking on", async () => {
       const other = await scenario.addMember(parent, { role: "admin" });
-      await register();
-      await report("waking");
+      await registerShare();
+      await reportStatus("waking");
 
       expect(await getTrips()).toMatchObject([
         {
@@ -62,7 +62,7 @@ describeWithEachStore("sharing", (scenario) => {
       async (status) => {
         await scenario.startTrip(child, [parent]);
         await child.call("uploadLocation", scenario.buildLocation([parent]));
-        await report(status);
+        await reportStatus(status);
 
         expect(await scenario.store.trips.find({ memberId: child.id })).toEqual(
           [],
@@ -110,7 +110,7 @@ describeWithEachStore("sharing", (scenario) => {
 
     it("ignores a report that is older than the last one", async () => {
       await scenario.startTrip(child, [parent]);
-      await report("ringing", { reportedAt: scenario.getInstant(-1) });
+      await reportStatus("ringing", { reportedAt: scenario.getInstant(-1) });
 
       expect(await getTrips()).toMatchObject([{ status: "underway" }]);
     });
@@ -119,13 +119,13 @@ describeWithEachStore("sharing", (scenario) => {
       await scenario.startTrip(child, [parent], {
         reportedAt: scenario.getInstant(600),
       });
-      await report("arrived");
+      await reportStatus("arrived");
 
       expect(await getTrips()).toEqual([]);
     });
 
     it("refuses a report time that the recipients' state could not express", async () => {
-      await register();
+      await registerShare();
       const input = scenario.buildReport("missed", {
         reportedAt: "0000-01-01T00:00:00+01:00",
       });
@@ -148,7 +148,7 @@ describeWithEachStore("sharing", (scenario) => {
           scenario.buildReport("underway"),
         ),
       ).toBe("ok");
-      await report("planned");
+      await reportStatus("planned");
       expect(
         await child.getOutcome("reportStatus", scenario.buildReport("waking")),
       ).toBe("plus_required");
@@ -260,17 +260,17 @@ describeWithEachStore("sharing", (scenario) => {
       await scenario.startTrip(child, [parent], { routeEnvelopes: [route] });
       await child.call("uploadLocation", location);
 
-      await report("underway", { bufferLevel: "tight" });
+      await reportStatus("underway", { bufferLevel: "tight" });
       expect(await getTrips()).toMatchObject([
         { route, location: location.body.envelopes[0] },
       ]);
 
-      await report("underway", { shareMode: "status" });
+      await reportStatus("underway", { shareMode: "status" });
       expect(await getTrips()).toMatchObject([{ route: null, location: null }]);
     });
 
     it.each([
-      ["is no longer chosen", () => register()],
+      ["is no longer chosen", () => registerShare()],
       [
         "leaves the family",
         (other) => other.call("removeMember", { params: { id: other.id } }),
@@ -303,16 +303,16 @@ describeWithEachStore("sharing", (scenario) => {
 
   describe("notices", () => {
     it("says since when there is no news from a silent phone, once", async () => {
-      await register();
+      await registerShare();
       scenario.advanceMinutes(5);
       const reportedAt = scenario.getInstant();
-      await report("waking");
+      await reportStatus("waking");
       scenario.advanceMinutes(34);
       expect(await getNoticeKinds()).toEqual([]);
 
       scenario.advanceMinutes(1);
       await scenario.backend.runDueJobs();
-      await register(0);
+      await registerShare(0);
       scenario.advanceMinutes(5);
 
       expect(await scenario.takeAlertKinds(parent)).toEqual([
@@ -331,16 +331,16 @@ describeWithEachStore("sharing", (scenario) => {
       ["cancelled", []],
       ["skippedHoliday", []],
     ])("at the deadline, status %s gives %j", async (status, expected) => {
-      await register();
-      await report(status);
+      await registerShare();
+      await reportStatus(status);
       scenario.advanceMinutes(40);
 
       expect(await getNoticeKinds()).toEqual(expected);
     });
 
     it("follows a deadline that moves", async () => {
-      await register(40);
-      await register(100);
+      await registerShare(40);
+      await registerShare(100);
       scenario.advanceMinutes(99);
       expect(await getNoticeKinds()).toEqual([]);
 
@@ -349,16 +349,16 @@ describeWithEachStore("sharing", (scenario) => {
     });
 
     it("waits for the reports that are queued behind a late registration", async () => {
-      await register(-10);
+      await registerShare(-10);
       await scenario.backend.runDueJobs();
-      await report("underway");
+      await reportStatus("underway");
       scenario.advanceMinutes(1);
 
       expect(await getNoticeKinds()).toEqual([]);
     });
 
     it("reports no silence after Plus has ended", async () => {
-      await register();
+      await registerShare();
       await parent.call(
         "submitReceipt",
         scenario.buildReceipt(parent, "expired"),
@@ -371,7 +371,7 @@ describeWithEachStore("sharing", (scenario) => {
     it("announces each missed connection and the arrival once", async () => {
       await scenario.startTrip(child, [parent]);
       for (const status of ["underway", "underway", "arrived", "arrived"]) {
-        await report(status, { missedConnectionCount: 1 });
+        await reportStatus(status, { missedConnectionCount: 1 });
       }
 
       expect(await getNoticeKinds()).toEqual(["missedConnection", "arrived"]);
@@ -381,7 +381,7 @@ describeWithEachStore("sharing", (scenario) => {
       "announces a trip that is %s after ringing",
       async (status) => {
         await scenario.startTrip(child, [parent], { status: "ringing" });
-        await report(status);
+        await reportStatus(status);
 
         expect(await getNoticeKinds()).toEqual([status]);
       },
@@ -390,7 +390,9 @@ describeWithEachStore("sharing", (scenario) => {
     it("does not announce an arrival that is confirmed after sharing has ended", async () => {
       await scenario.startTrip(child, [parent]);
       scenario.advanceMinutes(91);
-      await report("arrived", { estimatedArrivalAt: scenario.getInstant(-31) });
+      await reportStatus("arrived", {
+        estimatedArrivalAt: scenario.getInstant(-31),
+      });
 
       expect(await getNoticeKinds()).toEqual([]);
     });
@@ -404,6 +406,74 @@ describeWithEachStore("sharing", (scenario) => {
 
       await parent.call("dismissNotice", { params: { id } });
       expect(await getNoticeKinds()).toEqual([]);
+    });
+  });
+
+  describe("plan changes", () => {
+    const deleteShare = (params = OCCURRENCE_PARAMS) =>
+      child.call("deleteShare", { params });
+    const getChangeKinds = async (viewer = parent) =>
+      (await viewer.getState()).planChanges.map(({ kind }) => kind);
+
+    it("tells the admins among the recipients, apart from the notices", async () => {
+      const member = await scenario.addMember(parent);
+      const otherAdmin = await scenario.addMember(parent, { role: "admin" });
+      await child.call(
+        "registerShare",
+        scenario.buildRegistration([parent, member]),
+      );
+
+      await deleteShare();
+
+      expect(await parent.getState()).toMatchObject({
+        notices: [],
+        planChanges: [
+          { kind: "removed", memberId: child.id, occurrenceId: OCCURRENCE_ID },
+        ],
+      });
+      expect([
+        await getChangeKinds(member),
+        await getChangeKinds(otherAdmin),
+      ]).toEqual([[], []]);
+    });
+
+    it.each([
+      [19, []],
+      [20, ["postponed"]],
+    ])(
+      "for a deadline %i minutes later gives %j",
+      async (delayMin, expected) => {
+        await registerShare(40);
+        await registerShare(40 + delayMin);
+
+        expect(await getChangeKinds()).toEqual(expected);
+      },
+    );
+
+    it.each([-1, 15 * 24 * 60])(
+      "ignores a deleted share whose deadline is %i minutes ahead",
+      async (offsetMin) => {
+        await registerShare(offsetMin);
+        await deleteShare();
+
+        expect(await getChangeKinds()).toEqual([]);
+      },
+    );
+
+    it("does not let the notice about a later date hide an earlier one", async () => {
+      for (const date of ["2027-01-14", "2027-01-15", "2027-01-13"]) {
+        const params = { occurrenceId: `lessons:${date}` };
+        await child.call("registerShare", {
+          ...scenario.buildRegistration([parent]),
+          params,
+        });
+        await deleteShare(params);
+      }
+
+      expect((await parent.getState()).planChanges).toMatchObject([
+        { occurrenceId: "lessons:2027-01-14" },
+        { occurrenceId: "lessons:2027-01-13" },
+      ]);
     });
   });
 });

@@ -1,19 +1,17 @@
 import { TZDate } from "@date-fns/tz";
-import type { Profile } from "@startklar/api-schema/account";
+import {
+  type AgeGroup,
+  getAgeGroupByYear,
+  type Profile,
+} from "@startklar/api-schema/account";
 
 import { AccountError } from "../AccountError";
 import type { AccountRecord } from "../store/records";
-
-export interface AgeGroup {
-  isAdult: boolean;
-  isChild: boolean;
-}
 
 function getCalendarYear(now: Date): number {
   return new TZDate(now, "Europe/Berlin").getFullYear();
 }
 
-/** Only the birth year is known, so this year's birthday counts as not yet reached. */
 export function getAgeGroup(
   account: AccountRecord,
   isMarkedAsChild: boolean,
@@ -22,12 +20,14 @@ export function getAgeGroup(
   if (!account.profile) {
     return { isAdult: false, isChild: false };
   }
-  const minimumAge = getCalendarYear(now) - account.profile.birthYear - 1;
-  const isChild = isMarkedAsChild || minimumAge < 16;
+  const { isAdult, isChild } = getAgeGroupByYear(
+    account.profile.birthYear,
+    getCalendarYear(now),
+  );
   // An account without an email address came from a child's invite.
   return {
-    isChild,
-    isAdult: !isChild && minimumAge >= 18 && account.email !== null,
+    isChild: isChild || isMarkedAsChild,
+    isAdult: isAdult && !isMarkedAsChild && account.email !== null,
   };
 }
 

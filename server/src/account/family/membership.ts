@@ -1,15 +1,12 @@
 import {
+  type AgeGroup,
   MAX_FAMILY_SIZE,
   type Member,
   type Profile,
 } from "@startklar/api-schema/account";
 
 import { AccountError } from "../AccountError";
-import {
-  type AgeGroup,
-  getAgeGroup,
-  requireProfile,
-} from "../accounts/ageGroup";
+import { getAgeGroup, requireProfile } from "../accounts/ageGroup";
 import type { CallerContext, TransactionContext } from "../http/Handler";
 import type { MemberRecord } from "../store/records";
 

@@ -42,7 +42,7 @@ const STYLE = `
   main { max-width: 32rem; margin: 2rem auto; padding: 0 1rem; }
   label, input, button { display: block; box-sizing: border-box; width: 100%; margin-top: 0.75rem; font: inherit; }
   input, button { min-height: 3rem; padding: 0 1rem; border-radius: 0.75rem; border: 1px solid GrayText; }
-  button { border: 0; background: #4a50bd; color: #fff; font-weight: 600; }
+  button { border: 0; background: #4d51be; color: #fff; font-weight: 600; }
   [role="alert"] { font-weight: 600; }`;
 
 export interface DeletionPage {

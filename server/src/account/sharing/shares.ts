@@ -16,6 +16,7 @@ import type { CallerContext, RouteInput } from "../http/Handler";
 import { requirePlus } from "../plus/entitlement";
 import type { Database } from "../store/AccountStore";
 import type { ShareRecord } from "../store/records";
+import { announcePlanChange } from "./planChanges";
 
 const MAX_SHARE_COUNT = 500;
 const MAX_DEADLINE_LEAD_DAYS = 400;
@@ -90,7 +91,12 @@ export async function registerShare(
 
   const id = buildShareId(memberId, params.occurrenceId);
   const previous = await db.shares.get(id);
-  if (!previous) {
+  if (previous) {
+    await announcePlanChange(context, membership, previous, {
+      recipientIds,
+      deadlineAt,
+    });
+  } else {
     await requirePlus(context, memberId);
     if ((await db.shares.find({ memberId })).length >= MAX_SHARE_COUNT) {
       throw new AccountError(
@@ -119,13 +125,23 @@ export async function registerShare(
   await pruneEnvelopes(db, id, recipientIds);
 }
 
-export function deleteShare(
-  { db, caller }: CallerContext,
+export async function deleteShare(
+  context: CallerContext,
   { params }: RouteInput<"deleteShare">,
 ): Promise<void> {
-  return deleteShares(db, [
+  const { db, caller } = context;
+  const share = await db.shares.get(
     buildShareId(caller.account.id, params.occurrenceId),
-  ]);
+  );
+  if (share) {
+    await announcePlanChange(
+      context,
+      await requireMembership(context),
+      share,
+      null,
+    );
+    await deleteShares(db, [share.id]);
+  }
 }
 
 export async function deleteOwnShares(

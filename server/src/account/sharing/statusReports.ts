@@ -1,10 +1,11 @@
 import {
   type Notice,
+  SHARING_GRACE_MS,
   type StatusReport,
   tripDetailsSchema,
 } from "@startklar/api-schema/account";
 import { addHours } from "date-fns/addHours";
-import { addMinutes } from "date-fns/addMinutes";
+import { addMilliseconds } from "date-fns/addMilliseconds";
 import { min } from "date-fns/min";
 
 import type {
@@ -18,7 +19,6 @@ import type { ShareRecord } from "../store/records";
 import { createNotices } from "./notices";
 import { requireOwnShare } from "./shares";
 
-const SHARING_GRACE_MIN = 30;
 /** Bounds a trip whose estimate is wrong. */
 const MAX_TRIP_HOURS = 24;
 
@@ -27,7 +27,7 @@ function isInProgress(status: StatusReport["status"]): boolean {
 }
 
 function getSharingEnd(report: StatusReport): Date {
-  return addMinutes(report.estimatedArrivalAt, SHARING_GRACE_MIN);
+  return addMilliseconds(report.estimatedArrivalAt, SHARING_GRACE_MS);
 }
 
 function getNoticeKind(

@@ -5,6 +5,7 @@ import type {
   Invite,
   Notice,
   Nudge,
+  PlanChange,
   Profile,
   Proposal,
   PushRegistration,
@@ -121,7 +122,7 @@ interface TripRecord extends StoredRecord {
 export interface NoticeRecord extends StoredRecord {
   recipientId: string;
   memberId: string;
-  kind: Notice["kind"];
+  kind: (Notice | PlanChange)["kind"];
   occurrenceId: string;
   title: string | null;
   reportedAt: Date;

@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { appointmentsAtom, hasPlusAtom } from "../../../atoms/stateAtoms";
 import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
-import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { restorePurchases } from "../../../core/account/billingService";
@@ -55,7 +54,7 @@ export function AccountDetails({
       <PlusEndingBanner />
       <RowGroup>
         <Row
-          leading={<IconTile icon="account-outline" />}
+          icon="account-outline"
           label={account.profile?.displayName ?? t("account.completeProfile")}
           description={account.email ?? t("account.withoutEmail")}
           onPress={() => navigation.navigate("Profile")}

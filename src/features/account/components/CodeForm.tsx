@@ -1,5 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { codeVerificationSchema } from "@startklar/api-schema/account";
+import {
+  codeVerificationSchema,
+  signInCodeSchema,
+} from "@startklar/api-schema/account";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -44,6 +47,12 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
     ),
   );
 
+  function submitIfComplete(code: string): void {
+    if (signInCodeSchema.safeParse(code).success && !formState.isSubmitting) {
+      void submitForm();
+    }
+  }
+
   async function resendCode(): Promise<void> {
     if (await runAction(() => requestSignInCode(runtime, email))) {
       showMessage({ text: t("signIn.code.resent") });
@@ -74,6 +83,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onChangeText={submitIfComplete}
         onSubmitEditing={() => submitForm()}
       />
       <Button

@@ -5,6 +5,7 @@ import { spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 
 interface FormHeadingProps {
   icon: IconName;
@@ -17,9 +18,12 @@ export function FormHeading({
   title,
   message,
 }: FormHeadingProps): ReactElement {
+  // On a small phone the tile would push the field behind the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} size={56} />
+      {" "}
+      {!isKeyboardVisible && <IconTile icon={icon} size={56} />}
       <AppText role="heading" variant="headline">
         {title}
       </AppText>

@@ -7,7 +7,10 @@ import { accountAtom } from "../../../atoms/accountAtoms";
 import { appointmentsAtom } from "../../../atoms/stateAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
-import { isPlusEndingSoon } from "../../../core/account/plusEnding";
+import {
+  getPlusEndingKind,
+  isPlusEndingSoon,
+} from "../../../core/account/plusEnding";
 import { formatDate } from "../../../core/i18n/format";
 import { getBerlinDate } from "../../../core/time/berlinTime";
 
@@ -17,7 +20,8 @@ export function PlusEndingBanner(): ReactElement | null {
   const navigation = useNavigation();
   const account = useAtomValue(accountAtom);
   const nowMs = useAtomValue(currentMinuteMsAtom);
-  const mustChoose = useAtomValue(appointmentsAtom).length > 1;
+  const appointments = useAtomValue(appointmentsAtom);
+  const kind = getPlusEndingKind({ account, appointments });
 
   if (account.plusUntilMs === null || !isPlusEndingSoon(account, nowMs)) {
     return null;
@@ -29,11 +33,9 @@ export function PlusEndingBanner(): ReactElement | null {
       title={t("plusEnding.title", {
         date: formatDate(t, getBerlinDate(account.plusUntilMs)),
       })}
-      message={t(
-        mustChoose ? "plusEnding.message.choose" : "plusEnding.message.ending",
-      )}
+      message={t(`plusEnding.message.${kind}`)}
       action={
-        mustChoose
+        kind === "choose"
           ? {
               label: t("plusEnding.choose"),
               onPress: () => navigation.navigate("FreeAppointment"),

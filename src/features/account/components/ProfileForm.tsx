@@ -10,7 +10,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { todayAtom } from "../../../atoms/timeAtoms";
+import { currentYearAtom } from "../../../atoms/accountAtoms";
 import { Button } from "../../../components/Button";
 import { FormTextField } from "../../../components/FormTextField";
 import { Screen } from "../../../components/Screen";
@@ -20,6 +20,7 @@ import { FormHeading } from "./FormHeading";
 function createResolver(currentYear: number) {
   const birthYear = z
     .string()
+    .regex(/^\d{4}$/)
     .transform(Number)
     .pipe(profileSchema.shape.birthYear.max(currentYear));
   return zodResolver(profileSchema.extend({ birthYear }), {
@@ -49,10 +50,10 @@ export function ProfileForm({
   onSubmit,
 }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
-  const today = useAtomValue(todayAtom);
+  const currentYear = useAtomValue(currentYearAtom);
   const { runAction, isRunning } = useAccountAction();
-  const { control, handleSubmit } = useForm({
-    resolver: createResolver(Number(today.slice(0, 4))),
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: createResolver(currentYear),
     defaultValues: {
       displayName: profile?.displayName ?? "",
       birthYear: String(profile?.birthYear ?? ""),
@@ -86,6 +87,11 @@ export function ProfileForm({
         autoComplete="given-name"
         autoCapitalize="words"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
+        enterKeyHint={isBirthYearLocked ? "done" : "next"}
+        submitBehavior="submit"
+        onSubmitEditing={() =>
+          isBirthYearLocked ? submitForm() : setFocus("birthYear")
+        }
       />
       <FormTextField
         control={control}
@@ -99,6 +105,7 @@ export function ProfileForm({
         readOnly={isBirthYearLocked}
         inputMode="numeric"
         maxLength={4}
+        onSubmitEditing={() => submitForm()}
       />
     </Screen>
   );

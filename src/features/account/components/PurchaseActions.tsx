@@ -10,15 +10,27 @@ import {
   purchasePlus,
   restorePurchases,
 } from "../../../core/account/billingService";
+import type { BillingStatus } from "../../../core/platform/accountInterfaces";
+import type { AppContext } from "../../../core/state/Reconciler";
+import { useAsyncValue } from "../../../hooks/useAsyncValue";
 import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 import { describeAccountError } from "../describeAccountError";
-import { useBillingStatus } from "../hooks/useBillingStatus";
+
+function loadBillingStatus({
+  dependencies,
+}: AppContext): Promise<BillingStatus> {
+  return dependencies.billing.getStatus();
+}
 
 /** Contacts the store, so it is mounted only after sign-in. */
 export function PurchaseActions(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { status, reloadStatus } = useBillingStatus();
+  const {
+    value: status,
+    isLoading,
+    reload,
+  } = useAsyncValue(loadBillingStatus, true);
   const [isRunning, setIsRunning] = useState(false);
   const [note, setNote] = useState<{
     tone: "info" | "error";
@@ -39,16 +51,16 @@ export function PurchaseActions(): ReactElement {
     }
   }
 
-  if (!status) {
+  if (isLoading) {
     return <Skeleton heights={[56, 48]} />;
   }
-  if (!status.isAvailable) {
+  if (!status?.isAvailable) {
     return (
       <Banner
         tone="warning"
         icon="store-off-outline"
         message={t("paywall.storeUnavailable")}
-        action={{ label: t("common.retry"), onPress: reloadStatus }}
+        action={{ label: t("common.retry"), onPress: reload }}
       />
     );
   }

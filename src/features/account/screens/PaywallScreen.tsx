@@ -44,6 +44,12 @@ export function PaywallScreen({
   const snapshot = useAtomValue(snapshotAtom);
   const hasLargeText = useWindowDimensions().fontScale > MAX_FOOTER_FONT_SCALE;
 
+  const requestedFeature = route.params?.feature;
+  const features = [
+    ...FEATURES.filter(({ name }) => name === requestedFeature),
+    ...FEATURES.filter(({ name }) => name !== requestedFeature),
+  ];
+
   function renderOffer(): ReactElement {
     if (!billing.isSupported) {
       return (
@@ -93,13 +99,13 @@ export function PaywallScreen({
       <Card isMain backgroundColor={colors.hero}>
         <Icon name="star-four-points" size={32} color={colors.accent} />
         <AppText role="heading" variant="headline" color={colors.onHero}>
-          {t(`paywall.headline.${route.params?.feature ?? "general"}`)}
+          {t(`paywall.headline.${requestedFeature ?? "general"}`)}
         </AppText>
         <AppText color={colors.onHero}>{t("paywall.subline")}</AppText>
       </Card>
       {hasLargeText && renderOffer()}
       <RowGroup>
-        {FEATURES.map(({ name, icon }) => (
+        {features.map(({ name, icon }) => (
           <Row
             key={name}
             leading={<IconTile icon={icon} />}

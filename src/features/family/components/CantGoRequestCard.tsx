@@ -1,6 +1,7 @@
-import type {
-  CantGoAnswer,
-  CantGoRequest,
+import {
+  type CantGoAnswer,
+  type CantGoRequest,
+  getOccurrenceDate,
 } from "@startklar/api-schema/account";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
@@ -9,16 +10,15 @@ import { useTranslation } from "react-i18next";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
-import { ButtonRow } from "../../../components/ButtonRow";
+import type { RowButton } from "../../../components/ButtonRow";
 import { TimePickerDialog } from "../../../components/TimePickerDialog";
-import { getOccurrenceDate } from "../../../core/account/accountSelectors";
 import { describeCantGoReason } from "../../../core/account/cantGo/cantGoReason";
 import {
   describeCantGoRequest,
   getMemberName,
+  getRefusalTextKey,
 } from "../../../core/account/familyTexts";
 import { answerCantGoRequest } from "../../../core/account/messageService";
-import { hasQueuedCalls } from "../../../core/account/outbox";
 import { formatAge } from "../../../core/i18n/format";
 import {
   getBerlinDate,
@@ -28,8 +28,8 @@ import {
 import { HOUR_MS } from "../../../core/time/units";
 import { useShowMessage } from "../../../hooks/useShowMessage";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
+import { DecisionButtons } from "./DecisionButtons";
 import { PromptCard } from "./PromptCard";
-import { QueuedNote } from "./QueuedNote";
 
 /** The time picker starts at the first full hour that is more than an hour away. */
 function proposeLaterTime(nowMs: number): string {
@@ -71,34 +71,35 @@ export function CantGoRequestCard({
     }
   }
 
+  const buttons: RowButton[] = [
+    {
+      label: t("cantGoRequest.ok"),
+      onPress: () => sendAnswer({ answer: "ok" }),
+    },
+    {
+      label: t(`cantGoRequest.${getRefusalTextKey(request, today)}`),
+      variant: "surface",
+      onPress: () => sendAnswer({ answer: "goNow" }),
+    },
+  ];
+  if (date >= today) {
+    buttons.push({
+      label: t("cantGoRequest.okLater"),
+      variant: "surface",
+      onPress: () => setIsPickingTime(true),
+    });
+  }
+
   return (
     <PromptCard
       title={describeCantGoRequest(t, account, request, today)}
       message={`${describeCantGoReason(t, request.reason)}\n${request.title} · ${age}`}
     >
-      {hasQueuedCalls(account, request.id) && !isRunning ? (
-        <QueuedNote />
-      ) : (
-        <ButtonRow
-          isDisabled={isRunning}
-          buttons={[
-            {
-              label: t("cantGoRequest.ok"),
-              onPress: () => sendAnswer({ answer: "ok" }),
-            },
-            {
-              label: t("cantGoRequest.goNow"),
-              variant: "surface",
-              onPress: () => sendAnswer({ answer: "goNow" }),
-            },
-            {
-              label: t("cantGoRequest.okLater"),
-              variant: "surface",
-              onPress: () => setIsPickingTime(true),
-            },
-          ]}
-        />
-      )}
+      <DecisionButtons
+        subjectId={request.id}
+        buttons={buttons}
+        isSending={isRunning}
+      />
       <TimePickerDialog
         isVisible={isPickingTime}
         title={t("cantGoRequest.laterTitle", { name })}

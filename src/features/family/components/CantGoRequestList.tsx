@@ -1,20 +1,29 @@
+import {
+  type CantGoRequest,
+  getOccurrenceDate,
+} from "@startklar/api-schema/account";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 
-import { ownMemberAtom, snapshotAtom } from "../../../atoms/accountAtoms";
+import { accountAtom } from "../../../atoms/accountAtoms";
+import { todayAtom } from "../../../atoms/timeAtoms";
+import { getPendingCantGoRequests } from "../../../core/account/accountSelectors";
+import { countDaysBetween } from "../../../core/time/calendar";
 import { CantGoRequestCard } from "./CantGoRequestCard";
 
-/** The requests that wait for an admin. Answering needs no keys, so any signed-in phone can. */
+/** Today's requests come first. Answering needs no keys, so any signed-in phone of an admin can. */
 export function CantGoRequestList(): ReactElement {
-  const isAdmin = useAtomValue(ownMemberAtom)?.role === "admin";
-  const requests = useAtomValue(snapshotAtom)?.cantGoRequests ?? [];
+  const today = useAtomValue(todayAtom);
+  const countDaysApart = ({ occurrenceId }: CantGoRequest) =>
+    Math.abs(countDaysBetween(today, getOccurrenceDate(occurrenceId)));
+  const requests = getPendingCantGoRequests(useAtomValue(accountAtom)).sort(
+    (first, second) => countDaysApart(first) - countDaysApart(second),
+  );
   return (
     <>
-      {requests
-        .filter(({ answer }) => isAdmin && answer === "pending")
-        .map((request) => (
-          <CantGoRequestCard key={request.id} request={request} />
-        ))}
+      {requests.map((request) => (
+        <CantGoRequestCard key={request.id} request={request} />
+      ))}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { accountAtom, ownMemberAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Banner } from "../../../components/Banner";
 import { ConfirmedActionRow } from "../../../components/ConfirmedActionRow";
+import { Footnote } from "../../../components/Footnote";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { getMemberName } from "../../../core/account/familyTexts";
@@ -45,33 +46,42 @@ export function ConsentSection({ child }: ConsentSectionProps): ReactElement {
     return <QueuedNote />;
   }
   return (
-    <RowGroup>
-      <Row
-        icon="shield-check-outline"
-        label={t("consent.given")}
-        description={t("consent.givenBy", {
-          name: getMemberName(t, account, consent.givenById),
-          date: formatDayAndMonth(
-            t,
-            getBerlinDate(Date.parse(consent.givenAt)),
-          ),
-        })}
-      />
-      {isAdmin && (
-        <ConfirmedActionRow
-          icon="shield-off-outline"
-          label={t("consent.withdraw.action")}
-          dialog={{
-            title: t("consent.withdraw.title"),
-            message: t("consent.withdraw.message", { name: child.displayName }),
-            confirmLabel: t("consent.withdraw.confirm"),
-          }}
-          isDisabled={isRunning}
-          onConfirm={() =>
-            runQueuedAction(() => updateConsent(runtime, child.id, false))
-          }
+    <>
+      <RowGroup>
+        <Row
+          icon="shield-check-outline"
+          label={t("consent.given")}
+          description={t("consent.givenBy", {
+            name: getMemberName(t, account, consent.givenById),
+            date: formatDayAndMonth(
+              t,
+              getBerlinDate(Date.parse(consent.givenAt)),
+            ),
+          })}
         />
+        {isAdmin && (
+          <ConfirmedActionRow
+            icon="shield-off-outline"
+            label={t("consent.withdraw.action")}
+            dialog={{
+              title: t("consent.withdraw.title"),
+              message: t("consent.withdraw.message", {
+                name: child.displayName,
+              }),
+              confirmLabel: t("consent.withdraw.confirm"),
+            }}
+            isDisabled={isRunning}
+            onConfirm={() =>
+              runQueuedAction(() => updateConsent(runtime, child.id, false))
+            }
+          />
+        )}
+      </RowGroup>
+      {isAdmin && (
+        <Footnote icon="information-outline">
+          {t("consent.nextStep", { name: child.displayName })}
+        </Footnote>
       )}
-    </RowGroup>
+    </>
   );
 }

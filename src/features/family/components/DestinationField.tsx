@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { getDistanceMeters } from "@startklar/api-schema/public";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { placesAtom } from "../../../atoms/stateAtoms";
@@ -34,10 +34,20 @@ export function DestinationField({
 }: DestinationFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const savedPlaces = useAtomValue(placesAtom).filter(
+  const places = useAtomValue(placesAtom);
+  const knownPlaceCount = useRef(places.length);
+  const savedPlaces = places.filter(
     (place) => !hasSameCoordinate(place, proposed),
   );
   const destinations = proposed ? [proposed, ...savedPlaces] : savedPlaces;
+
+  // Selects the place that the user has just added.
+  useEffect(() => {
+    if (places.length > knownPlaceCount.current) {
+      knownPlaceCount.current = places.length;
+      onChange(places.at(-1));
+    }
+  }, [places, onChange]);
 
   return (
     <>

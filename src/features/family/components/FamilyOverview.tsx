@@ -29,7 +29,8 @@ import { MemberList } from "./MemberList";
 import { NewsList } from "./NewsList";
 import { NudgeBanner } from "./NudgeBanner";
 import { PromptCard } from "./PromptCard";
-import { ProposalCard } from "./ProposalCard";
+import { ReceivedProposalCard } from "./ReceivedProposalCard";
+import { SentProposalCard } from "./SentProposalCard";
 import { SharedTripCard } from "./SharedTripCard";
 
 const POSITION_POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -58,6 +59,7 @@ export function FamilyOverview({
   const childrenWithoutConsent = members.filter(
     (member) => isAdmin && lacksConsent(member),
   );
+  const proposals = snapshot.proposals.filter(isProposalOpen);
   const isAlone = members.length === 1 && snapshot.pendingJoins.length === 0;
 
   return (
@@ -72,9 +74,11 @@ export function FamilyOverview({
       {childrenWithoutConsent.map((child) => (
         <ConsentPromptCard key={child.id} child={child} />
       ))}
-      {snapshot.proposals.filter(isProposalOpen).map((proposal) => (
-        <ProposalCard key={proposal.id} proposal={proposal} />
-      ))}
+      {proposals
+        .filter(({ authorId }) => authorId !== snapshot.account.id)
+        .map((proposal) => (
+          <ReceivedProposalCard key={proposal.id} proposal={proposal} />
+        ))}
       {isAlone && (
         <PromptCard
           title={t("family.alone.title")}
@@ -95,13 +99,22 @@ export function FamilyOverview({
       {!hasPlus && (
         <PlusLockedCard
           title={t("family.locked.title")}
-          message={t("family.locked.message")}
+          message={t(
+            isAdmin && members.some(({ isChild }) => isChild)
+              ? "family.locked.childrenMessage"
+              : "family.locked.message",
+          )}
           onShowPlus={() =>
             navigation.navigate("Paywall", { feature: "family" })
           }
         />
       )}
       <NewsList />
+      {proposals
+        .filter(({ authorId }) => authorId === snapshot.account.id)
+        .map((proposal) => (
+          <SentProposalCard key={proposal.id} proposal={proposal} />
+        ))}
       <MemberList />
       {members.length > 1 && hasPlus && (
         <Footnote icon="gesture-tap">{t("family.memberHint")}</Footnote>

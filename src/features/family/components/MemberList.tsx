@@ -69,10 +69,12 @@ export function MemberList(): ReactElement {
                 ? t("member.you", { name: member.displayName })
                 : member.displayName
             }
-            description={t(
-              `member.status.${getMemberStatus(account, member, nowMs)}`,
-            )}
-            value={member.role === "admin" ? t("member.admin") : undefined}
+            description={[
+              member.role === "admin" && t("member.admin"),
+              t(`member.status.${getMemberStatus(account, member, nowMs)}`),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
             onPress={() =>
               navigation.navigate("Member", { memberId: member.id })
             }

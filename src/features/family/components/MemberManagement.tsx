@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Member } from "@startklar/api-schema/account";
+import { getAgeGroupByYear, type Member } from "@startklar/api-schema/account";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ownMemberAtom } from "../../../atoms/accountAtoms";
+import { currentYearAtom, ownMemberAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
-import { todayAtom } from "../../../atoms/timeAtoms";
 import { Footnote } from "../../../components/Footnote";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { mayBeUnder16 } from "../../../core/account/accountSelectors";
 import { updateMember } from "../../../core/account/membershipService";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
 import { RemovalRow } from "./RemovalRow";
@@ -29,7 +27,7 @@ export function MemberManagement({
   const navigation = useNavigation();
   const runtime = useRuntime();
   const ownMember = useAtomValue(ownMemberAtom);
-  const today = useAtomValue(todayAtom);
+  const currentYear = useAtomValue(currentYearAtom);
   const { runAction, isRunning } = useAccountAction();
 
   const isSelf = ownMember?.id === member.id;
@@ -37,7 +35,7 @@ export function MemberManagement({
   const canChangeChildStatus =
     isAdmin &&
     member.role !== "admin" &&
-    !mayBeUnder16(member.birthYear, today);
+    !getAgeGroupByYear(member.birthYear, currentYear).isChild;
   // Anyone may connect an admin's new phone, or a sole admin would be locked out.
   const canReplacePhone = !isSelf && (isAdmin || member.role === "admin");
 

@@ -8,6 +8,7 @@ import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { getShareRecipients } from "../../../core/account/accountSelectors";
 import { formatNames } from "../../../core/account/familyTexts";
+import { isFinished } from "../../../core/occurrence/occurrenceSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
 import { NudgeBanner } from "./NudgeBanner";
 import { UnsentRequestBanner } from "./UnsentRequestBanner";
@@ -26,9 +27,10 @@ export function SharingIndicator({
   const appointment = useAtomValue(appointmentsAtom).find(
     ({ id }) => id === occurrence.appointmentId,
   );
-  const recipients = appointment
-    ? getShareRecipients(account, appointment, nowMs)
-    : [];
+  const recipients =
+    appointment && !isFinished(occurrence)
+      ? getShareRecipients(account, appointment, nowMs)
+      : [];
   const names = formatNames(
     t,
     recipients.map(({ displayName }) => displayName),

@@ -14,6 +14,7 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import {
   getOtherMembers,
+  getOwnMember,
   getSharingRestriction,
 } from "../../../core/account/accountSelectors";
 import { formatNames } from "../../../core/account/familyTexts";
@@ -89,6 +90,11 @@ function SharingOptions({
           <Footnote icon="shield-check-outline">
             {t("sharing.explanation", { minutes: DEPARTURE_DEADLINE_MIN })}
           </Footnote>
+          {getOwnMember(account)?.isChild && (
+            <Footnote icon="bell-outline">
+              {t("sharing.childExplanation")}
+            </Footnote>
+          )}
         </>
       )}
     </>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
+import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { IconTile } from "../../../components/IconTile";
 import { Row } from "../../../components/Row";
@@ -47,6 +48,10 @@ export function InviteScreen({
   const join = account.snapshot?.pendingJoins.find(
     ({ inviteId }) => inviteId === invite?.id,
   );
+  // The invite is used up if the newcomer withdraws. A stale snapshot may not list it yet.
+  const isInviteOpen =
+    account.isStale ||
+    account.snapshot?.invites.some(({ id }) => id === invite?.id);
   const title = t("invite.title");
 
   function startInvite(request: InviteRequest): void {
@@ -63,7 +68,7 @@ export function InviteScreen({
       </Screen>
     );
   }
-  if (invite) {
+  if (invite && isInviteOpen) {
     const shareLink = () =>
       runtime.dependencies.sharing.shareText(
         t("invite.shareText", { link: invite.link }),
@@ -101,6 +106,10 @@ export function InviteScreen({
             name: getMemberName(t, account, memberId),
           })}
           message={t("invite.replacement.message")}
+        />
+        <Banner
+          icon="calendar-multiple"
+          message={t("invite.replacement.appointments")}
         />
       </Screen>
     );

@@ -21,7 +21,9 @@ import { getMemberName } from "../../../core/account/familyTexts";
 import {
   counterProposal,
   createProposal,
+  type ProposalContent,
 } from "../../../core/account/proposalService";
+import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { ScreenProps } from "../../../navigation/routeTypes";
 import { useAccountAction } from "../../account/hooks/useAccountAction";
 import { DestinationField } from "../components/DestinationField";
@@ -40,6 +42,7 @@ export function ProposalScreen({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const account = useAtomValue(accountAtom);
+  const showMessage = useShowMessage();
   const today = useAtomValue(todayAtom);
   const { runQueuedAction, isRunning } = useAccountAction();
   const { memberId, proposalId } = route.params;
@@ -70,7 +73,7 @@ export function ProposalScreen({
     );
   }
 
-  const submitForm = handleSubmit(async (content) => {
+  async function submitProposal(content: ProposalContent): Promise<void> {
     const sendProposal = () =>
       answered
         ? counterProposal(runtime, answered, content)
@@ -78,7 +81,12 @@ export function ProposalScreen({
     setIsSent(
       await runQueuedAction(sendProposal, t("family.sentTo", { name })),
     );
-  });
+  }
+
+  // The invalid field can be below the visible part of the form.
+  const submitForm = handleSubmit(submitProposal, () =>
+    showMessage({ text: t("proposal.incomplete") }),
+  );
 
   return (
     <Screen
@@ -96,12 +104,6 @@ export function ProposalScreen({
         />
       }
     >
-      <FormTextField
-        control={control}
-        name="title"
-        label={t("proposal.titleLabel")}
-        maxLength={MAX_TITLE_LENGTH}
-      />
       <DestinationField
         proposed={answeredDraft?.destination}
         value={values.destination}
@@ -113,6 +115,13 @@ export function ProposalScreen({
       <ScheduleFields value={values} onChange={changeValues} />
       <FieldError message={errors.weekdays && t("proposal.weekdaysInvalid")} />
       <FieldError message={errors.oneOffDate && t("proposal.dateInvalid")} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t("proposal.titleLabel")}
+        placeholder={values.destination?.name}
+        maxLength={MAX_TITLE_LENGTH}
+      />
       <FormTextField
         control={control}
         name="message"

@@ -2,7 +2,6 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
-import { Button } from "../../../components/Button";
 import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import { parseInviteLink } from "../../../core/account/inviteLink";
@@ -17,7 +16,7 @@ export function ScanInviteScreen({
   const { haptics } = useRuntime().dependencies;
   const showMessage = useShowMessage();
   const [pastedText, setPastedText] = useState("");
-  const [isPastedTextInvalid, setIsPastedTextInvalid] = useState(false);
+
   const scannedText = useRef<string | null>(null);
 
   function handleScan(text: string): void {
@@ -34,39 +33,29 @@ export function ScanInviteScreen({
     }
   }
 
-  function openPastedLink(): void {
-    if (parseInviteLink(pastedText)) {
-      navigation.replace("Join", { link: pastedText });
-    } else {
-      setIsPastedTextInvalid(true);
+  function handlePaste(text: string): void {
+    setPastedText(text);
+    if (parseInviteLink(text)) {
+      navigation.replace("Join", { link: text });
     }
   }
 
-  function handleChangeText(text: string): void {
-    setPastedText(text);
-    setIsPastedTextInvalid(false);
-  }
-
   return (
-    <Screen
-      title={t("scan.title")}
-      footer={
-        pastedText !== "" && (
-          <Button label={t("scan.submit")} onPress={openPastedLink} />
-        )
-      }
-    >
+    <Screen title={t("scan.title")}>
       <CameraPane onScan={handleScan} />
       <TextField
         label={t("scan.linkLabel")}
         icon="link-variant"
         value={pastedText}
-        errorMessage={isPastedTextInvalid ? t("scan.invalid") : undefined}
+        errorMessage={
+          pastedText && !parseInviteLink(pastedText)
+            ? t("scan.invalid")
+            : undefined
+        }
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={handleChangeText}
-        onSubmitEditing={openPastedLink}
+        onChangeText={handlePaste}
       />
     </Screen>
   );
