@@ -9,6 +9,8 @@ module.exports = {
   ],
   env: {
     production: {
+      // Shortens the boilerplate of every module and class.
+      assumptions: { enumerableModuleMeta: true, noClassCalls: true },
       // Bundles only those of Paper's components that the app imports.
       plugins: ["react-native-paper/babel"],
       // Without the version, Babel assumes 7.0 and copies every newer helper into each module.

@@ -1,4 +1,4 @@
-import { tzOffset } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz/tzOffset";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "./units";
 
@@ -48,7 +48,7 @@ export function toBerlinInstant(date: string, timeOfDay: string): number {
   return isWinterTime ? winterTimeInstantMs : summerTimeInstantMs;
 }
 
-/** Throws if the engine lacks time zone data, in which case `tzOffset` returns NaN. */
+/** Throws if the engine's Intl cannot format Berlin's offset, in which case `tzOffset` returns NaN. */
 export function assertBerlinOffsets(): void {
   const winterOffsetMs = getBerlinOffsetMs(Date.parse("2027-01-15"));
   const summerOffsetMs = getBerlinOffsetMs(Date.parse("2027-07-15"));
