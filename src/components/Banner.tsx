@@ -91,7 +91,8 @@ export function Banner({
           {...action}
           variant="text"
           size="compact"
-          color={color}
+          // Grey would read as disabled.
+          color={tone === "neutral" ? undefined : color}
           style={styles.action}
         />
       )}

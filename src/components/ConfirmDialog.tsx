@@ -49,6 +49,7 @@ export function ConfirmDialog({
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView
             alwaysBounceVertical={false}
+            persistentScrollbar
             contentContainerStyle={styles.texts}
           >
             <AppText role="heading" variant="title">
