@@ -1,4 +1,4 @@
-import type { ParseKeys } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
 import type { Page } from "playwright-core";
 
 import type { Runtime } from "../../../src/core/state/createRuntime";
@@ -132,7 +132,29 @@ export const entries: CatalogueEntry[] = [
     "long-names",
     openNew(({ runtime }) => changePlace(runtime, "school", LONG_PLACE_FIELDS)),
   ),
+  {
+    name: "lower-half",
+    setUp: openSaved({}),
+    interact: async (page: Page, t: TFunction): Promise<void> => {
+      await waitForPreview(page);
+      await page.getByText(t("editor.delete")).scrollIntoViewIfNeeded();
+    },
+  },
+  createEntry(
+    "loading",
+    openNew(({ runtime }) => {
+      runtime.dependencies.publicApi.findNearbyStops = () =>
+        new Promise(() => undefined);
+    }),
+  ),
+  createEntry("time", openNew(), "editor.arriveAt"),
   createEntry("one-off", openNew(), "editor.once"),
+  createEntry("one-off-date", openNew(), "editor.once", "format.tomorrow"),
+  createEntry(
+    "one-off-past",
+    openSaved({ weekdays: [], oneOffDate: "2027-01-08" }),
+    "common.save",
+  ),
   createEntry("two-homes", openTwoHomes),
   createEntry(
     "same-location",

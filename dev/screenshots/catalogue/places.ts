@@ -1,4 +1,5 @@
-import type { ParseKeys } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
+import type { Page } from "playwright-core";
 
 import type { Place } from "../../../src/models/Place";
 import type { StackParams } from "../../../src/navigation/routeTypes";
@@ -60,6 +61,8 @@ function pressLabels(...labelKeys: ParseKeys[]): Interact {
 const goOffline: Prepare = ({ device }) => device.network.setOnline(false);
 const savePlaces: Prepare = ({ runtime }) => saveHomeAndSchool(runtime);
 const pressCurrentLocation = pressLabels("placeSearch.currentLocation");
+const scrollToDeleteButton: Interact = (page, t) =>
+  page.getByText(t("placeEditor.delete")).scrollIntoViewIfNeeded();
 
 export const entries: CatalogueEntry[] = [
   { name: "empty", setUp: openTab() },
@@ -72,7 +75,26 @@ export const entries: CatalogueEntry[] = [
       await changePlace(runtime, "school", LONG_PLACE_FIELDS);
     }),
   },
+  {
+    name: "list-without-home",
+    setUp: openTab(async ({ runtime }) => {
+      await saveHomeAndSchool(runtime);
+      await runtime.dispatcher.dispatch({
+        type: "placeDeleted",
+        placeId: "home",
+      });
+    }),
+  },
   { name: "search", setUp: openNewHome() },
+  {
+    name: "search-loading",
+    setUp: openNewHome(({ runtime }) => {
+      runtime.dependencies.publicApi.searchPlaces = () =>
+        new Promise(() => undefined);
+    }),
+    interact: (page, t) =>
+      page.getByLabel(t("placeSearch.label")).fill("Ahornweg"),
+  },
   {
     name: "search-results",
     setUp: openEditor({}, savePlaces),
@@ -115,13 +137,37 @@ export const entries: CatalogueEntry[] = [
     setUp: openNewHome(goOffline),
     interact: pressLabels("placeSearch.map"),
   },
+  {
+    name: "pin-towns",
+    setUp: openNewHome(),
+    interact: async (page: Page, t: TFunction): Promise<void> => {
+      await pressButtons(page, t("placeSearch.map"));
+      await page.getByLabel(t("placeSearch.townLabel")).fill("Neustadt");
+    },
+  },
+  {
+    name: "new-home-abroad",
+    setUp: openNewHome(({ device }) =>
+      device.location.setPosition({ lat: 48.857, lon: 2.352 }),
+    ),
+    interact: pressCurrentLocation,
+  },
   { name: "new-home", setUp: openNewHome(), interact: pressCurrentLocation },
   {
     name: "new-home-approximate",
     setUp: openNewHome(goOffline),
     interact: searchFor("Greifswald", "Greifswald"),
   },
-  { name: "municipal-holidays", setUp: openSavedHome({ federalState: "BY" }) },
+  {
+    name: "municipal-holidays",
+    setUp: openSavedHome({ federalState: "BY" }),
+    interact: scrollToDeleteButton,
+  },
+  {
+    name: "school-groups",
+    setUp: openSavedHome({ federalState: "SH" }),
+    interact: scrollToDeleteButton,
+  },
   {
     name: "federal-states",
     setUp: openSavedHome(),

@@ -3,6 +3,7 @@ import type { Page } from "playwright-core";
 
 import { toBerlinInstant } from "../../../src/core/time/berlinTime";
 import type { Appointment } from "../../../src/models/Appointment";
+import { changePlace, LONG_PLACE_FIELDS } from "../../examples/changePlace";
 import {
   saveHomeAndSchool,
   saveSchoolExample,
@@ -12,13 +13,16 @@ import { grantPhonePlus } from "../../family/phoneFamily";
 import type { Phone } from "../../preview/phone/Phone";
 import { SAMPLE_PLACES, type SamplePlace } from "../../region/samplePlaces";
 import type { CatalogueEntry } from "../CatalogueEntry";
+import { pressButtons } from "../pressButtons";
 
 const ROUTE_ENDS = { originPlaceId: "home", destinationPlaceId: "school" };
+const BY_BIKE: Partial<Appointment> = {
+  routes: [{ ...ROUTE_ENDS, mode: "bike", durationMin: 21 }],
+};
 const BEFORE_GOOD_FRIDAY_MS = toBerlinInstant("2027-03-25", "20:00");
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name }).last().click();
-  await page.evaluate("phone.settle()");
+function showPlan(phone: Phone, occurrenceId: string): Promise<void> {
+  return phone.navigate("PlanDetail", { occurrenceId });
 }
 
 async function openPlan(
@@ -27,7 +31,7 @@ async function openPlan(
   date = "2027-01-12",
 ): Promise<void> {
   await saveSchoolExample(phone.runtime, overrides);
-  await phone.navigate("PlanDetail", { occurrenceId: `lessons:${date}` });
+  await showPlan(phone, `lessons:${date}`);
 }
 
 async function saveTwoAppointments(phone: Phone): Promise<void> {
@@ -42,15 +46,16 @@ async function saveFromOtherHome(
   overrides: Partial<Appointment> = {},
 ): Promise<void> {
   await saveHomeAndSchool(runtime);
-  const [home] = runtime.dispatcher.getState().places;
-  await runtime.dispatcher.dispatch({
-    type: "placeSaved",
-    place: { ...home, id: "otherHome", lat, lon },
-  });
+  await changePlace(runtime, "home", { id: "otherHome", lat, lon });
   await saveSchoolExample(runtime, {
     originPlaceId: "otherHome",
     ...overrides,
   });
+}
+
+async function openOverview(phone: Phone): Promise<void> {
+  await saveTwoAppointments(phone);
+  await phone.navigate("PlanOverview");
 }
 
 async function changeTimetableOvernight(phone: Phone): Promise<void> {
@@ -62,6 +67,24 @@ async function changeTimetableOvernight(phone: Phone): Promise<void> {
 export const entries: CatalogueEntry[] = [
   { name: "tab-empty" },
   { name: "tab", setUp: saveTwoAppointments },
+  {
+    name: "tab-list",
+    setUp: async (phone: Phone): Promise<void> => {
+      await saveTwoAppointments(phone);
+      await saveTrainingExample(phone.runtime, {
+        id: "openDay",
+        title: LONG_PLACE_FIELDS.name,
+        weekdays: [],
+        oneOffDate: "2027-01-08",
+      });
+    },
+    interact: (page, t) =>
+      page.getByText(t("weather.credit")).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "tab-bike",
+    setUp: ({ runtime }) => saveSchoolExample(runtime, BY_BIKE),
+  },
   { name: "tab-notice", setUp: changeTimetableOvernight },
   {
     name: "tab-offline",
@@ -95,29 +118,51 @@ export const entries: CatalogueEntry[] = [
   },
   { name: "detail", setUp: openPlan },
   {
+    name: "detail-lower-half",
+    setUp: openPlan,
+    interact: (page, t) =>
+      page.getByText(t("weather.credit")).last().scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "detail-changed",
+    setUp: openPlan,
+    interact: (page, t) => pressButtons(page, t("dateChange.title"), "08:15"),
+  },
+  {
+    name: "detail-missed",
+    setUp: async (phone: Phone): Promise<void> => {
+      await saveSchoolExample(phone.runtime);
+      await phone.setTime("20:00", "2027-01-12");
+      await showPlan(phone, "lessons:2027-01-12");
+    },
+  },
+  {
+    name: "detail-no-plan",
+    setUp: async (phone: Phone): Promise<void> => {
+      await saveFromOtherHome(phone, SAMPLE_PLACES.remoteHome);
+      await showPlan(phone, "lessons:2027-01-12");
+    },
+  },
+  {
     name: "detail-map",
     setUp: openPlan,
     interact: async (page: Page, t: TFunction): Promise<void> => {
-      await pressButton(page, t("routeMap.load"));
-      await pressButton(page, /^\d+ (Halte|stops)/);
+      await pressButtons(page, t("routeMap.load"));
+      await page.getByRole("button", { expanded: false }).click();
     },
   },
   {
     name: "detail-transfer",
     setUp: async (phone: Phone): Promise<void> => {
       await saveTwoAppointments(phone);
-      await phone.navigate("PlanDetail", {
-        occurrenceId: "training:2027-01-12",
-      });
+      await showPlan(phone, "training:2027-01-12");
     },
   },
   {
     name: "detail-moved",
     setUp: async (phone: Phone): Promise<void> => {
       await changeTimetableOvernight(phone);
-      await phone.navigate("PlanDetail", {
-        occurrenceId: "lessons:2027-01-12",
-      });
+      await showPlan(phone, "lessons:2027-01-12");
     },
   },
   {
@@ -135,9 +180,7 @@ export const entries: CatalogueEntry[] = [
       await saveFromOtherHome(phone, SAMPLE_PLACES.farmHome, {
         arriveAt: "07:10",
       });
-      await phone.navigate("PlanDetail", {
-        occurrenceId: "lessons:2027-01-12",
-      });
+      await showPlan(phone, "lessons:2027-01-12");
     },
   },
   {
@@ -147,17 +190,12 @@ export const entries: CatalogueEntry[] = [
         weekdays: [5, 6],
         arriveAt: "08:30",
       });
-      await phone.navigate("PlanDetail", {
-        occurrenceId: "lessons:2027-01-16",
-      });
+      await showPlan(phone, "lessons:2027-01-16");
     },
   },
   {
     name: "detail-bike",
-    setUp: (phone) =>
-      openPlan(phone, {
-        routes: [{ ...ROUTE_ENDS, mode: "bike", durationMin: 21 }],
-      }),
+    setUp: (phone) => openPlan(phone, BY_BIKE),
   },
   {
     name: "detail-manual",
@@ -189,38 +227,56 @@ export const entries: CatalogueEntry[] = [
     setUp: async (phone: Phone): Promise<void> => {
       await saveSchoolExample(phone.runtime);
       await saveTrainingExample(phone.runtime);
-      await phone.navigate("PlanDetail", {
-        occurrenceId: "training:2027-01-12",
-      });
+      await showPlan(phone, "training:2027-01-12");
     },
   },
   { name: "detail-gone", setUp: (phone) => openPlan(phone, {}, "2027-01-04") },
   {
     name: "sheet-change-date",
     setUp: openPlan,
-    interact: (page, t) => pressButton(page, t("dateChange.title")),
+    interact: (page, t) => pressButtons(page, t("dateChange.title")),
+  },
+  {
+    name: "sheet-change-bike-date",
+    setUp: (phone) => openPlan(phone, BY_BIKE),
+    interact: (page, t) => pressButtons(page, t("dateChange.title")),
   },
   {
     name: "sheet-connections",
     setUp: openPlan,
-    interact: (page, t) => pressButton(page, t("plan.otherConnection")),
+    interact: (page, t) => pressButtons(page, t("plan.otherConnection")),
   },
   {
     name: "sheet-quick-stop",
     setUp: openPlan,
-    interact: (page, t) => pressButton(page, t("quickStop.title")),
+    interact: (page, t) => pressButtons(page, t("quickStop.title")),
+  },
+  {
+    name: "sheet-quick-stop-too-long",
+    setUp: (phone) => openPlan(phone, { arriveAt: "07:25" }),
+    interact: (page, t) => pressButtons(page, t("quickStop.title")),
+  },
+  {
+    name: "overview-pause-dates",
+    setUp: openOverview,
+    interact: (page, t) => pressButtons(page, t("overview.addPause")),
+  },
+  {
+    name: "overview-pause-scope",
+    setUp: openOverview,
+    interact: (page, t) =>
+      pressButtons(page, t("overview.addPause"), t("common.done")),
   },
   {
     name: "overview",
     setUp: async (phone: Phone): Promise<void> => {
-      await saveTwoAppointments(phone);
+      await openOverview(phone);
       const pause = { startDate: "2027-01-14", endDate: "2027-01-15" };
       await phone.runtime.dispatcher.dispatch({
         type: "pauseAdded",
         appointmentIds: ["lessons"],
         pause,
       });
-      await phone.navigate("PlanOverview");
     },
   },
   {
