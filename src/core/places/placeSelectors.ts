@@ -1,4 +1,8 @@
+import { getDistanceMeters } from "@startklar/api-schema/public";
+
 import type { Place } from "../../models/Place";
+
+const SAME_LOCATION_METERS = 50;
 
 export function findPlace(
   places: Place[],
@@ -10,4 +14,8 @@ export function findPlace(
 /** The first of them, where a child has two. */
 export function findHome(places: Place[]): Place | undefined {
   return places.find(({ kind }) => kind === "home");
+}
+
+export function isSameLocation(origin: Place, destination: Place): boolean {
+  return getDistanceMeters(origin, destination) < SAME_LOCATION_METERS;
 }

@@ -10,19 +10,23 @@ const MAX_RESULT_COUNT = 10;
 /** A position farther than this from every town is outside Germany. */
 const MAX_TOWN_DISTANCE_METERS = 25_000;
 const TRANSLITERATIONS: Record<string, string> = {
-  ä: "ae",
-  ö: "oe",
-  ü: "ue",
+  ä: "a",
+  ö: "o",
+  ü: "u",
   ß: "ss",
 };
 
 let cachedEntries: { town: Town; searchKey: string }[] | undefined;
 
-/** Lower-case words, each after a space, so that `includes` matches from the start of a word. */
+/**
+ * Lower-case words, each after a space, so that `includes` matches from the start of a word.
+ * "ü", "ue" and "u" all give "u".
+ */
 function toSearchKey(text: string): string {
   return ` ${text}`
     .toLowerCase()
     .replace(/[äöüß]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
+    .replace(/([aou])e|[\u0300-\u036f]/g, "$1")
     .replace(/[^a-z]+/g, " ")
     .trimEnd();
 }

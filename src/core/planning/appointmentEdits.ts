@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 import type { Appointment, DateChange, Pause } from "../../models/Appointment";
 import { countDaysBetween } from "../time/calendar";
 import { findDateChange, isInPause } from "./appointmentSelectors";
+import { findRoute, upsertRoute } from "./routes";
 import { resolveDateRules } from "./scheduledDays";
 
 export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
@@ -12,6 +13,27 @@ export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
   departAt: null,
   isByBike: null,
 };
+
+const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** Turns an origin's bike route into bike days on all weekdays, so that replanning chooses another route beside it. */
+function convertToBikeDays(
+  appointment: Appointment,
+  originPlaceId: string,
+): Appointment {
+  const route = findRoute(appointment, originPlaceId);
+  if (route?.mode !== "bike") {
+    return appointment;
+  }
+  return {
+    ...appointment,
+    routes: appointment.routes.filter((other) => other !== route),
+    bikeRoutes: upsertRoute(appointment.bikeRoutes, {
+      ...route,
+      weekdays: ALL_WEEKDAYS,
+    }),
+  };
+}
 
 /** A new arrival time or origin also discards the connection that was chosen for the date. */
 export function changeDate(
@@ -32,10 +54,37 @@ export function changeDate(
     (change) => change.date !== date,
   );
   const isEmpty = isEqual(dateChange, { ...NO_DATE_CHANGE, date });
-  return {
+  const changed = {
     ...appointment,
     dateChanges: isEmpty ? otherChanges : [...otherChanges, dateChange],
   };
+  return changes.isByBike === false
+    ? convertToBikeDays(changed, resolveDateRules(changed, date).originPlaceId)
+    : changed;
+}
+
+/** Discards each chosen connection whose origin, destination or arrival time differs from those in `saved`. */
+export function discardOutdatedDepartures(
+  edited: Appointment,
+  saved: Appointment,
+): Appointment {
+  const isSameDestination =
+    edited.destinationPlaceId === saved.destinationPlaceId;
+  const isSameTrip = (date: string) => {
+    const editedRules = resolveDateRules(edited, date);
+    const savedRules = resolveDateRules(saved, date);
+    return (
+      isSameDestination &&
+      editedRules.arriveAt === savedRules.arriveAt &&
+      editedRules.originPlaceId === savedRules.originPlaceId
+    );
+  };
+  return edited.dateChanges
+    .filter(({ date }) => !isSameTrip(date))
+    .reduce(
+      (current, { date }) => changeDate(current, date, { departAt: null }),
+      isSameDestination ? edited : { ...edited, preferredDepartures: [] },
+    );
 }
 
 /** Sets the departure for every date with the origin and arrival time of `date`. */

@@ -1,9 +1,8 @@
-import { getDistanceMeters } from "@startklar/api-schema/public";
-
 import type { Place } from "../../models/Place";
 import type { DirectRoute, Route, RouteStop } from "../../models/Route";
 import type { PublicApi } from "../api/PublicApi";
 import { resolveOrNull } from "../api/resolveOrNull";
+import { isSameLocation } from "../places/placeSelectors";
 import { getBerlinDate } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
 import { countTransfers } from "./connections";
@@ -23,7 +22,6 @@ import {
 } from "./selectConnection";
 import { estimateTravelMin } from "./travelEstimates";
 
-const SAME_LOCATION_METERS = 50;
 /** No ride beats a walk this short, so it needs no request. */
 const SHORT_WALK_MIN = 5;
 /** A walk up to this long is proposed where no ride is on time. */
@@ -50,10 +48,6 @@ export type RouteFailure =
   | { outcome: "sameLocation" | "noConnection" | "unreachable" };
 
 export type RouteChoice = { outcome: "chosen"; route: Route } | RouteFailure;
-
-export function isSameLocation(origin: Place, destination: Place): boolean {
-  return getDistanceMeters(origin, destination) < SAME_LOCATION_METERS;
-}
 
 /** The stops within walking distance, nearest first. Rejects as `requestJson` does. */
 export async function findRouteStops(

@@ -4,6 +4,7 @@ import type {
   Leg,
   StopTime,
 } from "../../models/Connection";
+import { MINUTE_MS } from "../time/units";
 import type { CompactConnection } from "./CachedSearch";
 
 export function getLastStop({ stopTimes }: Leg): StopTime {
@@ -21,6 +22,10 @@ export function getAlightingStop({ legs }: Connection): StopTime {
 /** Whether the user can start at any time, because no vehicle has to be caught. */
 export function isSelfPaced({ mode }: Pick<Leg, "mode">): boolean {
   return mode === "walk" || mode === "bike" || mode === "car";
+}
+
+export function getLegDurationMin({ departureAtMs, arrivalAtMs }: Leg): number {
+  return Math.round((arrivalAtMs - departureAtMs) / MINUTE_MS);
 }
 
 export function countTransfers({ legs }: Connection): number {

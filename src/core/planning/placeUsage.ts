@@ -46,7 +46,7 @@ export function removeOrigin(
   };
 }
 
-/** After a place has moved, its routes are chosen again, and a bike ride is estimated again. */
+/** After a place has moved, its routes are chosen again, and a bike ride or the user's own walk is estimated again. */
 export function resetRoutesOfPlace(
   appointment: Appointment,
   placeId: string,
@@ -64,9 +64,10 @@ export function resetRoutesOfPlace(
     }
     const origin = findPlace(places, route.originPlaceId);
     const destination = findPlace(places, route.destinationPlaceId);
-    // A walk may have been chosen only because it was faster, so it is decided again too.
-    return route.mode === "bike" && origin && destination
-      ? [{ ...route, ...buildDirectRoute("bike", origin, destination) }]
+    const { mode, isProposed } = route;
+    const isKept = mode === "bike" || (mode === "walk" && isProposed === false);
+    return isKept && origin && destination
+      ? [{ ...route, ...buildDirectRoute(mode, origin, destination) }]
       : [];
   }
   return {

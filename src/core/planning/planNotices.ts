@@ -1,7 +1,7 @@
 import type { AppState } from "../../models/AppState";
 import type { Plan, PlannedOccurrence } from "../../models/Plan";
 import type { ExcludedLeg, PlanNotice } from "../../models/PlanningState";
-import { getAlightingStop, getBoardingStop } from "./connections";
+import { getAlightingStop, getBoardingStop, isSelfPaced } from "./connections";
 import { findExcludedLeg } from "./selectConnection";
 
 function getNoticeTimes({
@@ -32,7 +32,7 @@ function findReason(
       getStop(previous.connection).stopName !==
       getStop(current.connection).stopName,
   );
-  if (hasOtherStop) {
+  if (hasOtherStop && !isSelfPaced(previous.connection.legs[0])) {
     return "stopChanged";
   }
   return previous.connection.departureAtMs === current.connection.departureAtMs
@@ -72,6 +72,28 @@ function buildNotice(
   );
 }
 
+/** Negative if the leave time has moved ahead. */
+export function getLeaveShiftMs({ previous, current }: PlanNotice): number {
+  return current.leaveAtMs - previous.leaveAtMs;
+}
+
+/** Without the notices of a change that has already applied to a departure. */
+function listOpenNotices(notices: PlanNotice[], nowMs: number): PlanNotice[] {
+  const pastNotices = notices.filter(
+    ({ current, reason }) =>
+      current.departureAtMs <= nowMs &&
+      (reason === "timetableChanged" || reason === "stopChanged"),
+  );
+  return notices.filter(
+    (notice) =>
+      !pastNotices.some(
+        (past) =>
+          past.reason === notice.reason &&
+          getLeaveShiftMs(past) === getLeaveShiftMs(notice),
+      ),
+  );
+}
+
 /** The notices after one appointment was replanned. One whose times no longer apply is dropped. */
 export function updateNotices(
   before: AppState,
@@ -86,6 +108,10 @@ export function updateNotices(
   const previousOccurrences = before.occurrences.filter(
     (item) => item.appointmentId === appointmentId,
   );
+  const openNotices = listOpenNotices(
+    notices.filter((notice) => notice.appointmentId === appointmentId),
+    nowMs,
+  );
   const ownNotices = after.occurrences
     .filter(
       (item) => item.appointmentId === appointmentId && item.arriveByMs > nowMs,
@@ -94,7 +120,7 @@ export function updateNotices(
       const previous = previousOccurrences.find(({ id }) => id === current.id);
       const notice =
         buildNotice(previous, current, excludedLegs, isTimetableUpdate) ??
-        notices.find(
+        openNotices.find(
           ({ occurrenceId, current: { wakeAtMs, leaveAtMs } }) =>
             occurrenceId === current.id &&
             wakeAtMs === current.plan?.wakeAtMs &&

@@ -6,6 +6,7 @@ import { formatHolidayName } from "../holidays/publicHolidays";
 import { formatDuration, formatRelativeDate } from "../i18n/format";
 import { getBerlinTime } from "../time/berlinTime";
 import { MINUTE_MS } from "../time/units";
+import { getLeaveShiftMs } from "./planNotices";
 
 // Texts that both a notification and a screen show.
 
@@ -25,12 +26,10 @@ export function formatSilence(
 
 function formatNoticeTitle(
   t: TFunction,
-  { previous, current }: PlanNotice,
+  notice: PlanNotice,
   title: string,
 ): string {
-  const shiftMin = Math.round(
-    (current.leaveAtMs - previous.leaveAtMs) / MINUTE_MS,
-  );
+  const shiftMin = Math.round(getLeaveShiftMs(notice) / MINUTE_MS);
   if (shiftMin === 0) {
     return t("planNotice.sameTime", { title });
   }

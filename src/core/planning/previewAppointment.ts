@@ -5,11 +5,11 @@ import type { Plan } from "../../models/Plan";
 import type { Route } from "../../models/Route";
 import { resolveOrNull } from "../api/resolveOrNull";
 import { refreshAppointmentHolidays } from "../holidays/schoolHolidays";
+import { isSameLocation } from "../places/placeSelectors";
 import type { AppContext } from "../state/Reconciler";
 import { findAppointment } from "./appointmentSelectors";
 import {
   chooseDayRoute,
-  isSameLocation,
   type RouteChoice,
   type RouteFailure,
 } from "./chooseRoute";

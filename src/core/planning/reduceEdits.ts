@@ -2,7 +2,7 @@ import type { Appointment } from "../../models/Appointment";
 import type { AppState } from "../../models/AppState";
 import type { Place } from "../../models/Place";
 import { mergePlannedOccurrences } from "../occurrence/mergePlannedOccurrences";
-import { findPlace } from "../places/placeSelectors";
+import { findPlace, isSameLocation } from "../places/placeSelectors";
 import type { AppEvent } from "../state/AppEvent";
 import { omitKey } from "../state/records";
 import { getBerlinDate } from "../time/berlinTime";
@@ -95,7 +95,8 @@ function deleteForecast(state: AppState, placeId: string): AppState {
 function savePlace(state: AppState, place: Place): AppState {
   const previous = findPlace(state.places, place.id);
   const places = upsertById(state.places, place);
-  if (!previous || (previous.lat === place.lat && previous.lon === place.lon)) {
+  // A corrected pin keeps the stops and the walk times, which may have been learned.
+  if (!previous || isSameLocation(previous, place)) {
     return { ...state, places };
   }
   const appointments = state.appointments.map((appointment) =>

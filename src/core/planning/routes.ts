@@ -10,6 +10,8 @@ import { MINUTE_MS } from "../time/units";
 import type { WalkTimes } from "./planFormulas";
 import { estimateTravelMin } from "./travelEstimates";
 
+type Endpoint = Pick<Place, "id" | "lat" | "lon">;
+
 export interface StopPair {
   from: RouteStop;
   to: RouteStop;
@@ -64,8 +66,8 @@ export function findBikeRoute(
 /** The stored bike route, else an estimate that applies on no weekday. */
 export function getBikeRoute(
   appointment: Appointment,
-  origin: Place,
-  destination: Place,
+  origin: Endpoint,
+  destination: Endpoint,
 ): BikeRoute {
   return (
     findBikeRoute(appointment, origin.id) ?? {
@@ -77,8 +79,8 @@ export function getBikeRoute(
 
 export function buildDirectRoute(
   mode: DirectRoute["mode"],
-  origin: Place,
-  destination: Place,
+  origin: Endpoint,
+  destination: Endpoint,
 ): DirectRoute {
   return {
     mode,

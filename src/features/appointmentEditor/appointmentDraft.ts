@@ -123,23 +123,12 @@ export function buildDraft(
   });
 }
 
-/** Names the unnamed steps, and drops the connections that were chosen for a former destination. */
-export function finalizeDraft(
+export function labelUnnamedSteps(
   t: TFunction,
   draft: Appointment,
-  saved: Appointment | undefined,
 ): Appointment {
-  const hasNewDestination =
-    draft.destinationPlaceId !== saved?.destinationPlaceId;
   return {
     ...draft,
-    ...(hasNewDestination && {
-      preferredDepartures: [],
-      dateChanges: draft.dateChanges.map((change) => ({
-        ...change,
-        departAt: null,
-      })),
-    }),
     steps: draft.steps.map((step) => ({
       ...step,
       label: getStepLabel(t, step),

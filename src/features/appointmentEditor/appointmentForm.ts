@@ -2,8 +2,7 @@ import { titleSchema } from "@startklar/api-schema/account";
 import type { ParseKeys } from "i18next";
 import { z } from "zod";
 
-import { findPlace } from "../../core/places/placeSelectors";
-import { isSameLocation } from "../../core/planning/chooseRoute";
+import { findPlace, isSameLocation } from "../../core/places/placeSelectors";
 import { toBerlinInstant } from "../../core/time/berlinTime";
 import {
   type Appointment,
@@ -121,16 +120,22 @@ export function toAppointmentFormValues(
   });
 }
 
-/** 07:30 on weekdays, to the first place that is no home. */
+/** 07:30 on weekdays, to the first place that is no home, preferably one without an appointment. */
 export function buildNewAppointmentFormValues(
   home: Place,
   places: Place[],
+  appointments: Appointment[],
 ): AppointmentFormValues {
+  const destinations = places.filter(({ kind }) => kind !== "home");
+  const destination =
+    destinations.find(({ id }) =>
+      appointments.every(({ destinationPlaceId }) => destinationPlaceId !== id),
+    ) ?? destinations[0];
   return fieldsSchema.parse({
     ...APPOINTMENT_DEFAULTS,
     title: "",
     originPlaceId: home.id,
-    destinationPlaceId: places.find(({ kind }) => kind !== "home")?.id ?? "",
+    destinationPlaceId: destination?.id ?? "",
     arriveAt: "07:30",
     weekdays: [1, 2, 3, 4, 5],
     wakeOffsetMin: DEFAULT_WAKE_OFFSET_MIN,

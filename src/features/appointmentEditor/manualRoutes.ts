@@ -17,13 +17,31 @@ function shiftTime(timeOfDay: string, offsetMin: number): string {
   );
 }
 
-/** A ride may pass midnight, so swapped times show as a ride of almost a day. */
-function isPlausibleRide({ departAt, arriveAt }: ManualRide): boolean {
+/** A ride may pass midnight, so swapped times give almost a day. */
+function getRideDurationMs({ departAt, arriveAt }: ManualRide): number {
   const differenceMs =
     toBerlinInstant(REFERENCE_DATE, arriveAt) -
     toBerlinInstant(REFERENCE_DATE, departAt);
-  const durationMs = (differenceMs + DAY_MS) % DAY_MS;
+  return (differenceMs + DAY_MS) % DAY_MS;
+}
+
+function isPlausibleRide(ride: ManualRide): boolean {
+  const durationMs = getRideDurationMs(ride);
   return durationMs > 0 && durationMs <= MAX_RIDE_DURATION_MS;
+}
+
+/** The arrival moves along only if it no longer fits `departAt`. */
+export function changeRideDeparture(
+  ride: ManualRide,
+  departAt: string,
+): ManualRide {
+  const changedRide = { ...ride, departAt };
+  return isPlausibleRide(ride) && !isPlausibleRide(changedRide)
+    ? {
+        departAt,
+        arriveAt: shiftTime(departAt, getRideDurationMs(ride) / MINUTE_MS),
+      }
+    : changedRide;
 }
 
 export function hasImplausibleRide(route: Route): boolean {

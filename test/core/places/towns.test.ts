@@ -63,12 +63,16 @@ test("a position far outside Germany has no nearest town", () => {
   expect(findNearestTown({ lat: 48.857, lon: 2.352 })).toBeUndefined();
 });
 
-test.each(["München", "muenchen", "MÜNCH", "Leopoldstraße 5, 80802 München"])(
-  "%s finds München first",
-  (text) => {
-    expect(listNames(text)[0]).toBe("München");
-  },
-);
+test.each([
+  "München",
+  "muenchen",
+  "Munchen",
+  "Mu\u0308nchen",
+  "MÜNCH",
+  "Leopoldstraße 5, 80802 München",
+])("%s finds München first", (text) => {
+  expect(listNames(text)[0]).toBe("München");
+});
 
 test("towns rank by size, or by distance where a position is given", () => {
   expect(listNames("Frankf")[0]).toBe("Frankfurt am Main");

@@ -61,3 +61,47 @@ describe("cycling on Tuesdays", () => {
     expect(route.durationMin).toBeGreaterThan(30);
   });
 });
+
+describe("leaving the bike at home on one date, when all days go by bike", () => {
+  const BIKE_TIMES = "06:28 07:08 07:10 07:25";
+
+  function startCycling() {
+    const route = {
+      mode: "bike",
+      originPlaceId: "home",
+      destinationPlaceId: "school",
+      durationMin: 15,
+    };
+    return startPlanning({
+      appointments: [buildAppointment({ routes: [route] })],
+    });
+  }
+
+  test("plans the bus for that date only", async () => {
+    const app = await startCycling();
+
+    await app.changeDate({ isByBike: false });
+
+    expect([app.getTimes(), app.getTimes("2027-01-19")]).toEqual([
+      USUAL_TIMES,
+      BIKE_TIMES,
+    ]);
+  });
+
+  test("offline keeps the alarms, and announces the bus when the network returns", async () => {
+    const app = await startCycling();
+    await app.setOnline(false);
+
+    await app.changeDate({ isByBike: false });
+    expect([app.getTimes(), app.getOccurrence().plan.isConfirmed]).toEqual([
+      BIKE_TIMES,
+      false,
+    ]);
+
+    await app.setOnline(true);
+    expect(app.getTimes()).toBe(USUAL_TIMES);
+    expect(app.device.notifications.delivered).toMatchObject([
+      { title: expect.stringMatching(/15\sMin\. früher los/) },
+    ]);
+  });
+});

@@ -336,6 +336,47 @@ describe("places", () => {
     ]);
   });
 
+  test("moving a place keeps the user's choice to walk", async () => {
+    const app = await startWith({
+      routes: [
+        { ...ROUTE_ENDS, mode: "walk", durationMin: 70, isProposed: false },
+      ],
+    });
+
+    await app.dispatch({
+      type: "placeSaved",
+      place: { ...SECOND_HOME, id: "home" },
+    });
+
+    expect(app.getState().appointments[0].routes).toMatchObject([
+      { mode: "walk", durationMin: 49 },
+    ]);
+  });
+
+  test("correcting a pin by 20 m keeps the route", async () => {
+    const app = await startPlanning();
+
+    await app.dispatch({
+      type: "placeSaved",
+      place: buildHome({ lat: SAMPLE_PLACES.home.lat + 0.00018 }),
+    });
+
+    expect(app.getState().appointments[0].routes).toEqual([
+      buildTransitRoute(),
+    ]);
+  });
+
+  test("no request holds a position of a place with more than two decimals", async () => {
+    const app = await startWith({ routes: [] });
+
+    const degrees = app.device.network.requests.flatMap(
+      ({ path }) => path.match(/(?<=[?&](lat|lon)=)[^&]+/g) ?? [],
+    );
+    expect(degrees).toEqual(
+      Array(6).fill(expect.stringMatching(/^\d+(\.\d\d?)?$/)),
+    );
+  });
+
   test("renaming a place keeps the route", async () => {
     const app = await startPlanning();
 

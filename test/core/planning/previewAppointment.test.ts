@@ -10,7 +10,7 @@ import {
 } from "../../fixtures/planningFixtures";
 import { formatTimes, startPlanning, USUAL_TIMES } from "./startPlanning";
 
-async function preview({
+async function previewDraft({
   home = SAMPLE_PLACES.home,
   school = SAMPLE_PLACES.school,
   draft = {},
@@ -30,7 +30,7 @@ async function preview({
 }
 
 test("chooses the stop pair with the latest leave time", async () => {
-  const { outcome, date, plan, route } = await preview({});
+  const { outcome, date, plan, route } = await previewDraft({});
 
   expect([outcome, date, formatTimes(plan)]).toEqual([
     "onTime",
@@ -46,14 +46,16 @@ test("chooses the stop pair with the latest leave time", async () => {
 });
 
 test("walks where walking is faster", async () => {
-  const { route, plan } = await preview({ school: SAMPLE_PLACES.musicSchool });
+  const { route, plan } = await previewDraft({
+    school: SAMPLE_PLACES.musicSchool,
+  });
 
   expect(route).toMatchObject({ mode: "walk", durationMin: 8 });
   expect(formatTimes(plan)).toBe("06:35 07:15 07:17 07:25");
 });
 
 test("starts with the next reachable date", async () => {
-  const { date } = await preview({
+  const { date } = await previewDraft({
     nowMs: toBerlinInstant(SCHOOL_DATE, "06:55"),
   });
 
@@ -61,7 +63,7 @@ test("starts with the next reachable date", async () => {
 });
 
 test("offers the earliest late connection if none is on time", async () => {
-  const { outcome, plan } = await preview({
+  const { outcome, plan } = await previewDraft({
     home: SAMPLE_PLACES.farmHome,
     draft: { arriveAt: "07:10" },
   });
@@ -73,7 +75,7 @@ test("offers the earliest late connection if none is on time", async () => {
 });
 
 test("plans a date beyond the timetable from the same weekday, unconfirmed", async () => {
-  const { plan } = await preview({
+  const { plan } = await previewDraft({
     draft: { weekdays: [], oneOffDate: "2028-07-04" },
   });
 
@@ -100,11 +102,11 @@ test.each([
     { draft: { weekdays: [], oneOffDate: "2027-01-11" } },
   ],
 ])("reports %j", async (expected, options) => {
-  expect(await preview(options)).toEqual(expected);
+  expect(await previewDraft(options)).toEqual(expected);
 });
 
 test("among stop pairs that leave together, a transfer beats a long walk", async () => {
-  const { plan } = await preview({
+  const { plan } = await previewDraft({
     home: SAMPLE_PLACES.villageHome,
     school: SAMPLE_PLACES.sportsGround,
     draft: { arriveAt: "17:10" },

@@ -227,6 +227,17 @@ describe("notices", () => {
     ]).toEqual([USUAL_TIMES, "Schule: 10 Min. später los"]);
   });
 
+  test("those of a timetable change end after the first trip at the new times", async () => {
+    const app = await startWithChangedTimetable();
+    await app.restart();
+    await app.setTime("05:30");
+    expect(app.getState().planning.notices).not.toEqual([]);
+
+    await app.setTime("04:00", "2027-01-13");
+
+    expect(app.getState().planning.notices).toEqual([]);
+  });
+
   test("the user's own edit causes none", async () => {
     const app = await startPlanning();
 

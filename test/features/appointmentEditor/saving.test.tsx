@@ -1,8 +1,13 @@
+import { changePlace } from "../../../dev/examples/changePlace";
 import {
   saveSchoolExample,
   saveTrainingExample,
 } from "../../../dev/examples/schoolExample";
-import { openNewAppointment, openSavedAppointment } from "./openEditor";
+import {
+  getLeaveTime,
+  openNewAppointment,
+  openSavedAppointment,
+} from "./openEditor";
 
 test("a missing destination is explained", async () => {
   const app = await openNewAppointment(({ dispatcher }) =>
@@ -199,4 +204,42 @@ describe("after the next date was cancelled", () => {
       "planned",
     ]);
   });
+});
+
+describe("a connection that was chosen for one date", () => {
+  function chooseDeparture({ dispatcher }) {
+    return dispatcher.dispatch({
+      type: "dateChanged",
+      appointmentId: "lessons",
+      date: "2027-01-12",
+      changes: { departAt: "06:41" },
+    });
+  }
+
+  test("is discarded when the arrival time changes", async () => {
+    const app = await openSavedAppointment({}, chooseDeparture);
+
+    await app.changeTime("Da sein um 07:30", "07:00");
+    await app.saveAppointment();
+
+    expect(getLeaveTime(app.getPlan("2027-01-12"))).toBe("06:13");
+  });
+
+  test("stays when only the title changes", async () => {
+    const app = await openSavedAppointment({}, chooseDeparture);
+
+    await app.typeText("Name des Termins", "Unterricht");
+    await app.saveAppointment();
+
+    expect(getLeaveTime(app.getPlan("2027-01-12"))).toBe("06:33");
+  });
+});
+
+test("a further appointment proposes the place that has none", async () => {
+  const app = await openNewAppointment(async (runtime) => {
+    await saveSchoolExample(runtime);
+    await changePlace(runtime, "school", { id: "pool", name: "Hallenbad" });
+  });
+
+  expect(app.screen.getByRole("radio", { name: "Hallenbad" })).toBeChecked();
 });

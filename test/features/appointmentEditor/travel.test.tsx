@@ -161,6 +161,19 @@ test("a single weekday goes by bike, with its own duration", async () => {
   expect(getLeaveTime(app.getPlan("2027-01-13"))).toBe("07:01");
 });
 
+test("the duration of the bike days stays when all days go by bike", async () => {
+  const app = await openSavedAppointment({
+    bikeRoutes: [{ ...BY_BIKE.routes[0], durationMin: 14, weekdays: [3] }],
+  });
+
+  await app.press(TRAVEL_ROW);
+  await app.press("Fahrrad", "radio");
+
+  expect((await finishAndSave(app)).routes).toMatchObject([
+    { mode: "bike", durationMin: 14 },
+  ]);
+});
+
 describe("when the time of a saved appointment changes", () => {
   /** The planner would choose Lindenplatz, to which this user has learned to walk in 5 minutes. */
   async function changeTime(isProposed) {
@@ -234,6 +247,30 @@ describe("a connection typed in by hand", () => {
 
     expect((await finishAndSave(app)).routes).toMatchObject([
       { routeName: "Schulbus" },
+    ]);
+  });
+
+  test("keeps its duration when the departure passes the arrival", async () => {
+    const app = await openManualRoute();
+
+    await app.changeTime("Abfahrt 07:00", "07:40");
+
+    expect((await finishAndSave(app)).routes[0].rides).toEqual([
+      { departAt: "07:40", arriveAt: "08:00" },
+    ]);
+  });
+
+  test("drops the spaces around its names", async () => {
+    const app = await openManualRoute();
+
+    await app.typeText(/^Linie/, " 62 ");
+    await app.typeText(/^Einsteigen/, " ");
+    await finishAndSave(app);
+
+    const [leg] = app.getPlan("2027-01-12").connection.legs;
+    expect([leg.routeName, leg.stopTimes[0].stopName]).toEqual([
+      "62",
+      "Zuhause",
     ]);
   });
 

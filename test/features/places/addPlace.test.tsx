@@ -51,6 +51,18 @@ describe("search", () => {
     ).toBeTruthy();
   });
 
+  test("the proposed federal state can be rejected", async () => {
+    const app = await openNewHome();
+    await app.typeText(SEARCH_LABEL, "Ahornweg 12");
+    await app.press(/^Ahornweg 12/);
+
+    await app.press("Nein");
+    await app.press("Bremen", "radio");
+    await app.press("Ja, speichern");
+
+    expect(app.getState().places).toMatchObject([{ federalState: "HB" }]);
+  });
+
   test("quick typing sends one request, with the rounded position of Home", async () => {
     const app = await openNewPlace();
 

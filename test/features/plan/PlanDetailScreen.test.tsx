@@ -204,13 +204,13 @@ describe("changing one date", () => {
     const app = await openPlan();
 
     await app.press("Diesen Tag ändern");
-    await app.press("Mit dem Rad");
+    await app.press(/^Mit dem Rad/);
     expect(listLeaveTimes(app)).toEqual(["07:02", "06:53"]);
     expect(app.screen.getByText(/Regenjacke/)).toBeVisible();
 
     await app.world.settle(() => app.device.network.setOnline(false));
     await app.press("Diesen Tag ändern");
-    await app.press("Ohne Rad");
+    await app.press(/^Ohne Rad/);
     expect(listLeaveTimes(app)).toEqual(["06:53", "06:53"]);
   });
 
@@ -281,6 +281,18 @@ describe("another connection", () => {
       expect(listLeaveTimes(app)).toEqual(["06:53", "06:53"]);
     },
   );
+});
+
+test("the switch for the other days applies to a connection that is already chosen", async () => {
+  const app = await openPlan();
+  await app.press(/Andere Verbindung/);
+  await app.press(/06:41 · Bus\s62/, "radio");
+  await app.press(/Andere Verbindung/);
+
+  await app.press(/Auch an den anderen Tagen/, "switch");
+  expect(listLeaveTimes(app)).toEqual(["06:33", "06:33"]);
+  await app.press(/Auch an den anderen Tagen/, "switch");
+  expect(listLeaveTimes(app)).toEqual(["06:33", "06:53"]);
 });
 
 describe("quick stop", () => {

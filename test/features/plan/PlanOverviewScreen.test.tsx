@@ -4,7 +4,6 @@ import {
   saveSchoolExample,
   saveTrainingExample,
 } from "../../../dev/examples/schoolExample";
-import { DateRangePickerDialog } from "../../../src/components/DatePickerDialog";
 import { renderApp } from "../../support/renderApp";
 
 const PAUSE = { startDate: "2027-01-13", endDate: "2027-01-14" };
@@ -17,16 +16,11 @@ async function openOverview(overrides = {}) {
   return app;
 }
 
-/** The calendar draws its days only after a native layout. */
 async function pickPause(app) {
   await app.press(/Pause eintragen/);
-  await app.world.settle(() =>
-    fireEvent(
-      app.screen.UNSAFE_getByType(DateRangePickerDialog),
-      "confirm",
-      PAUSE,
-    ),
-  );
+  await app.press(/ 13\.\sJan/, "checkbox");
+  await app.press(/ 14\.\sJan/, "checkbox");
+  await app.press("Fertig");
 }
 
 test("shows each day's times, and opens its plan", async () => {

@@ -15,7 +15,7 @@ import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import type { Appointment } from "../../../models/Appointment";
 import { SharingSection } from "../../family/components/SharingSection";
 import type { AddedPlace } from "../AddedPlace";
-import { type AppointmentBase, finalizeDraft } from "../appointmentDraft";
+import { type AppointmentBase, labelUnnamedSteps } from "../appointmentDraft";
 import type { AppointmentFormValues } from "../appointmentForm";
 import { useAppointmentActions } from "../hooks/useAppointmentActions";
 import { useAppointmentForm } from "../hooks/useAppointmentForm";
@@ -48,7 +48,7 @@ export function AppointmentEditor({
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { form, draft, onChange, firstProblem, getErrorMessage } =
-    useAppointmentForm(base, defaultValues);
+    useAppointmentForm(base, saved, defaultValues);
   const { isDirty, isSubmitting } = form.formState;
   const preview = usePlanPreview(firstProblem ? null : draft);
   const { isFinished, saveAppointment, deleteAppointment } =
@@ -67,10 +67,9 @@ export function AppointmentEditor({
 
   const submitForm = form.handleSubmit(() =>
     saveAppointment(
-      finalizeDraft(
+      labelUnnamedSteps(
         t,
         preview.route ? setRoute(draft, preview.route) : draft,
-        saved,
       ),
     ),
   );

@@ -12,6 +12,7 @@ import { SectionLabel } from "../../../components/SectionLabel";
 import type { ManualRoute } from "../../../models/Route";
 import {
   buildNextRide,
+  changeRideDeparture,
   hasImplausibleRide,
   type ManualRide,
 } from "../manualRoutes";
@@ -59,7 +60,9 @@ export function ManualRides({
             <TimeButton
               label={t("editor.travel.departAt")}
               value={ride.departAt}
-              onChange={(departAt) => changeRide(ride, { departAt })}
+              onChange={(departAt) =>
+                changeRide(ride, changeRideDeparture(ride, departAt))
+              }
             />
             <Icon
               name="arrow-right"

@@ -59,7 +59,7 @@ export function ManualRouteFields({
           defaultValue={route[name]}
           maxLength={maxLength}
           returnKeyType="done"
-          onChangeText={(text) => onChange({ ...route, [name]: text })}
+          onChangeText={(text) => onChange({ ...route, [name]: text.trim() })}
         />
       ))}
     </>

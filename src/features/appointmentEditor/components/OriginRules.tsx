@@ -12,6 +12,7 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { formatWeekday } from "../../../core/i18n/format";
 import { findPlace } from "../../../core/places/placeSelectors";
+import { useBackPress } from "../../../hooks/useBackPress";
 import { toPlaceOption } from "../../places/toPlaceOption";
 import {
   changeWeekdayOverride,
@@ -34,6 +35,7 @@ export function OriginRules({
     ({ id }) => id !== draft.destinationPlaceId,
   );
   const [editedWeekday, setEditedWeekday] = useState<number | null>(null);
+  useBackPress(editedWeekday !== null, () => setEditedWeekday(null));
   const [otherOrigin, ...furtherOrigins] = origins
     .filter(({ id }) => id !== draft.originPlaceId)
     .sort(

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
-import { AppText } from "../../../components/AppText";
 import { Icon, type IconName } from "../../../components/Icon";
+import { LiveText } from "../../../components/LiveText";
 
 interface PreviewMessageProps {
   icon: IconName;
@@ -18,11 +18,11 @@ export function PreviewMessage({
 }: PreviewMessageProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View aria-live="polite" style={styles.line}>
+    <View style={styles.line}>
       <Icon name={icon} size={20} color={colors.onSurfaceVariant} />
-      <AppText variant="caption" isMuted>
+      <LiveText variant="caption" isMuted>
         {message}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

@@ -19,6 +19,7 @@ import {
 } from "../../../core/planning/planFormulas";
 import type { AppointmentPreview } from "../../../core/planning/previewAppointment";
 import { getBerlinTime } from "../../../core/time/berlinTime";
+import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 import type { Appointment } from "../../../models/Appointment";
 
 interface PreviewTimesProps {
@@ -34,7 +35,7 @@ function LabelledTime({
   timeMs: number;
 }): ReactElement {
   return (
-    <AppText>
+    <AppText variant="caption">
       {`${label} `}
       <AppText variant="bodyBold" isTabular>
         {getBerlinTime(timeMs)}
@@ -62,6 +63,9 @@ export function PreviewTimes({
       ? formatBufferMinutes(t, getBufferMin(arriveByMs, arriveEstimateMs))
       : t("editor.preview.unconfirmed"),
   ];
+  useLiveRegionFallback(
+    `${t("appointments.leaveAt")} ${getBerlinTime(leaveAtMs)}`,
+  );
 
   return (
     <View accessible aria-live="polite" style={styles.lines}>
@@ -94,8 +98,13 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "center",
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: 2,
   },
-  ride: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 6 },
+  ride: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+  },
 });

@@ -34,16 +34,21 @@ export function RoutineRows({
   const { t } = useTranslation();
   const places = useAtomValue(placesAtom);
   const { steps, wakeMode } = draft;
-  const originNames = listOriginPlaceIds({ ...draft, dateChanges: [] })
+  const originPlaceIds = listOriginPlaceIds({ ...draft, dateChanges: [] });
+  const originNames = originPlaceIds
     .map((placeId) => findPlace(places, placeId)?.name)
     .join(", ");
 
   const mode =
     (previewRoute ?? findRoute(draft, draft.originPlaceId))?.mode ?? "transit";
-  const hasBikeDays = draft.bikeRoutes.some(
-    ({ weekdays }) => weekdays.length > 0,
-  );
-  const modes = new Set<Route["mode"]>(hasBikeDays ? [mode, "bike"] : [mode]);
+  const bikeWeekdays = draft.bikeRoutes.flatMap(({ weekdays }) => weekdays);
+  const hasOnlyBikeDays =
+    bikeWeekdays.length > 0 &&
+    bikeWeekdays.length === draft.weekdays.length * originPlaceIds.length;
+  const modes = new Set<Route["mode"]>(hasOnlyBikeDays ? [] : [mode]);
+  if (bikeWeekdays.length > 0) {
+    modes.add("bike");
+  }
 
   return (
     <RowGroup>

@@ -12,6 +12,7 @@ import { SectionLabel } from "../../../components/SectionLabel";
 import { formatDuration } from "../../../core/i18n/format";
 import { sumStepDurationsMin } from "../../../core/planning/planFormulas";
 import { createId } from "../../../core/platform/createId";
+import { useBackPress } from "../../../hooks/useBackPress";
 import { type StepKind, stepKindSchema } from "../../../models/Step";
 import type { SectionProps } from "../SectionProps";
 import { buildTemplateStep, insertStep, moveStep } from "../stepTemplates";
@@ -33,6 +34,7 @@ export function StepsEditor({
   const offeredKinds = stepKindSchema.options.filter(
     (kind) => kind === "other" || steps.every((step) => step.kind !== kind),
   );
+  useBackPress(editedStep !== undefined, () => setEditedStepId(null));
 
   function addStep(kind: StepKind): void {
     const step = buildTemplateStep(t, kind, createId(random));

@@ -11,6 +11,7 @@ import { Skeleton } from "../../../components/Skeleton";
 import { formatDuration } from "../../../core/i18n/format";
 import { chooseStop } from "../../../core/planning/chooseRoute";
 import { useAsyncValue } from "../../../hooks/useAsyncValue";
+import { useBackPress } from "../../../hooks/useBackPress";
 import type { TransitRoute } from "../../../models/Route";
 import { listOfferedStops } from "../transitRoutes";
 
@@ -30,6 +31,7 @@ export function StopFields({
 }: StopFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
+  useBackPress(isChoosing, () => setIsChoosing(false));
   const nearby = useAsyncValue(listOfferedStops, isChoosing ? placeId : null);
   const [chosenStop] = stops;
   // The route's own stops may carry walk times that the user has corrected.

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { currentMinuteMsAtom } from "../../../atoms/timeAtoms";
+import { discardOutdatedDepartures } from "../../../core/planning/appointmentEdits";
 import type { Appointment } from "../../../models/Appointment";
 import { type AppointmentBase, buildDraft } from "../appointmentDraft";
 import {
@@ -30,6 +31,7 @@ interface AppointmentForm extends DraftProps {
 
 export function useAppointmentForm(
   base: AppointmentBase,
+  saved: Appointment | undefined,
   defaultValues: AppointmentFormValues,
 ): AppointmentForm {
   const { t } = useTranslation();
@@ -44,7 +46,8 @@ export function useAppointmentForm(
   });
   const { setValue } = form;
   const { isSubmitted } = form.formState;
-  const draft = buildDraft(t, base, form.watch(), places);
+  const edited = buildDraft(t, base, form.watch(), places);
+  const draft = saved ? discardOutdatedDepartures(edited, saved) : edited;
   const problems = listFormProblems(draft, places, nowMs);
 
   const onChange = useCallback<DraftProps["onChange"]>(

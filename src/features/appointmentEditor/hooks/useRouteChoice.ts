@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import {
   buildDirectRoute,
   findRoute,
+  getBikeRoute,
   upsertRoute,
 } from "../../../core/planning/routes";
 import { useAsyncValue } from "../../../hooks/useAsyncValue";
@@ -80,12 +81,19 @@ export function useRouteChoice({
   }
 
   function buildRoute(mode: Route["mode"]): Route | undefined {
-    if (mode === "transit") {
-      return undefined;
+    switch (mode) {
+      case "transit":
+        return undefined;
+      case "manual":
+        return buildManualRoute(draft);
+      case "walk":
+        return buildDirectRoute(mode, origin, destination);
+      case "bike":
+        return {
+          ...buildDirectRoute(mode, origin, destination),
+          durationMin: getBikeRoute(draft, origin, destination).durationMin,
+        };
     }
-    return mode === "manual"
-      ? buildManualRoute(draft)
-      : buildDirectRoute(mode, origin, destination);
   }
 
   function changeMode(mode: Route["mode"]): void {

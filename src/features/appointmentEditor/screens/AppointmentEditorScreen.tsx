@@ -38,7 +38,8 @@ export function AppointmentEditorScreen({
   );
   const home = findHome(places);
   const defaultValues =
-    savedValues ?? (home && buildNewAppointmentFormValues(home, places));
+    savedValues ??
+    (home && buildNewAppointmentFormValues(home, places, appointments));
 
   if (!defaultValues) {
     return (

@@ -8,8 +8,8 @@ import { Card } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
-import { TimeText } from "../../../components/TimeText";
 import { formatDate, formatWeekdays } from "../../../core/i18n/format";
+import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { Appointment } from "../../../models/Appointment";
 import type { Occurrence } from "../../../models/Occurrence";
 import type { PlaceKind } from "../../../models/Place";
@@ -34,6 +34,8 @@ export function AppointmentCard({
   const repetition =
     oneOffDate === null ? formatWeekdays(t, weekdays) : t("appointments.once");
   const date = nextOccurrence?.date ?? oneOffDate;
+  const leaveTime =
+    nextOccurrence?.plan && getBerlinTime(nextOccurrence.plan.leaveAtMs);
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -41,8 +43,14 @@ export function AppointmentCard({
       <View style={styles.content}>
         <View style={styles.line}>
           <AppText variant="subtitle">{title}</AppText>
-          {nextOccurrence?.plan && (
-            <TimeText timeMs={nextOccurrence.plan.leaveAtMs} variant="title" />
+          {leaveTime && (
+            <AppText
+              variant="title"
+              isTabular
+              aria-label={`${t("appointments.leaveAt")} ${leaveTime}`}
+            >
+              {leaveTime}
+            </AppText>
           )}
         </View>
         <View style={styles.line}>

@@ -12,7 +12,15 @@ import { Icon } from "../../../components/Icon";
 import { LEG_MODE_ICONS } from "../../../components/icons";
 import { TimeText } from "../../../components/TimeText";
 import { useLeaveWeather } from "../../../components/useLeaveWeather";
-import { formatLine, formatRelativeDate } from "../../../core/i18n/format";
+import {
+  formatDuration,
+  formatLine,
+  formatRelativeDate,
+} from "../../../core/i18n/format";
+import {
+  getLegDurationMin,
+  isSelfPaced,
+} from "../../../core/planning/connections";
 import { getBufferMin } from "../../../core/planning/planFormulas";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
@@ -47,30 +55,30 @@ export function NextPlanCard({
 
   return (
     <Card isMain backgroundColor={hero} onPress={onPress} style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="bodyStrong" color={onHero}>
-          {t("appointments.nextTitle", {
-            date: formatRelativeDate(t, date, today),
-            title,
-            time: getBerlinTime(arriveByMs),
-          })}
-        </AppText>
-        {weather && (
-          <View
-            accessible
-            role="img"
-            aria-label={weather.summary}
-            style={styles.weather}
-          >
-            <Icon name={weather.icon} size={20} color={onHero} />
-            <AppText color={onHero} isTabular>
-              {weather.temperatureCelsius}°
-            </AppText>
-          </View>
-        )}
-      </View>
+      <AppText variant="bodyStrong" color={onHero}>
+        {t("appointments.nextTitle", {
+          date: formatRelativeDate(t, date, today),
+          title,
+          time: getBerlinTime(arriveByMs),
+        })}
+      </AppText>
       <View>
-        <AppText color={onHero}>{t("appointments.leaveAt")}</AppText>
+        <View style={styles.labelLine}>
+          <AppText color={onHero}>{t("appointments.leaveAt")}</AppText>
+          {weather && (
+            <View
+              accessible
+              role="img"
+              aria-label={weather.summary}
+              style={styles.weather}
+            >
+              <Icon name={weather.icon} size={20} color={onHero} />
+              <AppText color={onHero} isTabular>
+                {weather.temperatureCelsius}°
+              </AppText>
+            </View>
+          )}
+        </View>
         <View style={styles.leaveLine}>
           <TimeText timeMs={plan.leaveAtMs} variant="hero" color={onHero} />
           {showsMinutes ? (
@@ -83,17 +91,21 @@ export function NextPlanCard({
       <View style={styles.tiles}>
         <TimeTile
           icon={WAKE_MODE_ICONS[wakeMode]}
-          timeMs={plan.wakeAtMs}
+          value={getBerlinTime(plan.wakeAtMs)}
           label={t(`appointments.wake.${wakeMode}`)}
         />
         <TimeTile
           icon={LEG_MODE_ICONS[firstLeg.mode]}
-          timeMs={firstLeg.departureAtMs}
+          value={
+            isSelfPaced(firstLeg)
+              ? formatDuration(t, getLegDurationMin(firstLeg))
+              : getBerlinTime(firstLeg.departureAtMs)
+          }
           label={formatLine(t, firstLeg)}
         />
         <TimeTile
           icon="flag-checkered"
-          timeMs={arrivalMs}
+          value={getBerlinTime(arrivalMs)}
           label={t("appointments.arrival")}
         />
       </View>
@@ -103,9 +115,9 @@ export function NextPlanCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.lg },
-  header: {
+  labelLine: {
     flexDirection: "row",
-    alignItems: "flex-start",
+    alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.md,
   },

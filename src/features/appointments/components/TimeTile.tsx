@@ -5,22 +5,24 @@ import { radii, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
 import { Icon, type IconName } from "../../../components/Icon";
-import { TimeText } from "../../../components/TimeText";
 
 interface TimeTileProps {
   icon: IconName;
-  timeMs: number;
+  /** A time of day or a duration. */
+  value: string;
   label: string;
 }
 
 /** One of the small times on the main card. */
-export function TimeTile({ icon, timeMs, label }: TimeTileProps): ReactElement {
+export function TimeTile({ icon, value, label }: TimeTileProps): ReactElement {
   const { onHero } = useAppTheme().colors;
   return (
     <View style={styles.tile}>
       <View style={styles.time}>
         <Icon name={icon} size={16} color={onHero} />
-        <TimeText timeMs={timeMs} color={onHero} />
+        <AppText variant="bodyBold" color={onHero} isTabular>
+          {value}
+        </AppText>
       </View>
       <AppText variant="caption" color={onHero}>
         {label}

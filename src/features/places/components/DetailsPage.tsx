@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { appointmentsAtom, placesAtom } from "../../../atoms/stateAtoms";
-import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { ChoiceTiles } from "../../../components/ChoiceTiles";
@@ -22,6 +21,7 @@ import { type Place, placeKindSchema } from "../../../models/Place";
 import { describePlaceDeletion } from "../describePlaceDeletion";
 import type { PlaceForm } from "../hooks/usePlaceForm";
 import { MAX_PLACE_NAME_LENGTH } from "../placeForm";
+import { FederalStateQuestion } from "./FederalStateQuestion";
 import { HolidayRegionFields } from "./HolidayRegionFields";
 
 interface DetailsPageProps {
@@ -49,14 +49,17 @@ export function DetailsPage({
   const { kind, location, region } = values;
   const { errors, isSubmitting } = form.formState;
   const isHome = kind === "home";
-  // The footer asks, since the field can be scrolled out of view and a wrong state silences a school day.
-  const unconfirmedState =
-    isHome && region.federalState !== savedPlace?.federalState
-      ? region.federalState
-      : null;
+  const isStateUnconfirmed =
+    isHome &&
+    !isLocating &&
+    (!region.federalState || region.federalState !== savedPlace?.federalState);
   const saveButton = (
     <Button
-      label={t(unconfirmedState ? "placeEditor.confirmAndSave" : "common.save")}
+      label={t(
+        isStateUnconfirmed && region.federalState
+          ? "placeEditor.confirmAndSave"
+          : "common.save",
+      )}
       isLoading={isSubmitting || isLocating}
       onPress={onSave}
     />
@@ -69,12 +72,8 @@ export function DetailsPage({
       isFooterRaised
       footer={
         <>
-          {unconfirmedState && (
-            <AppText variant="bodyStrong" isCentered>
-              {t("placeEditor.confirmState", {
-                state: t(`federalState.${unconfirmedState}`),
-              })}
-            </AppText>
+          {isStateUnconfirmed && (
+            <FederalStateQuestion value={region} onChange={changeRegion} />
           )}
           <FieldError
             message={

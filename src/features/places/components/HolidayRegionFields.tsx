@@ -1,4 +1,3 @@
-import { FEDERAL_STATES } from "@startklar/api-schema/public";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +5,6 @@ import { RadioList } from "../../../components/RadioList";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
-import { Sheet } from "../../../components/Sheet";
 import { SwitchRow } from "../../../components/SwitchRow";
 import {
   type HolidayRegion,
@@ -19,6 +17,7 @@ import {
   MUNICIPAL_HOLIDAY_NAMES,
 } from "../../../core/holidays/publicHolidays";
 import type { MunicipalHoliday } from "../../../models/Place";
+import { FederalStateSheet } from "./FederalStateSheet";
 
 interface HolidayRegionFieldsProps {
   value: HolidayRegion;
@@ -37,10 +36,6 @@ export function HolidayRegionFields({
   const offeredHolidays =
     federalState && MUNICIPAL_HOLIDAYS_BY_STATE[federalState];
   const offeredGroups = federalState && SCHOOL_GROUPS_BY_STATE[federalState];
-  const stateOptions = FEDERAL_STATES.map((code) => ({
-    value: code,
-    label: t(`federalState.${code}`),
-  })).sort((first, second) => first.label.localeCompare(second.label));
 
   function changeRegion(changes: Partial<HolidayRegion>): void {
     onChange(restrictHolidayRegion({ ...value, ...changes }));
@@ -97,21 +92,13 @@ export function HolidayRegionFields({
           />
         </>
       )}
-      <Sheet
-        isVisible={isChoosingState}
-        title={t("holidayRegion.federalState")}
-        onClose={() => setIsChoosingState(false)}
-      >
-        <RadioList
-          label={t("holidayRegion.federalState")}
-          options={stateOptions}
-          value={federalState}
-          onChange={(code) => {
-            setIsChoosingState(false);
-            changeRegion({ federalState: code });
-          }}
+      {isChoosingState && (
+        <FederalStateSheet
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsChoosingState(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

@@ -46,23 +46,42 @@ export function ConnectionChoice({
     occurrence,
   );
   const { appointmentId, arriveByMs, date, plan } = occurrence;
+  const plannedDepartAt = getBerlinTime(plan.connection.departureAtMs);
   const hasChoice = resolveDateRules(appointment, date).departAt !== null;
   const hasDateChoice = Boolean(findDateChange(appointment, date)?.departAt);
   const [isForEveryDate, setIsForEveryDate] = useState(
     hasChoice && !hasDateChoice,
   );
 
-  async function saveChoice(
+  function dispatchChoice(
     departAt: string | null,
     appliesToEveryDate: boolean,
-  ): Promise<void> {
-    const isSaved = await dispatchEvent(
+  ): Promise<boolean> {
+    return dispatchEvent(
       appliesToEveryDate
         ? { type: "departurePreferred", appointmentId, date, departAt }
         : { type: "dateChanged", appointmentId, date, changes: { departAt } },
     );
-    if (isSaved) {
+  }
+
+  async function saveChoice(
+    departAt: string | null,
+    appliesToEveryDate: boolean,
+  ): Promise<void> {
+    if (await dispatchChoice(departAt, appliesToEveryDate)) {
       onDone();
+    }
+  }
+
+  /** Applies at once to a connection that is already chosen. */
+  async function changeScope(appliesToEveryDate: boolean): Promise<void> {
+    setIsForEveryDate(appliesToEveryDate);
+    if (!hasChoice) {
+      return;
+    }
+    await dispatchChoice(appliesToEveryDate ? plannedDepartAt : null, true);
+    if (!appliesToEveryDate) {
+      await dispatchChoice(plannedDepartAt, false);
     }
   }
 
@@ -105,14 +124,14 @@ export function ConnectionChoice({
               time: getBerlinTime(arriveByMs),
             })}
             value={isForEveryDate}
-            onChange={setIsForEveryDate}
+            onChange={changeScope}
           />
         </RowGroup>
       )}
       <RadioList
         label={t("plan.otherConnection")}
         options={connections.map(buildOption)}
-        value={getBerlinTime(plan.connection.departureAtMs)}
+        value={plannedDepartAt}
         onChange={(departAt) => saveChoice(departAt, isForEveryDate)}
       />
       {hasChoice && (

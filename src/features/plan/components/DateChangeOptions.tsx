@@ -12,7 +12,7 @@ import {
   NO_DATE_CHANGE,
 } from "../../../core/planning/appointmentEdits";
 import { findDateChange } from "../../../core/planning/appointmentSelectors";
-import { findRoute, listOriginPlaceIds } from "../../../core/planning/routes";
+import { listOriginPlaceIds } from "../../../core/planning/routes";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
 import {
   getBerlinDate,
@@ -22,6 +22,7 @@ import {
 import { MINUTE_MS } from "../../../core/time/units";
 import type { Appointment, DateChange } from "../../../models/Appointment";
 import type { Occurrence } from "../../../models/Occurrence";
+import { BikeChangeRow } from "./BikeChangeRow";
 
 const LESSON_MIN = 45;
 const POSTPONEMENT_MIN = 30;
@@ -50,8 +51,6 @@ export function DateChangeOptions({
       id !== destination.id &&
       (kind === "home" || originPlaceIds.includes(id)),
   );
-  const usualMode = findRoute(appointment, origin.id)?.mode;
-  const { isByBike } = resolveDateRules(appointment, date);
   const isSchool = destination.kind === "school";
   const usualArriveAt = resolveDateRules(
     changeDate(appointment, date, NO_DATE_CHANGE),
@@ -89,13 +88,11 @@ export function DateChangeOptions({
         label={t("dateChange.otherTime")}
         onPress={onPickTime}
       />
-      {usualMode !== "bike" && (
-        <Row
-          icon={isByBike ? "bus" : "bike"}
-          label={t(isByBike ? "dateChange.withoutBike" : "dateChange.byBike")}
-          onPress={() => onChange({ isByBike: !isByBike })}
-        />
-      )}
+      <BikeChangeRow
+        appointment={appointment}
+        occurrence={occurrence}
+        onChange={(isByBike) => onChange({ isByBike })}
+      />
       {otherOrigins.map(({ id, kind, name }) => (
         <Row
           key={id}

@@ -4,16 +4,35 @@ import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
+import { LineBadge } from "../../../components/LineBadge";
 import { Touchable } from "../../../components/Touchable";
 import { formatDate } from "../../../core/i18n/format";
+import { hasPlan } from "../../../core/occurrence/occurrenceSelectors";
+import {
+  getBufferMin,
+  RELAXED_BUFFER_MIN,
+} from "../../../core/planning/planFormulas";
 import { formatSilence } from "../../../core/planning/planTexts";
 import { getBerlinTime } from "../../../core/time/berlinTime";
-import type { Occurrence } from "../../../models/Occurrence";
+import type {
+  Occurrence,
+  OccurrenceWithPlan,
+} from "../../../models/Occurrence";
+import { getShownArrivalMs } from "../getShownArrivalMs";
 import { OccurrenceChip } from "./OccurrenceChip";
 
 interface OverviewRowProps {
   occurrence: Occurrence;
   onPress: () => void;
+}
+
+function isUneventful(occurrence: OccurrenceWithPlan): boolean {
+  return (
+    occurrence.status === "planned" &&
+    occurrence.plan.isConfirmed &&
+    getBufferMin(occurrence.arriveByMs, getShownArrivalMs(occurrence)) >=
+      RELAXED_BUFFER_MIN
+  );
 }
 
 export function OverviewRow({
@@ -42,13 +61,22 @@ export function OverviewRow({
         <AppText variant="bodyStrong" isMuted={silence !== null}>
           {t("overview.rowTitle", { title, time: getBerlinTime(arriveByMs) })}
         </AppText>
-        <OccurrenceChip occurrence={occurrence} />
+        {plan ? (
+          <LineBadge line={plan.connection.legs[0]} />
+        ) : (
+          <OccurrenceChip occurrence={occurrence} />
+        )}
       </View>
       {description ? (
         <AppText variant="caption" isMuted isTabular>
           {description}
         </AppText>
       ) : null}
+      {hasPlan(occurrence) && !isUneventful(occurrence) && (
+        <View style={styles.status}>
+          <OccurrenceChip occurrence={occurrence} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -58,8 +86,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     minHeight: sizes.button,
     gap: 2,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
+  status: { alignItems: "flex-start", marginTop: spacing.xs },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { planNoticesAtom } from "../../../atoms/planningAtoms";
 import { Banner } from "../../../components/Banner";
@@ -27,6 +28,9 @@ import { PlanTimeline } from "./PlanTimeline";
 import { PlanWarnings } from "./PlanWarnings";
 import { QuickStopForm } from "./QuickStopForm";
 
+/** At the default font size. Below it the map would push the times out of view. */
+const MIN_HEIGHT_FOR_MAP_FIRST = 700;
+
 interface PlanContentProps {
   appointment: Appointment;
   occurrence: OccurrenceWithPlan;
@@ -51,6 +55,15 @@ export function PlanContent({
   );
   const hasRide = !isSelfPaced(plan.connection.legs[0]);
   const closeSheet = () => setOpenSheet(null);
+  const { height, fontScale } = useWindowDimensions();
+  const isMapFirst = height / fontScale >= MIN_HEIGHT_FOR_MAP_FIRST;
+  const map = (
+    <RouteMap
+      connection={plan.connection}
+      origin={origin}
+      destination={destination}
+    />
+  );
 
   return (
     <>
@@ -70,11 +83,7 @@ export function PlanContent({
         />
       )}
       <PlanWarnings occurrence={occurrence} />
-      <RouteMap
-        connection={plan.connection}
-        origin={origin}
-        destination={destination}
-      />
+      {isMapFirst && map}
       <PlanTimeline occurrence={occurrence} previousTimes={notice?.previous} />
       {isBeforeDeparture(occurrence) && (
         <RowGroup>
@@ -96,6 +105,7 @@ export function PlanContent({
           />
         </RowGroup>
       )}
+      {!isMapFirst && map}
       <WeatherHint occurrence={occurrence} />
       <PlanAge occurrence={occurrence} />
       <Sheet

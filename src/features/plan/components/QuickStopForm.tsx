@@ -18,6 +18,7 @@ import {
   type QuickStopAnswer,
 } from "../../../core/planning/quickStop";
 import { getBerlinTime } from "../../../core/time/berlinTime";
+import { useLiveRegionFallback } from "../../../hooks/useLiveRegionFallback";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { toPlaceOption } from "../../places/toPlaceOption";
 
@@ -88,6 +89,7 @@ export function QuickStopForm({
     ways[0];
   const answer = checkQuickStop(occurrence, { durationMin, location }, nowMs);
   const { title, detail } = describeAnswer(t, answer, nowMs);
+  useLiveRegionFallback(title);
   const detour =
     answer.detourMin > 0
       ? t("quickStop.detour", { duration: formatDuration(t, answer.detourMin) })

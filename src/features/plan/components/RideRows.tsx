@@ -13,8 +13,10 @@ import { TimelineRow } from "../../../components/TimelineRow";
 import { Touchable } from "../../../components/Touchable";
 import { formatDuration } from "../../../core/i18n/format";
 import type { ExpectedLeg } from "../../../core/occurrence/trip/tripSelectors";
-import { getLastStop } from "../../../core/planning/connections";
-import { MINUTE_MS } from "../../../core/time/units";
+import {
+  getLastStop,
+  getLegDurationMin,
+} from "../../../core/planning/connections";
 import { RealtimeChips } from "../../trip/components/RealtimeChips";
 
 interface RideRowsProps {
@@ -41,10 +43,7 @@ export function RideRows({
       timeMs: stopTimesMs[index] ?? stop.timeMs,
     }))
     .slice(1, -1);
-  const duration = formatDuration(
-    t,
-    Math.round((leg.arrivalAtMs - leg.departureAtMs) / MINUTE_MS),
-  );
+  const duration = formatDuration(t, getLegDurationMin(leg));
 
   return (
     <>
