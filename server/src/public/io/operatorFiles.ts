@@ -27,28 +27,33 @@ function parseHeader(names: string[]): string[] {
       `the first line must be the header, found "${names.join(" ").trim()}"`,
     );
   }
-  return names.map((name) => name.trim().toLowerCase());
+  return names.map((name) => name.trim().toLowerCase().replaceAll(" ", "_"));
 }
 
 /**
  * Parses CSV with a header into rows of `rowSchema`, whose keys are the column names in lower
- * case. The delimiter is the first comma, semicolon or tab of the header.
+ * case. The delimiter is the first comma, semicolon or tab of the header. Umlauts are composed,
+ * and no-break spaces become plain ones.
  */
 export function parseCsvRows<Schema extends z.ZodType>(
   text: string,
   rowSchema: Schema,
 ): z.output<Schema>[] {
-  const rows = parse<{ record: Record<string, string>; info: Info }>(text, {
-    columns: parseHeader,
-    delimiter: /[,;\t]/.exec(text)?.[0],
-    record_delimiter: ["\r\n", "\n", "\r"],
-    info: true,
-    relax_column_count_less: true,
-    relax_quotes: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    trim: true,
-  });
+  const plainText = text.normalize().replaceAll("\u00A0", " ");
+  const rows = parse<{ record: Record<string, string>; info: Info }>(
+    plainText,
+    {
+      columns: parseHeader,
+      delimiter: /[,;\t]/.exec(text)?.[0],
+      record_delimiter: ["\r\n", "\n", "\r"],
+      info: true,
+      relax_column_count_less: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      trim: true,
+    },
+  );
   if (rows.length === 0) {
     throw new Error("has no data rows");
   }

@@ -20,6 +20,22 @@ test.each([
   });
 });
 
+test.each([
+  ["decomposed umlauts", (text) => text.normalize("NFD")],
+  ["no-break spaces", (text) => text.replaceAll(" ", "\u00A0")],
+  [
+    "a header in words",
+    (text) => text.replace("province_code", "Province Code"),
+  ],
+])("a file with %s gives the same towns", (_, rewrite) => {
+  const text = `zipcode,place,province_code,community,latitude,longitude
+80331,München,091,Kreisfreie Stadt München,48.1,11.6
+10875,Nordlicht,,Berlin,52.5,13.4`;
+  expect(parsePostcodes(rewrite(text))).toMatchObject([
+    { townName: "München", districtName: "Kreisfreie Stadt München" },
+  ]);
+});
+
 test("the postcodes of organisations are left out, and towns with similar names are kept", () => {
   const areas = parsePostcodes(`zipcode,place,province_code,latitude,longitude
 10875,Nordlicht,,52.5,13.4
