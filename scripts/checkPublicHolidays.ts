@@ -1,40 +1,29 @@
-// Compares the app's public holidays with OpenHolidays' data, on every date and in every state.
-// Usage: tsx scripts/checkPublicHolidays.ts <directory that holds holidays.public.csv>
-import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import {
   FEDERAL_STATES,
   type FederalState,
 } from "@startklar/api-schema/public";
+import { z } from "zod";
 
+import {
+  parseCsvRows,
+  readOperatorFile,
+} from "../server/src/public/io/operatorFiles";
+import { ConfigurationError } from "../server/src/shared/configuration";
+import { runMain } from "../server/src/shared/serverProcess";
 import { findPublicHoliday } from "../src/core/holidays/publicHolidays";
 import { addCalendarDays } from "../src/core/time/calendar";
 
 const FIRST_DATE = "2020-01-01";
 const LAST_DATE = "2030-12-31";
 
-interface ReferenceHoliday {
-  date: string;
+const referenceSchema = z.object({
+  startdate: z.iso.date(),
   /** Empty for all states. */
-  subdivisions: string[];
-}
-
-function readReferenceHolidays(directory: string): ReferenceHoliday[] {
-  const [header, ...rows] = readFileSync(
-    path.join(directory, "holidays.public.csv"),
-    "utf8",
-  )
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(";"));
-  return rows.map((row) => ({
-    date: row[header.indexOf("StartDate")],
-    subdivisions: row[header.indexOf("Subdivisions")]
-      .split(",")
-      .filter(Boolean),
-  }));
-}
+  subdivisions: z.string().transform((list) => list.split(",").filter(Boolean)),
+});
+type ReferenceHoliday = z.output<typeof referenceSchema>;
 
 function listMismatches(
   references: ReferenceHoliday[],
@@ -46,7 +35,7 @@ function listMismatches(
         ({ subdivisions }) =>
           subdivisions.length === 0 || subdivisions.includes(federalState),
       )
-      .map(({ date }) => date),
+      .map(({ startdate }) => startdate),
   );
   const mismatches: string[] = [];
   for (
@@ -69,19 +58,24 @@ function listMismatches(
   return mismatches;
 }
 
-const [directory] = process.argv.slice(2);
-if (!directory) {
-  console.error(
-    "Usage: tsx scripts/checkPublicHolidays.ts <open_holidays_directory>",
+/** Compares the app's public holidays with OpenHolidays' data, on every date and in every state. */
+runMain(async () => {
+  const [directory] = process.argv.slice(2);
+  if (!directory) {
+    throw new ConfigurationError(
+      "Usage: npm run check:holidays -- <directory of holidays.public.csv>",
+    );
+  }
+  const references = await readOperatorFile(
+    path.join(directory, "holidays.public.csv"),
+    (text) => parseCsvRows(text, referenceSchema),
   );
-  process.exit(2);
-}
-const references = readReferenceHolidays(directory);
-const mismatches = FEDERAL_STATES.flatMap((federalState) =>
-  listMismatches(references, federalState),
-);
-mismatches.forEach((mismatch) => console.error(mismatch));
-console.log(
-  `${FIRST_DATE} to ${LAST_DATE}: reference_rows=${references.length} mismatches=${mismatches.length}`,
-);
-process.exitCode = mismatches.length === 0 ? 0 : 1;
+  const mismatches = FEDERAL_STATES.flatMap((federalState) =>
+    listMismatches(references, federalState),
+  );
+  mismatches.forEach((mismatch) => console.error(mismatch));
+  console.log(
+    `${FIRST_DATE} to ${LAST_DATE}: reference_rows=${references.length} mismatches=${mismatches.length}`,
+  );
+  process.exitCode = mismatches.length === 0 ? 0 : 1;
+});

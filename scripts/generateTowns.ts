@@ -1,4 +1,4 @@
-/** Writes the bundled town list from GeoNames data (CC BY 4.0). Usage: npx tsx scripts/generateTowns.ts */
+/** Writes the bundled town list from GeoNames data (CC BY 4.0). Usage: npm run towns */
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 

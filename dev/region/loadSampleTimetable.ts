@@ -2,10 +2,8 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { Timetable } from "../../server/src/public/timetable/Timetable";
-import {
-  importIntoMemory,
-  withTemporaryDirectory,
-} from "../servers/importIntoMemory";
+import { importIntoMemory } from "../servers/importIntoMemory";
+import { withTemporaryDirectory } from "../servers/withTemporaryDirectory";
 import { buildSampleFeed, type SampleFeedVariant } from "./sampleFeed";
 
 const timetables = new Map<string, Promise<Timetable>>();

@@ -12,7 +12,6 @@ import {
   clockSettingsSchema,
   type DevInfo,
   realtimeSettingsSchema,
-  schoolHolidaySettingsSchema,
   timetableSettingsSchema,
   weatherSettingsSchema,
 } from "./devControlSchema";
@@ -46,16 +45,12 @@ export async function buildControlServer({
 
   server.get("/info", async () => getInfo());
   server.get("/inbox", async () => ({ mails: listMails() }));
-  server.get("/plus-token", () => publicApi.createPlusToken());
   addSetting("/clock", clockSettingsSchema, ({ nowMs }) =>
     clock.setNowMs(nowMs),
   );
   addSetting("/realtime", realtimeSettingsSchema, publicApi.setRealtime);
   addSetting("/weather", weatherSettingsSchema, ({ weather }) =>
     publicApi.setWeather(weather),
-  );
-  addSetting("/school-holidays", schoolHolidaySettingsSchema, ({ holidays }) =>
-    publicApi.setSchoolHolidays(holidays),
   );
   addSetting("/timetable", timetableSettingsSchema, ({ variant }) => {
     if (!("setTimetableVariant" in publicApi)) {

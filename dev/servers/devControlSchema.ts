@@ -1,6 +1,5 @@
 import {
   type Coordinate,
-  schoolHolidaySchema,
   stopIdSchema,
   weatherConditionSchema,
 } from "@startklar/api-schema/public";
@@ -39,10 +38,6 @@ export const weatherSettingsSchema = z.object({
     .nullable(),
 });
 export type FakeWeather = z.infer<typeof weatherSettingsSchema>["weather"];
-
-export const schoolHolidaySettingsSchema = z.object({
-  holidays: z.array(schoolHolidaySchema),
-});
 
 export const timetableSettingsSchema = z.object({
   variant: z.enum(["regular", "earlierBus"]),

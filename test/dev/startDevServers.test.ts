@@ -1,7 +1,7 @@
 import { writeSampleFeed } from "../../dev/region/loadSampleTimetable";
 import { SAMPLE_STOPS } from "../../dev/region/samplePlaces";
-import { withTemporaryDirectory } from "../../dev/servers/importIntoMemory";
 import { startDevServers } from "../../dev/servers/startDevServers";
+import { withTemporaryDirectory } from "../../dev/servers/withTemporaryDirectory";
 
 let servers;
 afterEach(() => servers.close());

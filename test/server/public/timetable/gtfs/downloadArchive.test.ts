@@ -1,6 +1,4 @@
-import { once } from "node:events";
 import { readdirSync } from "node:fs";
-import { createServer } from "node:http";
 
 import { importTimetable } from "../../../../../server/src/public/timetable/importTimetable";
 import {
@@ -8,21 +6,17 @@ import {
   createDirectory,
   zipFeed,
 } from "../../../../fixtures/gtfsFeed";
+import { startMockServer } from "../../../startMockServer";
 
 const LIMITS = { maxArchiveBytes: 10_000, maxFeedBytes: 100_000 };
 
 async function importFromServer(respond, outputDirectory) {
-  const server = createServer((_, response) => respond(response)).listen(
-    0,
-    "127.0.0.1",
-  );
-  await once(server, "listening");
-  try {
-    const source = `http://127.0.0.1:${server.address().port}/latest.zip`;
-    return await importTimetable({ source, outputDirectory, limits: LIMITS });
-  } finally {
-    server.close().closeAllConnections();
-  }
+  const { url } = await startMockServer((_, response) => respond(response));
+  return importTimetable({
+    source: `${url}/latest.zip`,
+    outputDirectory,
+    limits: LIMITS,
+  });
 }
 
 it("imports from an address and removes the download", async () => {
