@@ -10,6 +10,7 @@ function isStorableText(text: string): boolean {
   return !text.includes("\0") && !/[\ud800-\udfff]/u.test(text);
 }
 
+/** `maxLength` counts code points, as JSON Schema does. */
 export function buildTextSchema(
   minLength: number,
   maxLength: number,
@@ -18,8 +19,12 @@ export function buildTextSchema(
     .string()
     .trim()
     .min(minLength)
-    .max(maxLength)
-    .refine(isStorableText, "Text contains U+0000 or an unpaired surrogate");
+    .refine(
+      (text) => [...text].length <= maxLength,
+      `Text has more than ${maxLength} code points`,
+    )
+    .refine(isStorableText, "Text contains U+0000 or an unpaired surrogate")
+    .meta({ maxLength });
 }
 
 /** A UUID in lower case. A member's ID is the ID of their account. */

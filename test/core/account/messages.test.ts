@@ -1,4 +1,5 @@
 import { grantPlus } from "../../../dev/family/sampleFamily";
+import { countPendingDecisions } from "../../../src/core/account/accountSelectors";
 import { getLatestNudge } from "../../../src/core/account/getLatestNudge";
 import {
   removeMember,
@@ -11,7 +12,6 @@ import {
 } from "../../../src/core/account/proposalService";
 import {
   CANT_GO_EVENT,
-  OCCURRENCE_ID,
   POSITION_ON_THE_WAY,
   PROPOSAL_CONTENT,
   startFamily,
@@ -266,6 +266,19 @@ describe("a proposal", () => {
       expect(child.state.appointments[1].skipSchoolHolidays).toBe(expected);
     },
   );
+});
+
+it("counts the requests and proposals that wait for each member", async () => {
+  const { world, mother, father, child } = await startFamily();
+  await child.dispatch(CANT_GO_EVENT);
+  await createProposal(child.runtime, mother.id, PROPOSAL_CONTENT);
+  await world.settle();
+
+  expect(
+    [mother, father, child].map(({ account }) =>
+      countPendingDecisions(account),
+    ),
+  ).toEqual([2, 0, 0]);
 });
 
 it("hands the latest nudge to the watch until it expires", async () => {

@@ -1,3 +1,5 @@
+import { BackHandler } from "react-native";
+
 import {
   saveSchoolExample,
   saveTrainingExample,
@@ -109,6 +111,16 @@ describe("sign-in", () => {
     );
 
     expect(app.screen.getByText("Wie heißt du?")).toBeOnTheScreen();
+  });
+
+  it("returns from the code to the address with Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const { app } = await openScreen("SignIn");
+    await requestCode(app);
+
+    await app.world.settle(addListener.mock.lastCall[1]);
+
+    expect(app.screen.getByDisplayValue("mama@example.org")).toBeOnTheScreen();
   });
 
   it("explains a wrong code and sends a new one on request", async () => {

@@ -149,6 +149,15 @@ describe("an invite link", () => {
     },
   );
 
+  it("leads back to the tabs after a cold start", async () => {
+    const { renderApp, createLink } = await renderParent();
+    const child = await renderApp({ initialLink: await createLink("child") });
+
+    await child.goBack();
+
+    expect(child.getRouteName()).toBe("Appointments");
+  });
+
   it("waits until onboarding is complete", async () => {
     const { renderApp, createLink } = await renderParent();
     const child = await renderApp({

@@ -164,6 +164,16 @@ describeWithEachStore("sign-in", (scenario) => {
     expect((await user.getState()).account).toMatchObject(expected);
   });
 
+  it("counts an emoji as one character of a name", async () => {
+    const user = await scenario.createUser();
+
+    expect(
+      await user.getOutcome("updateProfile", {
+        body: { ...user.profile, displayName: "😀".repeat(40) },
+      }),
+    ).toBe("ok");
+  });
+
   it.each([
     { birthYear: 2028 },
     { displayName: " " },

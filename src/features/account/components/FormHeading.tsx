@@ -22,7 +22,6 @@ export function FormHeading({
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.heading}>
-      {" "}
       {!isKeyboardVisible && <IconTile icon={icon} size={56} />}
       <AppText role="heading" variant="headline">
         {title}

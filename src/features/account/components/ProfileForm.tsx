@@ -20,6 +20,7 @@ import { FormHeading } from "./FormHeading";
 function createResolver(currentYear: number) {
   const birthYear = z
     .string()
+    .trim()
     .regex(/^\d{4}$/)
     .transform(Number)
     .pipe(profileSchema.shape.birthYear.max(currentYear));
