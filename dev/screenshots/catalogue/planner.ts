@@ -85,6 +85,11 @@ export const entries: CatalogueEntry[] = [
     name: "tab-bike",
     setUp: ({ runtime }) => saveSchoolExample(runtime, BY_BIKE),
   },
+  {
+    name: "tab-change-date",
+    setUp: ({ runtime }) => saveSchoolExample(runtime),
+    interact: (page, t) => pressButtons(page, t("dateChange.title")),
+  },
   { name: "tab-notice", setUp: changeTimetableOvernight },
   {
     name: "tab-offline",

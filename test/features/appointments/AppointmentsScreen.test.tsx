@@ -81,3 +81,14 @@ test("a past one-off appointment is marked as over", async () => {
     /Einmal · Fr, 8\. Jan\./,
   );
 });
+
+test("the next day is skipped in two taps, and that can be undone", async () => {
+  const app = await renderApp({ setUp: saveSchoolExample });
+
+  await app.press("Diesen Tag ändern");
+  await app.press(/Diesen Tag auslassen/);
+  expect(app.screen.getByText("Morgen kein Wecker")).toBeOnTheScreen();
+  await app.press("Rückgängig");
+
+  expect(app.screen.getByText("Morgen · Schule um 07:30")).toBeOnTheScreen();
+});

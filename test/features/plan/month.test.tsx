@@ -32,10 +32,8 @@ async function changeTime(app, buttonName, timeOfDay) {
 }
 
 async function changeNextDate(app, optionName) {
-  await app.press(/^Morgen · /);
   await app.press("Diesen Tag ändern");
   await app.press(optionName);
-  await app.goBack();
 }
 
 function setOnline(app, isOnline) {

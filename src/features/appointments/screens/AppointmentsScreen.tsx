@@ -8,9 +8,11 @@ import { appointmentsAtom } from "../../../atoms/stateAtoms";
 import { EmptyState } from "../../../components/EmptyState";
 import type { IconAction } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
 import { RunningOccurrenceCard } from "../../morning/components/RunningOccurrenceCard";
 import { SkipWakeAlarmButton } from "../../morning/components/SkipWakeAlarmButton";
+import { ChangeDateButton } from "../../plan/components/ChangeDateButton";
 import { ReadinessCard } from "../../readiness/components/ReadinessCard";
 import { AppointmentList } from "../components/AppointmentList";
 import { NextPlanCard } from "../components/NextPlanCard";
@@ -22,15 +24,19 @@ export function AppointmentsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addAppointment = useAddAppointment();
-  const hasAppointments = useAtomValue(appointmentsAtom).length > 0;
+  const appointments = useAtomValue(appointmentsAtom);
   const nextOccurrence = useAtomValue(nextPlannedOccurrenceAtom);
+  const nextAppointment = findAppointment(
+    appointments,
+    nextOccurrence?.appointmentId,
+  );
   const settingsAction: IconAction = {
     icon: "cog-outline",
     label: t("common.settings"),
     onPress: () => navigation.navigate("Settings"),
   };
 
-  if (!hasAppointments) {
+  if (appointments.length === 0) {
     return (
       <Screen title={t("tabs.appointments")} actions={[settingsAction]}>
         <RunningOccurrenceCard />
@@ -75,6 +81,14 @@ export function AppointmentsScreen(): ReactElement {
               occurrenceId: nextOccurrence.id,
             })
           }
+        />
+      )}
+      {nextOccurrence && nextAppointment && (
+        <ChangeDateButton
+          key={nextOccurrence.id}
+          isSecondary
+          appointment={nextAppointment}
+          occurrence={nextOccurrence}
         />
       )}
       {nextOccurrence && <SkipWakeAlarmButton occurrence={nextOccurrence} />}

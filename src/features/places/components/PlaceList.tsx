@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
+import { sizes, spacing } from "../../../app/spacing";
 import { Banner } from "../../../components/Banner";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
@@ -13,8 +13,6 @@ import { RowGroup } from "../../../components/RowGroup";
 import { findHome } from "../../../core/places/placeSelectors";
 import type { Place } from "../../../models/Place";
 
-const FLOATING_ACTION_CLEARANCE = 88;
-
 interface PlaceListProps {
   places: Place[];
 }
@@ -22,9 +20,12 @@ interface PlaceListProps {
 export function PlaceList({ places }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<Place>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={places}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.list}
@@ -66,7 +67,7 @@ export function PlaceList({ places }: PlaceListProps): ReactElement {
 const styles = StyleSheet.create({
   list: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: FLOATING_ACTION_CLEARANCE,
+    paddingBottom: sizes.floatingActionClearance,
   },
   item: { paddingBottom: spacing.md },
 });

@@ -21,11 +21,14 @@ import { DateChangeOptions } from "./DateChangeOptions";
 interface ChangeDateButtonProps {
   appointment: Appointment;
   occurrence: Occurrence;
+  /** For a screen whose main action is another. */
+  isSecondary?: boolean;
 }
 
 export function ChangeDateButton({
   appointment,
   occurrence,
+  isSecondary,
 }: ChangeDateButtonProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useRuntime().dependencies;
@@ -53,8 +56,9 @@ export function ChangeDateButton({
       return;
     }
     const formerChange = findDateChange(appointment, date) ?? NO_DATE_CHANGE;
-    // A time that cannot be reached removes the day, and with it every other way back.
-    if ((await dispatchChanges(changes)) && changes.arriveAt) {
+    // A skipped day, or one with a time that cannot be reached, leaves the first tab.
+    const needsUndo = changes.arriveAt || changes.ringMode === "skip";
+    if ((await dispatchChanges(changes)) && needsUndo) {
       showMessage({
         text: t("dateChange.saved"),
         action: {
@@ -66,8 +70,9 @@ export function ChangeDateButton({
   }
 
   return (
-    <PlanLock>
+    <PlanLock hidesExplanation={isSecondary}>
       <Button
+        {...(isSecondary && { variant: "tonal", size: "compact" })}
         icon="calendar-edit"
         label={t("dateChange.title")}
         onPress={() => setOpenDialog("options")}

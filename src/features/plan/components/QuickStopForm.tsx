@@ -89,7 +89,8 @@ export function QuickStopForm({
     ways[0];
   const answer = checkQuickStop(occurrence, { durationMin, location }, nowMs);
   const { title, detail } = describeAnswer(t, answer, nowMs);
-  useLiveRegionFallback(title);
+  // The banner announces only its error tone.
+  useLiveRegionFallback(answer.fits ? title : undefined);
   const detour =
     answer.detourMin > 0
       ? t("quickStop.detour", { duration: formatDuration(t, answer.detourMin) })
