@@ -28,7 +28,7 @@ export function buildTextSchema(
 }
 
 /** A UUID in lower case. A member's ID is the ID of their account. */
-export const idSchema = z.guid().lowercase();
+export const idSchema = z.guid().lowercase().meta({ format: "uuid" });
 
 export const idObjectSchema = z.object({ id: idSchema });
 

@@ -4,7 +4,11 @@ import {
   saveSchoolExample,
   saveTrainingExample,
 } from "../../../dev/examples/schoolExample";
-import { grantPlus, signUp } from "../../../dev/family/sampleFamily";
+import {
+  foundFamily,
+  grantPlus,
+  signUp,
+} from "../../../dev/family/sampleFamily";
 import { createFamilyWorld } from "../../support/createFamilyWorld";
 
 async function openScreen(
@@ -152,6 +156,19 @@ describe("the profile", () => {
       ).toBeOnTheScreen();
     },
   );
+
+  it("changes the name but not the birth year in a family", async () => {
+    const { app } = await openScreen("Profile", foundFamily);
+    expect(app.screen.queryByDisplayValue("1986")).toBeNull();
+
+    await app.typeText("Name", "Anna");
+    await app.press("Speichern");
+
+    expect(app.getState().account.snapshot.account.profile).toEqual({
+      displayName: "Anna",
+      birthYear: 1986,
+    });
+  });
 
   it("shows a changed name on the account screen", async () => {
     const { app } = await openScreen("Account", signUp);

@@ -13,6 +13,8 @@ import { z } from "zod";
 import { currentYearAtom } from "../../../atoms/accountAtoms";
 import { Button } from "../../../components/Button";
 import { FormTextField } from "../../../components/FormTextField";
+import { Row } from "../../../components/Row";
+import { RowGroup } from "../../../components/RowGroup";
 import { Screen } from "../../../components/Screen";
 import { useAccountAction } from "../hooks/useAccountAction";
 import { FormHeading } from "./FormHeading";
@@ -94,20 +96,26 @@ export function ProfileForm({
           isBirthYearLocked ? submitForm() : setFocus("birthYear")
         }
       />
-      <FormTextField
-        control={control}
-        name="birthYear"
-        label={t("profile.birthYear")}
-        hint={t(
-          isBirthYearLocked
-            ? "profile.birthYearLocked"
-            : "profile.birthYearHint",
-        )}
-        readOnly={isBirthYearLocked}
-        inputMode="numeric"
-        maxLength={4}
-        onSubmitEditing={() => submitForm()}
-      />
+      {isBirthYearLocked ? (
+        <RowGroup>
+          <Row
+            icon="lock-outline"
+            label={t("profile.birthYear")}
+            value={String(profile?.birthYear)}
+            description={t("profile.birthYearLocked")}
+          />
+        </RowGroup>
+      ) : (
+        <FormTextField
+          control={control}
+          name="birthYear"
+          label={t("profile.birthYear")}
+          hint={t("profile.birthYearHint")}
+          inputMode="numeric"
+          maxLength={4}
+          onSubmitEditing={() => submitForm()}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,9 @@ import type { TFunction } from "i18next";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { hasPlusAtom } from "../../../atoms/stateAtoms";
@@ -56,7 +58,7 @@ export function SubscriptionCard(): ReactElement {
     );
   }
   return (
-    <Card isMain>
+    <Card isMain style={styles.freeCard}>
       <AppText role="heading" variant="title">
         {t(plusUntilMs === null ? "account.plus.free" : "account.plus.ended")}
       </AppText>
@@ -75,3 +77,5 @@ export function SubscriptionCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ freeCard: { gap: spacing.md } });

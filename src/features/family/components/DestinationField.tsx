@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { placesAtom } from "../../../atoms/stateAtoms";
 import { Button } from "../../../components/Button";
+import { FieldError } from "../../../components/FieldError";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { RadioList } from "../../../components/RadioList";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -24,12 +25,14 @@ interface DestinationFieldProps {
   /** The destination of the proposal that is being answered. */
   proposed?: Destination;
   value: Destination | null;
+  errorMessage?: string;
   onChange: (destination: Destination | undefined) => void;
 }
 
 export function DestinationField({
   proposed,
   value,
+  errorMessage,
   onChange,
 }: DestinationFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +70,7 @@ export function DestinationField({
           onChange={(index) => onChange(destinations[index])}
         />
       )}
+      <FieldError message={errorMessage} />
       <Button
         variant="text"
         size="compact"

@@ -1,7 +1,9 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { accountAtom } from "../../../atoms/accountAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
@@ -53,6 +55,7 @@ function NewsRow({ item }: { item: NewsItem }): ReactElement {
           <IconButton
             icon="close"
             iconSize={20}
+            style={styles.dismissButton}
             label={`${t("common.close")}: ${item.title}`}
             onPress={() => runAction(() => dismissNotice(runtime, item.id))}
           />
@@ -79,3 +82,8 @@ export function NewsList(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the padding, which leaves the text more width.
+  dismissButton: { marginHorizontal: -spacing.md },
+});

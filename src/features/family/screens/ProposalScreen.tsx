@@ -104,17 +104,15 @@ export function ProposalScreen({
         />
       }
     >
-      <DestinationField
-        proposed={answeredDraft?.destination}
-        value={values.destination}
-        onChange={(destination) => changeValues({ destination })}
-      />
-      <FieldError
-        message={errors.destination && t("proposal.destinationInvalid")}
-      />
       <ScheduleFields value={values} onChange={changeValues} />
       <FieldError message={errors.weekdays && t("proposal.weekdaysInvalid")} />
       <FieldError message={errors.oneOffDate && t("proposal.dateInvalid")} />
+      <DestinationField
+        proposed={answeredDraft?.destination}
+        value={values.destination}
+        errorMessage={errors.destination && t("proposal.destinationInvalid")}
+        onChange={(destination) => changeValues({ destination })}
+      />
       <FormTextField
         control={control}
         name="title"
