@@ -88,7 +88,7 @@ describe("timeline", () => {
     expect(listLeaveTimes(app)[0]).toBe("06:53");
   });
 
-  test("a cancelled date says that no alarm rings", async () => {
+  test("a cancelled date says so, and has no buffer", async () => {
     const app = await openPlan();
 
     await app.dispatch({
@@ -99,6 +99,7 @@ describe("timeline", () => {
     });
 
     expect(app.screen.getByText("Abgesagt")).toBeVisible();
+    expect(app.screen.queryByText("7 Min. Puffer")).toBeNull();
   });
 
   test("a bike ride has no connection to change", async () => {

@@ -12,7 +12,7 @@ async function openOverview(overrides = {}) {
   const app = await renderApp({
     setUp: (runtime) => saveSchoolExample(runtime, overrides),
   });
-  await app.press("Die nächsten zwei Wochen");
+  await app.press("Nächste 14 Tage");
   return app;
 }
 

@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: spacing.sm,
     rowGap: 2,
+    // Keeps the three times on one line at 320 dp.
+    marginHorizontal: -spacing.sm,
   },
   ride: {
     flexDirection: "row",

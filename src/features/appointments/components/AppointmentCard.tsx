@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
@@ -30,6 +31,7 @@ export function AppointmentCard({
   onPress,
 }: AppointmentCardProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const { oneOffDate, title, weekdays } = appointment;
   const repetition =
     oneOffDate === null ? formatWeekdays(t, weekdays) : t("appointments.once");
@@ -61,7 +63,11 @@ export function AppointmentCard({
           </AppText>
           {nextOccurrence && <OccurrenceChip occurrence={nextOccurrence} />}
           {!nextOccurrence && oneOffDate !== null && (
-            <Chip label={t("appointments.over")} />
+            <Chip
+              label={t("appointments.over")}
+              color={colors.onSurfaceVariant}
+              backgroundColor={colors.surfaceVariant}
+            />
           )}
         </View>
       </View>

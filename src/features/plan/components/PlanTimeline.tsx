@@ -29,7 +29,8 @@ export function PlanTimeline({
   previousTimes,
 }: PlanTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const { destination, plan, steps, wakeMode } = occurrence;
+  const { destination, plan, status, steps, wakeMode } = occurrence;
+  const hasBuffer = status !== "missed" && status !== "cancelled";
   const { legs } = plan.connection;
   const rides = getExpectedRides(occurrence);
   const formatSpan = (startMs: number, endMs: number) =>
@@ -101,7 +102,11 @@ export function PlanTimeline({
           previousTimeMs={plan.arriveEstimateMs}
           title={destination.name}
           icon="flag-checkered"
-          trailing={<PlanBufferChip occurrence={occurrence} shows="minutes" />}
+          trailing={
+            hasBuffer && (
+              <PlanBufferChip occurrence={occurrence} shows="minutes" />
+            )
+          }
         />
       </View>
     </Card>

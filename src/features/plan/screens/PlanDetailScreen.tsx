@@ -58,10 +58,11 @@ export function PlanDetailScreen({
     );
   }
   const { silence, status } = occurrence;
+  const unbrokenDate = formatDate(t, occurrence.date).replaceAll(" ", "\u00a0");
   const isChangeable = status === "planned" || status === "waking";
   return (
     <Screen
-      title={`${occurrence.title} · ${formatDate(t, occurrence.date)}`}
+      title={`${occurrence.title} · ${unbrokenDate}`}
       actions={[
         {
           icon: "pencil-outline",
