@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  title: { flex: 1, marginHorizontal: spacing.xs },
+  title: { flex: 1, marginHorizontal: spacing.xs, marginVertical: spacing.sm },
   titleAtEdge: { marginLeft: spacing.md },
 });

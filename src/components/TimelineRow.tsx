@@ -97,7 +97,7 @@ export function TimelineRow({
       </View>
       <View style={[styles.content, rail && styles.contentBeforeNext]}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={textColor}>
+          <AppText variant="bodyStrong" color={textColor} style={styles.title}>
             {title}
           </AppText>
           {trailing}
@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
   rail: { flex: 1 },
   content: { flex: 1 },
   contentBeforeNext: { paddingBottom: spacing.md },
+  title: { maxWidth: "100%" },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",

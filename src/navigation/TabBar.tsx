@@ -64,16 +64,15 @@ export function TabBar({
     return t(getTab(scene).labelKey);
   }
 
-  function getBadge({ route }: TabScene): number | undefined {
-    return route.name === "Family" && pendingDecisionCount > 0
-      ? pendingDecisionCount
-      : undefined;
+  function hasBadge({ route }: TabScene): boolean {
+    return route.name === "Family" && pendingDecisionCount > 0;
   }
 
   function getAccessibilityLabel(scene: TabScene): string {
     const label = getLabel(scene);
-    const count = getBadge(scene);
-    return count ? t("tabs.pendingDecisions", { label, count }) : label;
+    return hasBadge(scene)
+      ? t("tabs.pendingDecisions", { label, count: pendingDecisionCount })
+      : label;
   }
 
   return (
@@ -83,7 +82,7 @@ export function TabBar({
       keyboardHidesNavigationBar={false}
       labelMaxFontSizeMultiplier={1.3}
       getLabelText={getLabel}
-      getBadge={getBadge}
+      getBadge={hasBadge}
       getAccessibilityLabel={getAccessibilityLabel}
       renderIcon={renderIcon}
       onTabPress={({ route }) => {

@@ -1,6 +1,11 @@
 import { TRANSLATIONS } from "./translations";
 
-const UNITS = ["Std", "Min", "Sek", "Uhr", "h", "min", "s", "km", "m", "%"];
+/** Patterns, in both languages. */
+const UNITS = [
+  "Std|Stunden?|Min|Minuten?|Sek|Tage?n?|Uhr",
+  "h|hours?|min|minutes?|s|days?",
+  "km|m|%",
+];
 
 const MONTHS = Object.values(TRANSLATIONS).flatMap(({ format }) =>
   format.shortMonths.map((month) => month.replace(".", "")),

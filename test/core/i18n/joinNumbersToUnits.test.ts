@@ -4,6 +4,8 @@ test.each([
   ["9 Std. 32 Min. Puffer", "9\u00a0Std. 32\u00a0Min. Puffer"],
   ["Di, 12. Jan.", "Di, 12.\u00a0Jan."],
   ["30 Mar – 16 Apr", "30\u00a0Mar – 16\u00a0Apr"],
+  ["in 18 Minuten", "in 18\u00a0Minuten"],
+  ["last 7 days", "last 7\u00a0days"],
   ["3 min late", "3\u00a0min late"],
   ["noch 350 m", "noch 350\u00a0m"],
   ["92 % pünktlich", "92\u00a0% pünktlich"],
