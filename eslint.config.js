@@ -30,6 +30,10 @@ module.exports = [
       "no-restricted-imports": [
         "error",
         { name: "date-fns", message: "Import by subpath: date-fns/addDays." },
+        {
+          name: "@date-fns/tz",
+          message: "Only @date-fns/tz/tzOffset works without Intl polyfills.",
+        },
       ],
       "no-restricted-properties": [
         "error",

@@ -1,4 +1,4 @@
-/** Builds both release bundles, checks what they contain, and launches them. Usage: npm run check:bundles */
+/** Builds both release bundles, checks their contents and size, and launches them. Usage: npm run check:bundles */
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { setTimeout } from "node:timers/promises";
@@ -7,6 +7,10 @@ import { name as appName } from "../app.json";
 import { launchBundle } from "../dev/releaseBundle/launchBundle";
 import { runMain } from "../server/src/shared/serverProcess";
 import { buildReleaseBundle, type ReleaseBundle } from "./buildReleaseBundle";
+import {
+  MAX_BYTECODE_BYTES,
+  measureBytecodeBytes,
+} from "./measureBytecodeBytes";
 
 const FORBIDDEN_SOURCE_PATTERN =
   /^(bench|dev|scripts|server|test|node_modules\/(react-dom|react-native-web))\//;
@@ -25,6 +29,14 @@ function checkSources({ bundlePath, sourcePaths }: ReleaseBundle): void {
   assert.ok(
     forbiddenPaths.length === 0,
     `${bundlePath} contains ${forbiddenPaths.join(", ")}`,
+  );
+}
+
+function checkSize({ bundlePath }: ReleaseBundle): void {
+  const bytecodeBytes = measureBytecodeBytes(bundlePath);
+  assert.ok(
+    bytecodeBytes <= MAX_BYTECODE_BYTES,
+    `${bundlePath} compiles to bytecodeBytes=${bytecodeBytes}; the limit is ${MAX_BYTECODE_BYTES}`,
   );
 }
 
@@ -54,6 +66,9 @@ runMain(async () => {
   for (const platform of ["android", "ios"] as const) {
     const bundle = buildReleaseBundle(platform);
     checkSources(bundle);
+    if (platform === "android") {
+      checkSize(bundle);
+    }
     await checkLaunch(bundle);
     console.log(
       `${platform}: ${bundle.sourcePaths.length} modules, none from dev/, test/ or server/; renders its first screen`,
