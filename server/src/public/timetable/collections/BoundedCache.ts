@@ -1,19 +1,22 @@
-/** Holds at most `maxSize` computed values, and is emptied when it is full. */
-export class BoundedCache<Key, Value extends {} | null> {
+/** Holds at most `maxSize` results of `computeValue`, and is emptied when it is full. */
+export class BoundedCache<Key, Value extends {} | null, Input = void> {
   private readonly values = new Map<Key, Value>();
 
-  constructor(private readonly maxSize: number) {}
+  /** The key must determine the value; `Input` only saves `computeValue` from parsing the key. */
+  constructor(
+    private readonly maxSize: number,
+    private readonly computeValue: (key: Key, input: Input) => Value,
+  ) {}
 
-  getOrCompute(key: Key, computeValue: () => Value): Value {
-    const cachedValue = this.values.get(key);
-    if (cachedValue !== undefined) {
-      return cachedValue;
+  get(key: Key, input: Input): Value {
+    let value = this.values.get(key);
+    if (value === undefined) {
+      if (this.values.size >= this.maxSize) {
+        this.values.clear();
+      }
+      value = this.computeValue(key, input);
+      this.values.set(key, value);
     }
-    if (this.values.size >= this.maxSize) {
-      this.values.clear();
-    }
-    const value = computeValue();
-    this.values.set(key, value);
     return value;
   }
 }

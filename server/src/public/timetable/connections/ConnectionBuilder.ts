@@ -42,12 +42,17 @@ function getLast<T>(items: T[]): T {
 export class ConnectionBuilder {
   private readonly textPool: TextPool;
   private readonly polylines: PolylineBuilder;
-  private readonly texts = new BoundedCache<number, string>(MAX_CACHED_COUNT);
-  private readonly instants = new BoundedCache<number, string>(
-    MAX_CACHED_COUNT,
+  private readonly texts = new BoundedCache(MAX_CACHED_COUNT, (index: number) =>
+    this.textPool.getText(index),
   );
-  private readonly stations = new BoundedCache<number, Omit<StopTime, "time">>(
+  private readonly instants = new BoundedCache(
     MAX_CACHED_COUNT,
+    (epochSec: number) =>
+      formatInstant(epochSec, this.calendar.getUtcOffsetSec(epochSec)),
+  );
+  private readonly stations = new BoundedCache(
+    MAX_CACHED_COUNT,
+    (station: number) => this.buildStation(station),
   );
   private readonly tripTimes: TripTimes;
 
@@ -88,9 +93,9 @@ export class ConnectionBuilder {
     return {
       mode: transitModeSchema.options[arrays.routeModes[route]],
       tripId: formatTripId({ feedVersion, epochDay: day.epochDay, trip }),
-      routeName: this.getText(arrays.routeNames[route]),
+      routeName: this.texts.get(arrays.routeNames[route]),
       headsign: this.getHeadsign(ride),
-      color: this.getText(arrays.routeColors[route]) || undefined,
+      color: this.texts.get(arrays.routeColors[route]) || undefined,
       departureAt: stopTimes[0].time,
       arrivalAt: getLast(stopTimes).time,
       polyline: this.polylines.getPolyline(ride) ?? undefined,
@@ -102,7 +107,7 @@ export class ConnectionBuilder {
   private buildWalkLeg(alighting: StopTime, boarding: StopTime): ApiLeg {
     const distanceMeters = getDistanceMeters(alighting, boarding);
     const walkSec = ceilToMinute(getWalkDurationSec(distanceMeters, true));
-    const arrivalAt = this.getInstant(
+    const arrivalAt = this.instants.get(
       Math.min(
         Date.parse(alighting.time) / 1000 + walkSec,
         Date.parse(boarding.time) / 1000,
@@ -132,7 +137,7 @@ export class ConnectionBuilder {
               this.tripTimes.getDepartureSec(trip, call - firstCall),
             );
       const { stopId, stopName, lat, lon } = this.getStationOfCall(call);
-      const time = this.getInstant(day.startEpochSec + timeSec);
+      const time = this.instants.get(day.startEpochSec + timeSec);
       stopTimes.push({ stopId, stopName, time, lat, lon });
     }
     return stopTimes;
@@ -145,29 +150,21 @@ export class ConnectionBuilder {
     const position = boardingCall - arrays.patternCallOffsets[pattern];
     const detailIndex = arrays.tripDetailIndexes[trip] + position * 2;
     return (
-      this.getText(arrays.callDetails[detailIndex + 1]) ||
-      this.getText(arrays.tripHeadsigns[trip]) ||
+      this.texts.get(arrays.callDetails[detailIndex + 1]) ||
+      this.texts.get(arrays.tripHeadsigns[trip]) ||
       this.getStationOfCall(arrays.patternCallOffsets[pattern + 1] - 1).stopName
     );
   }
 
   private getStationOfCall(call: number): Omit<StopTime, "time"> {
+    const { callStops, stopStations } = this.data.arrays;
+    return this.stations.get(stopStations[callStops[call]]);
+  }
+
+  private buildStation(station: number): Omit<StopTime, "time"> {
     const { arrays } = this.data;
-    const station = arrays.stopStations[arrays.callStops[call]];
-    return this.stations.getOrCompute(station, () => {
-      const { lat, lon } = getStationCoordinate(arrays, station);
-      const stopName = this.getText(arrays.stationNames[station]);
-      return { stopId: formatStopId({ lat, lon }), stopName, lat, lon };
-    });
-  }
-
-  private getText(index: number): string {
-    return this.texts.getOrCompute(index, () => this.textPool.getText(index));
-  }
-
-  private getInstant(epochSec: number): string {
-    return this.instants.getOrCompute(epochSec, () =>
-      formatInstant(epochSec, this.calendar.getUtcOffsetSec(epochSec)),
-    );
+    const { lat, lon } = getStationCoordinate(arrays, station);
+    const stopName = this.textPool.getText(arrays.stationNames[station]);
+    return { stopId: formatStopId({ lat, lon }), stopName, lat, lon };
   }
 }

@@ -1,36 +1,35 @@
-import { encode } from "@googlemaps/polyline-codec";
-
 import { BoundedCache } from "../collections/BoundedCache";
 import type { Ride } from "../routing/Journey";
 import { getStationCoordinate, getTripStops } from "../storage/accessors";
-import {
-  SHAPE_UNITS_PER_DEGREE,
-  type TimetableArrays,
-} from "../storage/TimetableData";
+import type { TimetableArrays } from "../storage/TimetableData";
+import { encodePolyline } from "./encodePolyline";
 import { matchShape } from "./matchShape";
 
 const MAX_CACHED_COUNT = 10_000;
 /** Matching takes time and memory in proportion to stops times points. */
 const MAX_MATCHING_COST = 2_000_000;
 
-/** The position at a fractional point index, in degrees. */
-function getPosition(points: Int32Array, location: number): [number, number] {
+/** The latitude and longitude at a fractional point index. */
+function interpolatePoint(points: Int32Array, location: number): number[] {
   const before = Math.floor(location) * 2;
   const after = Math.ceil(location) * 2;
-  const share = location % 1;
-  const lat = points[before] + (points[after] - points[before]) * share;
-  const lon =
-    points[before + 1] + (points[after + 1] - points[before + 1]) * share;
-  return [lat / SHAPE_UNITS_PER_DEGREE, lon / SHAPE_UNITS_PER_DEGREE];
+  return [0, 1].map((axis) =>
+    Math.round(
+      points[before + axis] +
+        (points[after + axis] - points[before + axis]) * (location % 1),
+    ),
+  );
 }
 
 /** Cuts the part of a ride out of its trip's shape. */
 export class PolylineBuilder {
-  private readonly stopLocations = new BoundedCache<string, (number | null)[]>(
+  private readonly stopLocations = new BoundedCache(
     MAX_CACHED_COUNT,
+    (_key: string, trip: number) => this.locateStops(trip),
   );
-  private readonly polylines = new BoundedCache<string, string | null>(
+  private readonly polylines = new BoundedCache(
     MAX_CACHED_COUNT,
+    (_key: string, ride: Ride) => this.buildPolyline(ride),
   );
 
   constructor(private readonly arrays: TimetableArrays) {}
@@ -40,39 +39,46 @@ export class PolylineBuilder {
     const shape = this.arrays.tripShapes[ride.trip];
     return shape < 0
       ? null
-      : this.polylines.getOrCompute(
+      : this.polylines.get(
           `${shape} ${ride.boardingCall} ${ride.alightingCall}`,
-          () => this.buildPolyline(shape, ride),
+          ride,
         );
   }
 
-  private buildPolyline(shape: number, ride: Ride): string | null {
-    const { patternCallOffsets, shapeOffsets, shapePoints, tripPatterns } =
-      this.arrays;
-    const pattern = tripPatterns[ride.trip];
-    const points = shapePoints.subarray(
-      shapeOffsets[shape],
-      shapeOffsets[shape + 1],
+  private buildPolyline({
+    alightingCall,
+    boardingCall,
+    trip,
+  }: Ride): string | null {
+    const { patternCallOffsets, tripPatterns, tripShapes } = this.arrays;
+    const pattern = tripPatterns[trip];
+    const locations = this.stopLocations.get(
+      `${tripShapes[trip]} ${pattern}`,
+      trip,
     );
-    const locations = this.stopLocations.getOrCompute(
-      `${shape} ${pattern}`,
-      () => this.locateStops(points, ride.trip),
-    );
-    const start = locations[ride.boardingCall - patternCallOffsets[pattern]];
-    const end = locations[ride.alightingCall - patternCallOffsets[pattern]];
+    const start = locations[boardingCall - patternCallOffsets[pattern]];
+    const end = locations[alightingCall - patternCallOffsets[pattern]];
     if (typeof start !== "number" || typeof end !== "number" || start >= end) {
       return null;
     }
-    const path = [getPosition(points, start)];
-    for (let location = Math.floor(start) + 1; location < end; location++) {
-      path.push(getPosition(points, location));
+    const points = this.getShapePoints(trip);
+    const values = interpolatePoint(points, start);
+    for (let point = Math.floor(start) + 1; point < end; point++) {
+      values.push(points[point * 2], points[point * 2 + 1]);
     }
-    path.push(getPosition(points, end));
-    return encode(path);
+    values.push(...interpolatePoint(points, end));
+    return encodePolyline(values);
   }
 
-  private locateStops(points: Int32Array, trip: number): (number | null)[] {
+  private getShapePoints(trip: number): Int32Array {
+    const { shapeOffsets, shapePoints, tripShapes } = this.arrays;
+    const shape = tripShapes[trip];
+    return shapePoints.subarray(shapeOffsets[shape], shapeOffsets[shape + 1]);
+  }
+
+  private locateStops(trip: number): (number | null)[] {
     const { arrays } = this;
+    const points = this.getShapePoints(trip);
     const stops = getTripStops(arrays, trip);
     const pointCount = points.length / 2;
     if (pointCount < 2 || pointCount * stops.length > MAX_MATCHING_COST) {

@@ -20,20 +20,21 @@ const MAX_CACHED_OFFSET_COUNT = 40_000;
 
 /** Converts between instants and the service dates of the feed's time zone. */
 export class ServiceCalendar {
-  private readonly days = new BoundedCache<number, ServiceDay>(
+  private readonly days = new BoundedCache(
     MAX_CACHED_DAY_COUNT,
+    (epochDay: number) => this.buildServiceDay(epochDay),
   );
-  private readonly utcOffsetsSec = new BoundedCache<number, number>(
+  private readonly utcOffsetsSec = new BoundedCache(
     MAX_CACHED_OFFSET_COUNT,
+    (epochSec: number) =>
+      tzOffset(this.data.metadata.timeZone, new Date(epochSec * 1000)) * 60,
   );
 
   constructor(private readonly data: TimetableData) {}
 
   getUtcOffsetSec(epochSec: number): number {
-    const { timeZone } = this.data.metadata;
-    return this.utcOffsetsSec.getOrCompute(
-      Math.floor(epochSec / QUARTER_HOUR_SEC),
-      () => tzOffset(timeZone, new Date(epochSec * 1000)) * 60,
+    return this.utcOffsetsSec.get(
+      Math.floor(epochSec / QUARTER_HOUR_SEC) * QUARTER_HOUR_SEC,
     );
   }
 
@@ -43,16 +44,7 @@ export class ServiceCalendar {
   }
 
   getServiceDay(epochDay: number): ServiceDay {
-    return this.days.getOrCompute(epochDay, () => {
-      const utcNoonSec = epochDay * SECONDS_PER_DAY + HALF_DAY_SEC;
-      const estimatedNoonSec = utcNoonSec - this.getUtcOffsetSec(utcNoonSec);
-      const noonSec = utcNoonSec - this.getUtcOffsetSec(estimatedNoonSec);
-      return {
-        epochDay,
-        startEpochSec: noonSec - HALF_DAY_SEC,
-        activeServices: this.findActiveServices(epochDay),
-      };
-    });
+    return this.days.get(epochDay);
   }
 
   /** The service days that can have a trip under way between the two instants. */
@@ -67,6 +59,17 @@ export class ServiceCalendar {
       (day) =>
         earliestSec <= day.startEpochSec && day.startEpochSec <= endEpochSec,
     );
+  }
+
+  private buildServiceDay(epochDay: number): ServiceDay {
+    const utcNoonSec = epochDay * SECONDS_PER_DAY + HALF_DAY_SEC;
+    const estimatedNoonSec = utcNoonSec - this.getUtcOffsetSec(utcNoonSec);
+    const noonSec = utcNoonSec - this.getUtcOffsetSec(estimatedNoonSec);
+    return {
+      epochDay,
+      startEpochSec: noonSec - HALF_DAY_SEC,
+      activeServices: this.findActiveServices(epochDay),
+    };
   }
 
   private findActiveServices(day: number): Uint8Array {

@@ -125,4 +125,5 @@ export interface TimetableData {
   arrays: TimetableArrays;
 }
 
+/** The precision of an encoded polyline. */
 export const SHAPE_UNITS_PER_DEGREE = 100_000;
