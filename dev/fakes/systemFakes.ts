@@ -49,6 +49,8 @@ export interface FakeSystemSettings extends SystemSettings {
   readonly condition: DeviceCondition;
   readonly languageCodes: string[];
   readonly openedPages: SystemSettingsPage[];
+  /** The argument of the last `setTheme`. */
+  getTheme(): string;
   /** Moves the phone out of Berlin's time zone. */
   setUtcOffsetMs(offsetMs: number): void;
 }
@@ -66,12 +68,17 @@ export function createFakeSystemSettings(
   };
   const languageCodes = [languageCode];
   const openedPages: SystemSettingsPage[] = [];
+  let theme = "system";
   let utcOffsetMs: number | undefined;
   return {
     condition,
     languageCodes,
     openedPages,
     getCondition: async () => ({ ...condition }),
+    getTheme: () => theme,
+    setTheme(newTheme) {
+      theme = newTheme;
+    },
     getLanguageCodes: () => languageCodes,
     getUtcOffsetMs: (instantMs) => utcOffsetMs ?? getBerlinOffsetMs(instantMs),
     setUtcOffsetMs(offsetMs) {

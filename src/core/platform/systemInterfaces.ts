@@ -5,6 +5,7 @@ import type {
   PermissionStatus,
   PermissionStatuses,
 } from "../../models/DeviceStatus";
+import type { Settings } from "../../models/Settings";
 
 export type Unsubscribe = () => void;
 
@@ -63,6 +64,8 @@ export interface SystemSettings {
   getCondition(): Promise<DeviceCondition>;
   /** Opens the app's own page where the system has no such page. */
   openPage(page: SystemSettingsPage): Promise<void>;
+  /** For the keyboard, the navigation bar and the system's sheets within the app. */
+  setTheme(theme: Settings["theme"]): void;
   /** The user's preferred languages, such as `["de", "en"]`. */
   getLanguageCodes(): string[];
   /** Of the device's time zone; positive east of Greenwich. */

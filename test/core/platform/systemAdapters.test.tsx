@@ -1,12 +1,13 @@
 import "../../fakes/nativeModules";
 
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
+import { Appearance, AppState } from "react-native";
 
 import {
   createDeviceNetwork,
   deviceLifecycle,
   deviceLocation,
+  deviceSystemSettings,
 } from "../../../src/core/platform/device/systemAdapters";
 import { nativeDevice } from "../../fakes/nativeModules";
 
@@ -56,4 +57,15 @@ test("rejects a fix without an accuracy", async () => {
   await expect(deviceLocation.getCurrentFix()).rejects.toThrow(
     "accuracyMeters",
   );
+});
+
+test.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+])("sets the theme %s as the colour scheme %s", (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  deviceSystemSettings.setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

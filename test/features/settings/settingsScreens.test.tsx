@@ -39,6 +39,15 @@ test("choosing a sound plays it and gives it to the alarms", async () => {
   expect(JSON.stringify(app.device.alarms.getSchedule())).toContain('"chime"');
 });
 
+test("the system's keyboard and bars follow the chosen theme", async () => {
+  const app = await openSettings();
+  await app.press(/^Aussehen/);
+
+  await app.press("Dunkel", "radio");
+
+  expect(app.device.systemSettings.getTheme()).toBe("dark");
+});
+
 test("the hub shows the chosen theme and language at once", async () => {
   const app = await openSettings();
   await app.press(/^Aussehen/);

@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
+import { Appearance, AppState } from "react-native";
 import { getLocales } from "react-native-localize";
 
 import { locationFixSchema } from "../../../models/DeviceEvent";
@@ -66,6 +66,8 @@ export const deviceSystemSettings: SystemSettings = {
       JSON.parse(await NativeStartklarDevice.getCondition()),
     ),
   openPage: (page) => NativeStartklarDevice.openSettingsPage(page),
+  setTheme: (theme) =>
+    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
   getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
   getUtcOffsetMs: (instantMs) =>
     -new Date(instantMs).getTimezoneOffset() * MINUTE_MS,
