@@ -2,6 +2,8 @@ import { saveSchoolExample } from "../../examples/schoolExample";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
 
+const setUpSchool = ({ runtime }: Phone) => saveSchoolExample(runtime);
+
 async function setUpProblems({ device, runtime }: Phone): Promise<void> {
   await saveSchoolExample(runtime);
   Object.assign(device.systemSettings.condition, {
@@ -12,51 +14,50 @@ async function setUpProblems({ device, runtime }: Phone): Promise<void> {
   await runtime.synchronize("refresh");
 }
 
+/** The system drops every alarm, as after a force-stop. */
+async function setUpLostAlarm(phone: Phone): Promise<void> {
+  const { alarms } = phone.device;
+  const { setSchedule } = alarms;
+  alarms.setSchedule = (schedule) => setSchedule({ ...schedule, alarms: [] });
+  await setUpSchool(phone);
+  await phone.settle();
+  await phone.setTime("20:00", "2027-01-12");
+}
+
+function createEntry(
+  name: string,
+  prepare?: (phone: Phone) => Promise<unknown>,
+): CatalogueEntry {
+  return {
+    name,
+    async setUp(phone) {
+      await prepare?.(phone);
+      await phone.navigate("Readiness");
+    },
+  };
+}
+
 export const entries: CatalogueEntry[] = [
+  createEntry("ready", setUpSchool),
   {
-    name: "ready",
-    async setUp(phone: Phone): Promise<void> {
-      await saveSchoolExample(phone.runtime);
-      await phone.navigate("Readiness");
-    },
+    ...createEntry("ready-end", setUpSchool),
+    interact: (page, t) =>
+      page
+        .getByRole("button", { name: t("common.openSettings") })
+        .scrollIntoViewIfNeeded(),
   },
+  createEntry("problems", setUpProblems),
   {
-    name: "problems",
-    async setUp(phone: Phone): Promise<void> {
-      await setUpProblems(phone);
-      await phone.navigate("Readiness");
-    },
-  },
-  {
-    name: "no-permissions",
+    ...createEntry("no-permissions", setUpSchool),
     permissionStatus: "blocked",
-    async setUp(phone: Phone): Promise<void> {
-      await saveSchoolExample(phone.runtime);
-      await phone.navigate("Readiness");
-    },
   },
-  { name: "no-alarm", setUp: (phone) => phone.navigate("Readiness") },
+  createEntry("no-alarm"),
   {
-    name: "test-started",
-    setUp: (phone) => phone.navigate("Readiness"),
+    ...createEntry("test-started", setUpSchool),
     interact: (page, t) =>
       page.getByRole("button", { name: t("readiness.test") }).click(),
   },
   { name: "problem-on-main-screen", setUp: setUpProblems },
-  {
-    name: "lost-alarm",
-    async setUp(phone: Phone): Promise<void> {
-      await saveSchoolExample(phone.runtime);
-      await phone.settle();
-      // The system drops every alarm, as after a force-stop.
-      const { alarms } = phone.device;
-      const { setSchedule } = alarms;
-      alarms.setSchedule = (schedule) =>
-        setSchedule({ ...schedule, alarms: [] });
-      await alarms.setSchedule(alarms.getSchedule()!);
-      await phone.setTime("20:00", "2027-01-12");
-    },
-    interact: (page, t) =>
-      page.getByText(t("readiness.lostTitle")).scrollIntoViewIfNeeded(),
-  },
+  { name: "lost-alarm-on-main-screen", setUp: setUpLostAlarm },
+  createEntry("lost-alarm", setUpLostAlarm),
 ];

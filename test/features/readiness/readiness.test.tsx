@@ -112,7 +112,7 @@ test("the evening notification can be switched off", async () => {
   const app = await renderSchoolWeek({ nowMs: AFTERNOON_MS });
   await app.navigate("Readiness");
 
-  await app.press(/Abends Bescheid geben/, "switch");
+  await app.press(/Abends erinnern/, "switch");
 
   expect(findEveningNotification(app)).toBeUndefined();
 });
@@ -130,6 +130,14 @@ test("a low battery is reported in the evening although the notification is swit
   );
 
   expect(findEveningNotification(app).title).toBe("Dein Akku ist fast leer");
+});
+
+test("without an appointment the check calls the phone ready, not an alarm", async () => {
+  const app = await renderApp();
+
+  await app.navigate("Readiness");
+
+  expect(app.screen.getByText("Dein Handy ist bereit")).toBeOnTheScreen();
 });
 
 test("the test alarm rings after 10 seconds", async () => {

@@ -41,7 +41,7 @@ export function ReadyRow({ onPress }: ReadyRowProps): ReactElement {
     <RowGroup>
       <Row
         leading={<Icon name="shield-check" color={buffer.relaxed.color} />}
-        label={t("readiness.ready")}
+        label={t(nextAlarm ? "readiness.ready" : "readiness.phoneReady")}
         description={
           nextAlarm
             ? describeAlarmTime(nextAlarm.startAtMs)

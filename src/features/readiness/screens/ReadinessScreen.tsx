@@ -1,15 +1,13 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { useAppTheme } from "../../../app/theme";
 import {
   announcesReadinessAtom,
+  lostAlarmAtMsAtom,
   readinessResultsAtom,
 } from "../../../atoms/readinessAtoms";
-import { useRuntime } from "../../../atoms/runtimeAtoms";
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
@@ -21,9 +19,9 @@ import {
   findRingingProblem,
   READINESS_CHECKS,
 } from "../../../core/readiness/checkAlarmReadiness";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import { useShowMessage } from "../../../hooks/useShowMessage";
+import { PlatformTip } from "../components/PlatformTip";
 import { ProblemBanner } from "../components/ProblemBanner";
 import { ReadyRow } from "../components/ReadyRow";
 import { READINESS_ICONS } from "../readinessIcons";
@@ -31,19 +29,17 @@ import { READINESS_ICONS } from "../readinessIcons";
 export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { buffer } = useAppTheme();
-  const { systemSettings } = useRuntime().dependencies;
   const dispatchEvent = useDispatchEvent();
   const showMessage = useShowMessage();
-  const { runAction } = useAsyncAction();
   const results = useAtomValue(readinessResultsAtom);
   const announcesReadiness = useAtomValue(announcesReadinessAtom);
+  const hasLostAlarm = useAtomValue(lostAlarmAtMsAtom) !== null;
   const failedChecks = READINESS_CHECKS.filter(
     (check) => results[check] === "failed",
   );
   const passedChecks = READINESS_CHECKS.filter(
     (check) => results[check] === "passed",
   );
-  const isIos = Platform.OS === "ios";
 
   async function handleTestPress(): Promise<void> {
     if (await dispatchEvent({ type: "testAlarmRequested" })) {
@@ -62,6 +58,7 @@ export function ReadinessScreen(): ReactElement {
         />
       }
     >
+      {hasLostAlarm && <PlatformTip />}
       {findRingingProblem(results) === null && <ReadyRow />}
       {failedChecks.length > 0 && (
         <SectionLabel>{t("readiness.toFix")}</SectionLabel>
@@ -69,27 +66,6 @@ export function ReadinessScreen(): ReactElement {
       {failedChecks.map((check) => (
         <ProblemBanner key={check} check={check} />
       ))}
-      <RowGroup>
-        <SwitchRow
-          icon="weather-night"
-          label={t("readiness.announce")}
-          description={t("readiness.announceDescription")}
-          value={announcesReadiness}
-          onChange={(isEnabled) =>
-            dispatchEvent({ type: "readinessAnnouncementToggled", isEnabled })
-          }
-        />
-      </RowGroup>
-      <Banner
-        icon="lightbulb-on-outline"
-        title={t("readiness.tipsTitle")}
-        message={t(isIos ? "readiness.iosTip" : "readiness.androidTip")}
-        action={{
-          label: t("common.openSettings"),
-          onPress: () =>
-            runAction(() => systemSettings.openPage(isIos ? "app" : "battery")),
-        }}
-      />
       <SectionLabel>{t("readiness.passed")}</SectionLabel>
       <RowGroup>
         {passedChecks.map((check) => (
@@ -101,6 +77,18 @@ export function ReadinessScreen(): ReactElement {
           />
         ))}
       </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="weather-night"
+          label={t("readiness.announce")}
+          description={t("readiness.announceDescription")}
+          value={announcesReadiness}
+          onChange={(isEnabled) =>
+            dispatchEvent({ type: "readinessAnnouncementToggled", isEnabled })
+          }
+        />
+      </RowGroup>
+      {!hasLostAlarm && <PlatformTip />}
     </Screen>
   );
 }
