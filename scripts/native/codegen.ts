@@ -18,3 +18,8 @@ export async function runCodegen(
   ]);
   return outputDirectory;
 }
+
+/** The event emitters that generated code declares, or that a module calls. */
+export function findEmitters(source: string): string[] {
+  return source.match(/\bemitOn\w+/g) ?? [];
+}

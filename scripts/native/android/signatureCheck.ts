@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { runCodegen } from "../codegen";
+import { findEmitters, runCodegen } from "../codegen";
 import { findDifferences } from "../findDifferences";
 import type { CheckContext } from "../NativeCheck";
 import { listFiles, readText } from "../projectFiles";
@@ -20,10 +20,6 @@ function readOverrideSignatures(source: string): string[] {
   return [...source.matchAll(/^ {4}override fun (\w+\(.*?\))/gm)]
     .map(([, signature]) => signature)
     .filter((signature) => !LIFECYCLE_METHODS.includes(signature));
-}
-
-function findEmitters(source: string): string[] {
-  return source.match(/\bemitOn\w+/g) ?? [];
 }
 
 function findModuleProblems(moduleName: string, specSource: string): string[] {

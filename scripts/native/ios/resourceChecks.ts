@@ -2,7 +2,7 @@ import path from "node:path";
 
 import plist from "@expo/plist";
 
-import { findDifferences } from "../findDifferences";
+import { findDifferences, findMissing } from "../findDifferences";
 import { listFiles, readText } from "../projectFiles";
 import { listSwiftFiles, readTargets, type XcodeTarget } from "./xcodeProject";
 
@@ -36,16 +36,6 @@ function readPlist(
   settingName: string,
 ): Record<string, string[] | undefined> {
   return plist.parse(readText(`ios/${target.buildSettings[0][settingName]}`));
-}
-
-function findMissing(
-  subject: string,
-  expectedItems: string[],
-  actualItems: string[] = [],
-): string[] {
-  return expectedItems
-    .filter((item) => !actualItems.includes(item))
-    .map((item) => `${subject} lacks ${item}`);
 }
 
 function findTargetProblems(target: XcodeTarget): string[] {

@@ -1,4 +1,4 @@
-import { runCodegen } from "../codegen";
+import { findEmitters, runCodegen } from "../codegen";
 import { findDifferences } from "../findDifferences";
 import type { CheckContext } from "../NativeCheck";
 import { listFiles, readText } from "../projectFiles";
@@ -14,10 +14,6 @@ function readSignatures(source: string): string[] {
   return (source.match(/^- \(void\)[^;{]*\)reject\b/gm) ?? []).map(
     (signature) => signature.replace(/\s+/g, " "),
   );
-}
-
-function findEmitters(source: string): string[] {
-  return source.match(/\bemitOn\w+/g) ?? [];
 }
 
 /** Such as `setSchedule:completion: -> Void`, for each call of the shim into Swift. */
