@@ -55,27 +55,35 @@ export class PlaceSearch {
     const postcodes = requiredWords.filter(isPostcode);
     const nameWords = [...new Set(requiredWords.filter(isNameWord))];
     const postcodeEntries = this.rankEntries(postcodes);
+    // "79098 Freiburg"
     yield this.findAreasNamed([...postcodes, ...nameWords]);
+    // "Freiburg Bertoldsbrunnen", "Goethestraße, 79098"
     yield* this.searchWithinTown(nameWords, postcodeEntries[0]);
     if (postcodes.length > 0) {
       yield* this.searchWithinTown([...postcodes, ...nameWords]);
     }
+    // "Musik Hochschule"
     for (const joinedWords of listJoinedVariants(nameWords)) {
       yield this.rankEntries(joinedWords);
     }
+    // An address without a stop of its name.
     yield postcodeEntries;
+    // "12 Goethestraße"
     yield this.rankEntries(nameWords);
 
+    // "U-Bahn Hermannplatz"
     const properWords = nameWords.filter((word) => !isStationWord(word));
     if (properWords.length < nameWords.length) {
       yield this.rankEntries(properWords);
       yield* this.searchWithinTown(properWords);
     }
     yield this.rankEntriesWithTypos(nameWords);
+    // "badhonnef"
     const isTerm = (word: string) => this.ranker.hasTerm(word);
     for (const splitWords of listSplitVariants(nameWords, isTerm)) {
       yield this.rankEntries(splitWords);
     }
+    // "Frankfurt am Main Hauptwache", where the feed has "Frankfurt a.M."
     const qualifiers = listQualifiers(allWords);
     yield this.rankEntries(
       nameWords.filter((word) => !qualifiers.includes(word)),

@@ -85,6 +85,7 @@ test.each([
   ["U-Bahn München Ost", "München Ost"],
   ["Goethestraße in München", "Goethestraße, München"],
   ["münchenhbf", "München Hauptbahnhof"],
+  ["12 Goethestraße", "Goethe-Str."],
   ["Munich Ost", "München Ost"],
   ["Bertoldsbrunen", "Bertoldsbrunnen"],
   ["Bretoldsbrunnen", "Bertoldsbrunnen"],
