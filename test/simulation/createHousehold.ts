@@ -57,7 +57,31 @@ function buildRoute(
   return { ...endpoints, durationMin: random.pickInteger(10, 35) };
 }
 
-/** A random user: places, one appointment with its kind of week, and the date on which they start. */
+/** It starts after the latest school morning has ended, and ends before the evening's edits. */
+function buildAfternoonAppointment(random: RandomChoices) {
+  return buildAppointment({
+    id: "club",
+    weekdays: [random.pickInteger(1, 3), random.pickInteger(4, 7)],
+    arriveAt: "16:30",
+    wakeOffsetMin: 30,
+    wakeMode: random.pickItem(["alarm", "notification"]),
+    skipSchoolHolidays: false,
+    routes: [buildRoute(random, random.pickItem(["transit", "bike"]), "home")],
+  });
+}
+
+function buildScheduleWithoutEdits(appointment) {
+  return {
+    appointment,
+    edits: {
+      skippedDates: new Set<string>(),
+      arrivalTimes: new Map<string, string>(),
+      pauses: [],
+    },
+  };
+}
+
+/** A random user: places, the appointments with the edits made to each, and the date on which they start. */
 export function createHousehold(random: RandomChoices) {
   const isNightShift = random.isChosen(0.2);
   const arrivalTimes = isNightShift ? NIGHT_SHIFT_TIMES : SCHOOL_TIMES;
@@ -76,6 +100,40 @@ export function createHousehold(random: RandomChoices) {
     : addCalendarDays("2027-01-10", random.pickInteger(0, 300));
   const weekdays = isNightShift ? [1, 2, 3, 4, 5, 6, 7] : [1, 2, 3, 4, 5];
 
+  const appointment = buildAppointment({
+    weekdays,
+    arriveAt: random.pickItem(arrivalTimes),
+    wakeOffsetMin: random.pickInteger(30, 70),
+    wakeMode: random.isChosen(0.85) ? "alarm" : "notification",
+    skipSchoolHolidays: !isNightShift && random.isChosen(0.7),
+    weekdayOverrides: weekdays
+      .filter(() => random.isChosen(0.25))
+      .map((weekday) => ({
+        weekday,
+        arriveAt: random.pickItem(arrivalTimes),
+        originPlaceId: random.isChosen(0.3) ? "secondHome" : null,
+      })),
+    alternatingOrigin: random.isChosen(0.3)
+      ? { placeId: "secondHome", referenceDate: startDate }
+      : null,
+    routes: ["home", "secondHome"].map((originPlaceId) =>
+      buildRoute(random, mode, originPlaceId),
+    ),
+    bikeRoutes:
+      mode === "transit" && random.isChosen(0.4)
+        ? [
+            {
+              ...buildRoute(random, "bike", "home"),
+              weekdays: weekdays.filter(() => random.isChosen(0.4)),
+            },
+          ]
+        : [],
+  });
+  const hasPlus = random.isChosen(0.3);
+  const appointments = hasPlus
+    ? [appointment, buildAfternoonAppointment(random)]
+    : [appointment];
+
   return {
     startDate,
     arrivalTimes,
@@ -89,38 +147,15 @@ export function createHousehold(random: RandomChoices) {
       buildSchool(),
     ],
     timetable: { offsetMin: random.pickInteger(0, HEADWAY_MIN - 1) },
-    edits: {
-      skippedDates: new Set<string>(),
-      arrivalTimes: new Map<string, string>(),
-      pauses: [],
-    },
-    appointment: buildAppointment({
-      weekdays,
-      arriveAt: random.pickItem(arrivalTimes),
-      wakeOffsetMin: random.pickInteger(30, 70),
-      wakeMode: random.isChosen(0.85) ? "alarm" : "notification",
-      skipSchoolHolidays: !isNightShift && random.isChosen(0.7),
-      weekdayOverrides: weekdays
-        .filter(() => random.isChosen(0.25))
-        .map((weekday) => ({
-          weekday,
-          arriveAt: random.pickItem(arrivalTimes),
-          originPlaceId: random.isChosen(0.3) ? "secondHome" : null,
-        })),
-      alternatingOrigin: random.isChosen(0.3)
-        ? { placeId: "secondHome", referenceDate: startDate }
-        : null,
-      routes: ["home", "secondHome"].map((originPlaceId) =>
-        buildRoute(random, mode, originPlaceId),
-      ),
-    }),
+    hasPlus,
+    schedules: appointments.map(buildScheduleWithoutEdits),
   };
 }
 
-/** An edit that the user makes on the evening of `today`: its event, and its effect on the oracle. */
+/** An edit of the first appointment, made on the evening of `today`: its event, and its effect on the oracle. */
 export function createEdit(
   random: RandomChoices,
-  { appointment, arrivalTimes, edits },
+  { arrivalTimes, schedules: [{ appointment, edits }] },
   today: string,
 ) {
   const date = addCalendarDays(today, random.pickInteger(1, 4));

@@ -1,4 +1,4 @@
-import { createRandom } from "../../bench/routing/sampleQueries";
+import { createRandom } from "../../bench/createRandom";
 
 export type RandomChoices = ReturnType<typeof createRandomChoices>;
 

@@ -95,7 +95,8 @@ function getLeaveAtMs(
 
 /** The times of a date, or null if it must stay silent. */
 export function getExpectedDay(
-  { appointment, edits, timetable },
+  { appointment, edits },
+  timetable,
   date: string,
 ) {
   const weekday = new Date(date).getUTCDay() || 7;
@@ -125,7 +126,10 @@ export function getExpectedDay(
     date,
     edits.arrivalTimes.get(date) ?? override?.arriveAt ?? appointment.arriveAt,
   );
-  const route = appointment.routes.find(
+  const bikeRoutes = appointment.bikeRoutes.filter(({ weekdays }) =>
+    weekdays.includes(weekday),
+  );
+  const route = [...bikeRoutes, ...appointment.routes].find(
     (item) => item.originPlaceId === originPlaceId,
   );
   const leaveAtMs = getLeaveAtMs(route, timetable, date, arriveByMs);
@@ -136,6 +140,8 @@ export function getExpectedDay(
   return {
     occurrenceId: `${appointment.id}:${date}`,
     originPlaceId,
+    isBikeDay: bikeRoutes.includes(route),
+    steps: appointment.steps,
     hasWakeAlarm: appointment.wakeMode === "alarm",
     wakeAtMs:
       leaveAtMs - Math.max(appointment.wakeOffsetMin, stepsMin) * MINUTE_MS,

@@ -2,6 +2,7 @@ import assert from "node:assert";
 
 import { addCalendarDays } from "../../src/core/time/calendar";
 import { HOUR_MS } from "../../src/core/time/units";
+import { INITIAL_APP_STATE } from "../../src/models/AppState";
 import { createEdit, createHousehold } from "./createHousehold";
 import { createRandomChoices, type RandomChoices } from "./createRandomChoices";
 import {
@@ -12,6 +13,11 @@ import { getExpectedDay, HEADWAY_MIN, toInstant } from "./expectedDay";
 import { simulateMorning } from "./simulateMorning";
 
 const MORNINGS_PER_HOUSEHOLD = 15;
+const DAYLIGHT_SAVING_DATES = ["2027-03-28", "2027-10-31"];
+const PLUS_ACCOUNT = {
+  ...INITIAL_APP_STATE.account,
+  plusUntilMs: Date.parse("2030-01-01"),
+};
 const TIME_ZONES = [
   "Europe/Berlin",
   "America/New_York",
@@ -86,11 +92,33 @@ async function simulateEvening(
   }
 }
 
-function checkSilence({ device }: SimulatedPhone, date: string) {
+function checkSilence({ device }: SimulatedPhone, occurrenceId: string) {
   const alarm = device.alarms
     .getSchedule()
-    .alarms.find(({ occurrenceId }) => occurrenceId.endsWith(date));
+    .alarms.find((item) => item.occurrenceId === occurrenceId);
   assert(!alarm, `Alarm id=${alarm?.id} is scheduled on a silent date`);
+}
+
+async function simulateDate(
+  random: RandomChoices,
+  phone: SimulatedPhone,
+  household,
+  date: string,
+  counts,
+) {
+  for (const [index, schedule] of household.schedules.entries()) {
+    const day = getExpectedDay(schedule, household.timetable, date);
+    if (!day) {
+      counts.silentDays += 1;
+      checkSilence(phone, `${schedule.appointment.id}:${date}`);
+      continue;
+    }
+    counts[await simulateMorning(random, phone, household, day, counts)] += 1;
+    counts.mornings += 1;
+    counts.bikeDays += Number(day.isBikeDay);
+    counts.secondAppointments += Number(index > 0);
+    counts.daylightSavingDays += Number(DAYLIGHT_SAVING_DATES.includes(date));
+  }
 }
 
 async function simulateHousehold(
@@ -101,7 +129,7 @@ async function simulateHousehold(
 ) {
   const random = createRandomChoices(seed);
   const household = createHousehold(random);
-  const { appointment, places, startDate, timetable } = household;
+  const { hasPlus, places, schedules, startDate, timetable } = household;
   const phone = createSimulatedPhone({
     random,
     nowMs: toInstant(startDate, "19:00"),
@@ -114,20 +142,19 @@ async function simulateHousehold(
     for (const place of places) {
       await applyChange(phone, { type: "placeSaved", place });
     }
-    await applyChange(phone, { type: "appointmentSaved", appointment });
+    if (hasPlus) {
+      await applyChange(phone, {
+        type: "stateReplaced",
+        changes: { account: PLUS_ACCOUNT },
+      });
+    }
+    for (const { appointment } of schedules) {
+      await applyChange(phone, { type: "appointmentSaved", appointment });
+    }
     while (counts.mornings < morningCount) {
       await simulateEvening(random, phone, household, today, counts);
       today = addCalendarDays(today, 1);
-      const day = getExpectedDay(household, today);
-      if (day) {
-        counts[await simulateMorning(random, phone, household, day)] += 1;
-        counts.mornings += 1;
-        counts.daylightSavingDays +=
-          today === "2027-03-28" || today === "2027-10-31" ? 1 : 0;
-      } else {
-        counts.silentDays += 1;
-        checkSilence(phone, today);
-      }
+      await simulateDate(random, phone, household, today, counts);
     }
   } catch (error) {
     throw new Error(
@@ -154,6 +181,9 @@ export async function runSimulation({
     missed: 0,
     cancelled: 0,
     silentDays: 0,
+    bikeDays: 0,
+    secondAppointments: 0,
+    reportedDelays: 0,
     daylightSavingDays: 0,
     edits: 0,
     timetableChanges: 0,

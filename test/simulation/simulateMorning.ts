@@ -1,6 +1,7 @@
 import assert from "node:assert";
 
 import { MINUTE_MS, SECOND_MS } from "../../src/core/time/units";
+import { buildRealtimeEvent } from "../fixtures/morningFixtures";
 import type { RandomChoices } from "./createRandomChoices";
 import type { SimulatedPhone } from "./createSimulatedPhone";
 import { createSimulatedUser } from "./createSimulatedUser";
@@ -22,12 +23,30 @@ function listInstants({ wakeAtMs, leaveAtMs, timeoutAtMs }): number[] {
   ];
 }
 
+/** The oracle knows nothing of it, since a delay must move no alarm. */
+function reportDelay(
+  phone: SimulatedPhone,
+  occurrenceId: string,
+  delayMin: number,
+) {
+  return phone.useApp(({ dispatcher }) => {
+    const { plan } = dispatcher
+      .getState()
+      .occurrences.find(({ id }) => id === occurrenceId);
+    return dispatcher.dispatch({
+      ...buildRealtimeEvent([plan.connection.legs[0].tripId, delayMin]),
+      occurrenceId,
+    });
+  });
+}
+
 /** Drives one date from before its wake alarm to after its timeout, and checks each moment. */
 export async function simulateMorning(
   random: RandomChoices,
   phone: SimulatedPhone,
   household,
   day,
+  counts,
 ): Promise<string> {
   const { device } = phone;
   const findPlace = (placeId: string) =>
@@ -36,7 +55,7 @@ export async function simulateMorning(
   const { intent, history, act } = createSimulatedUser(random, phone, day, {
     origin,
     destination: findPlace("school"),
-    steps: household.appointment.steps,
+    steps: day.steps,
   });
   const faultProbability = random.pickItem([0, 0.1, 0.3]);
   const recoveryProbability = random.pickItem([0, 0.1, 0.3]);
@@ -48,6 +67,10 @@ export async function simulateMorning(
     await phone.chooseFaults(faultProbability);
     await phone.setNowMs(instantMs);
     checkRinging(phone, day, history, false);
+    if (household.hasPlus && random.isChosen(0.1)) {
+      counts.reportedDelays += 1;
+      await reportDelay(phone, day.occurrenceId, random.pickInteger(0, 25));
+    }
     await act();
     const isRecovered = random.isChosen(recoveryProbability);
     if (isRecovered) {
