@@ -3,14 +3,17 @@ import type { Route } from "../../src/models/Route";
 import { saveSchoolExample } from "./schoolExample";
 
 /** The school example with one typed-in bus a day, at the same times. */
-export function saveSchoolBusExample(runtime: Runtime): Promise<void> {
+export function saveSchoolBusExample(
+  runtime: Runtime,
+  fromStopName = "Dorfplatz",
+): Promise<void> {
   const route: Route = {
     mode: "manual",
     originPlaceId: "home",
     destinationPlaceId: "school",
     vehicle: "bus",
     routeName: "Schulbus",
-    fromStopName: "Dorfplatz",
+    fromStopName,
     toStopName: "Schule",
     walkToStopMin: 6,
     walkFromStopMin: 4,

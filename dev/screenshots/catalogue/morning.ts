@@ -110,7 +110,11 @@ const saveBikeRide = saveSchool({
     },
   ],
 });
-const saveSchoolBus: Action = (phone) => saveSchoolBusExample(phone.runtime);
+const saveSchoolBus: Action = (phone) =>
+  saveSchoolBusExample(
+    phone.runtime,
+    "Seniorenzentrum St. Elisabeth/Annette-von-Droste-Hülshoff-Straße",
+  );
 const wakeUp = chain(
   setTime("06:13"),
   dispatch({ type: "wakeAlarmDismissed" }),
@@ -223,6 +227,7 @@ export const entries: CatalogueEntry[] = [
     name: "alarm-no-connection",
     setUp: chain(saveSchoolBus, setTime("07:04")),
   },
+  { name: "alarm-long-stop", setUp: chain(saveSchoolBus, setTime("06:53")) },
   { name: "alarm-bike", setUp: chain(saveBikeRide, setTime("07:03")) },
   {
     name: "alarm-time-zone",
@@ -268,6 +273,7 @@ export const entries: CatalogueEntry[] = [
         answer: "okLater",
         laterTime: "07:50",
       }),
+      dispatch({ type: "routineStarted" }),
     ),
   },
   {
@@ -308,6 +314,14 @@ export const entries: CatalogueEntry[] = [
     setUp: chain(
       saveSchool(),
       setTime("06:36"),
+      setPosition(SAMPLE_STOPS.lindenplatz),
+    ),
+  },
+  {
+    name: "trip-long-stop",
+    setUp: chain(
+      saveSchoolBus,
+      setTime("06:55"),
       setPosition(SAMPLE_STOPS.lindenplatz),
     ),
   },
@@ -366,7 +380,10 @@ export const entries: CatalogueEntry[] = [
   {
     name: "outcome-unconfirmed",
     setUp: chain(
-      leaveHome,
+      saveSchool(),
+      wakeUp,
+      setTime("06:53"),
+      travelUntil("06:57"),
       async (phone) => phone.device.location.setPosition(null),
       setTime("13:30"),
     ),

@@ -29,6 +29,12 @@ test("the trip counts down to the departure, to the stop, and to the arrival", a
   expect(getCountdown()).toHaveTextContent("Ankunft in3Min.");
 });
 
+test("an arrival that is overdue moves with the clock, like the buffer", async () => {
+  const app = await renderTrip("07:27");
+
+  expect(app.screen.getByLabelText("07:27, vorher 07:23")).toBeVisible();
+});
+
 describe("a missed bus", () => {
   test("shows the next one at once, also offline, and can be taken back", async () => {
     const app = await renderTrip("07:02");

@@ -11,7 +11,7 @@ interface CurrentTimeProps {
 
 export function CurrentTime({ color }: CurrentTimeProps): ReactElement {
   return (
-    <AppText variant="hero" color={color} isTabular isCentered>
+    <AppText role="timer" variant="hero" color={color} isTabular isCentered>
       {getBerlinTime(useAtomValue(currentMinuteMsAtom))}
     </AppText>
   );

@@ -45,12 +45,6 @@ export function DetectionCard({
       : null;
 
   function getTexts(): [title: string, message: string] {
-    if (originProximity === "far") {
-      return [
-        t("alarm.far.title"),
-        t("alarm.far.message", { place: origin.name }),
-      ];
-    }
     if (distance === null) {
       const isOffered = canConfirmDeparture(occurrence, detectionStatus);
       return [
@@ -86,7 +80,7 @@ export function DetectionCard({
       <LiveText variant="bodyStrong" color={color}>
         {title}
       </LiveText>
-      {distance !== null && originProximity !== "far" && !isAtStop && (
+      {distance !== null && !isAtStop && (
         <View style={styles.track}>
           <View
             style={[

@@ -1,12 +1,11 @@
 import { type ComponentProps, type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "../../../app/spacing";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { nowMsAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import {
   countSnoozesLeft,
@@ -17,13 +16,11 @@ import { snoozeAlarm } from "../../../core/occurrence/alarms/alarmService";
 import { SECOND_MS } from "../../../core/time/units";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
+import { LongLabelButton } from "../../morning/components/LongLabelButton";
 import { useClockSelector } from "../../morning/hooks/useClockSelector";
 
-/** On a narrower screen the label would wrap beside the icon. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 interface SnoozeButtonProps extends Pick<
-  ComponentProps<typeof Button>,
+  ComponentProps<typeof LongLabelButton>,
   "color" | "backgroundColor"
 > {
   occurrence: OccurrenceWithPlan;
@@ -51,7 +48,7 @@ export function SnoozeButton({
 }: SnoozeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { width } = useWindowDimensions();
+
   const { runAction } = useAsyncAction();
   const snoozeStatus = useClockSelector(
     useCallback((nowMs) => getSnoozeStatus(occurrence, nowMs), [occurrence]),
@@ -74,22 +71,21 @@ export function SnoozeButton({
   }
 
   return (
-    <Button
+    <LongLabelButton
       {...colorProps}
-      icon={width >= MIN_WIDTH_FOR_ICON ? "volume-off" : undefined}
+      icon="volume-off"
       label={t("alarm.snoozeWithCount", {
         left: leftCount,
         limit: SNOOZE_LIMIT,
       })}
       isDisabled={leftCount === 0}
-      style={styles.button}
+
       onPress={() => runAction(() => snoozeAlarm(runtime, occurrence.id))}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: spacing.md },
   countdown: {
     flexDirection: "row",
     alignItems: "center",

@@ -39,10 +39,36 @@ export function LeaveAlarmScreen({
     useAtomValue(detectionStatusAtom),
   );
   const isFar = occurrence.originProximity === "far";
-  const { title, body } = describeAlarm(t, occurrence, "leave");
+  const { title, body } = isFar
+    ? {
+        title: t("alarm.far.title"),
+        body: t("alarm.far.message", { place: occurrence.origin.name }),
+      }
+    : describeAlarm(t, occurrence, "leave");
   const [firstRide] = getExpectedRides(occurrence);
   const strongColors = { backgroundColor: onSolid, color: solid };
   const softColors = { backgroundColor: TRANSLUCENT_WHITE, color: onSolid };
+
+  const rideDetails = (
+    <>
+      <DepartureLine occurrence={occurrence} color={onSolid} />
+      {firstRide && (
+        <RealtimeChips
+          ride={firstRide}
+          event="boarding"
+          style={styles.centered}
+        />
+      )}
+      <AppText
+        variant="caption"
+        color={onSolid}
+        isCentered
+        style={[styles.centered, styles.slack]}
+      >
+        {describeSlack(t, occurrence.plan, buffer)}
+      </AppText>
+    </>
+  );
 
   const footer = (
     <>
@@ -79,7 +105,7 @@ export function LeaveAlarmScreen({
     <AlarmLayout
       title={title}
       announcement={body}
-      titleVariant="display"
+      titleVariant={isFar ? "headline" : "display"}
       color={onSolid}
       backgroundColor={solid}
       header={
@@ -90,30 +116,23 @@ export function LeaveAlarmScreen({
       }
       emblem={
         <AlarmEmblem
-          icon="run-fast"
+          icon={isFar ? "map-marker-alert" : "run-fast"}
           color={onSolid}
           discColor={TRANSLUCENT_WHITE}
         />
       }
-      details={<DetectionCard occurrence={occurrence} color={onSolid} />}
+      details={
+        !isFar && <DetectionCard occurrence={occurrence} color={onSolid} />
+      }
       footer={footer}
     >
-      <DepartureLine occurrence={occurrence} color={onSolid} />
-      {firstRide && (
-        <RealtimeChips
-          ride={firstRide}
-          event="boarding"
-          style={styles.centered}
-        />
+      {isFar ? (
+        <AppText color={onSolid} isCentered>
+          {body}
+        </AppText>
+      ) : (
+        rideDetails
       )}
-      <AppText
-        variant="caption"
-        color={onSolid}
-        isCentered
-        style={[styles.centered, styles.slack]}
-      >
-        {describeSlack(t, occurrence.plan, buffer)}
-      </AppText>
     </AlarmLayout>
   );
 }

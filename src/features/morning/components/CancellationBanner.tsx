@@ -40,7 +40,6 @@ export function CancellationBanner({
   }
   return (
     <Banner
-      tone="info"
       icon="calendar-remove-outline"
       title={t("cantGo.cancelledTitle", {
         date: formatRelativeDate(t, date, today),

@@ -56,22 +56,10 @@ export function OutcomeScreen({
   useBackPress(true, acknowledge);
   const { arriveByMs, arrivedAtMs } = occurrence;
 
-  const footer = (
-    <>
-      {next?.plan && (
-        <AppText variant="caption" isMuted isCentered>
-          {t("outcome.nextAlarm", {
-            date: formatRelativeDate(t, next.date, today),
-            time: getBerlinTime(next.plan.leaveAtMs),
-          })}
-        </AppText>
-      )}
-      <Button label={t("outcome.acknowledge")} onPress={acknowledge} />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={<Button label={t("outcome.acknowledge")} onPress={acknowledge} />}
+    >
       <EmptyState {...describeOutcome(t, occurrence)}>
         {arrivedAtMs !== null && (
           <Chip
@@ -92,6 +80,14 @@ export function OutcomeScreen({
         )}
         <OccurrenceBanners occurrence={occurrence} />
       </EmptyState>
+      {next?.plan && (
+        <AppText variant="caption" isMuted isCentered>
+          {t("outcome.nextAlarm", {
+            date: formatRelativeDate(t, next.date, today),
+            time: getBerlinTime(next.plan.leaveAtMs),
+          })}
+        </AppText>
+      )}
     </Screen>
   );
 }

@@ -51,6 +51,8 @@ export function StepsScreen({
       step={currentStep}
     />
   );
+  const isDepartureLikely =
+    !currentStep || occurrence.originProximity === "far";
   const earlyDepartureBanner = <EarlyDepartureBanner occurrence={occurrence} />;
 
   function renderStep(step: Step): ReactNode {
@@ -102,12 +104,12 @@ export function StepsScreen({
           })}
         />
       )}
-      {!currentStep && earlyDepartureBanner}
+      {isDepartureLikely && earlyDepartureBanner}
       <View style={styles.steps}>{steps.map(renderStep)}</View>
       <WeatherHint occurrence={occurrence} />
       <NextRideCard occurrence={occurrence} />
       <LiveDataBanner occurrence={occurrence} />
-      {currentStep && earlyDepartureBanner}
+      {!isDepartureLikely && earlyDepartureBanner}
       <CantGoButton occurrence={occurrence} onCantGo={onCantGo} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import {
   getTripPhase,
 } from "../../../core/occurrence/trip/tripSelectors";
 import { getLastStop } from "../../../core/planning/connections";
+import { MINUTE_MS } from "../../../core/time/units";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { LiveBufferChip } from "../../morning/components/LiveBufferChip";
 import { useLiveBuffer } from "../../morning/hooks/useLiveBuffer";
@@ -37,6 +38,7 @@ export function TripCard({ occurrence }: TripCardProps): ReactElement {
       ? undefined
       : getExpectedLegs(occurrence)[legIndex];
   const minutes = countMinutesUntil(untilMs, nowMs);
+  const arrivalMs = Math.max(nowMs, getEstimatedArrivalMs(occurrence));
   const targetName = {
     toStop: leg.stopTimes[0].stopName,
     riding: getLastStop(leg).stopName,
@@ -72,7 +74,7 @@ export function TripCard({ occurrence }: TripCardProps): ReactElement {
           </AppText>
           <TimeText
             variant="title"
-            timeMs={getEstimatedArrivalMs(occurrence)}
+            timeMs={Math.ceil(arrivalMs / MINUTE_MS) * MINUTE_MS}
             previousTimeMs={occurrence.plan.arriveEstimateMs}
           />
         </View>

@@ -11,6 +11,7 @@ import {
   isFollowingConnection,
 } from "../../../core/occurrence/trip/tripSelectors";
 import { CantGoButton } from "../../morning/components/CantGoButton";
+import { LongLabelButton } from "../../morning/components/LongLabelButton";
 import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
 import { useClockSelector } from "../../morning/hooks/useClockSelector";
 import { useOccurrenceDispatch } from "../../morning/hooks/useOccurrenceDispatch";
@@ -40,7 +41,7 @@ export function TripScreen({
   const isArrivalNext = isFollowing ? isLastStretch : trip.isDriven;
 
   const missedButton = getExpectedRides(occurrence).length > 0 && (
-    <Button
+    <LongLabelButton
       variant={isArrivalNext ? "surface" : "tonal"}
       icon="bus-alert"
       label={t("trip.action.missedConnectionReported")}
