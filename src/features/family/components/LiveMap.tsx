@@ -60,7 +60,7 @@ export function LiveMap({ trip, member }: LiveMapProps): ReactElement {
     id: member.id,
     kind: "person",
     label: getInitial(member.displayName),
-    color: colors.primary,
+    color: colors.hero,
   } as const;
   return (
     <>
