@@ -8,7 +8,7 @@ const HOT_CELSIUS = 28;
 
 type WeatherAdvice = "ice" | "snow" | "umbrella" | "raincoat" | "cold" | "heat";
 
-/** The forecast for the origin in the hour nearest to leaving. */
+/** The forecast for the origin in the hour of leaving. An entry describes the hour that ends at `atMs`. */
 export function findLeaveForecast(
   forecasts: PlanningState["forecasts"],
   { origin, plan }: Pick<PlannedOccurrence, "origin" | "plan">,
@@ -18,7 +18,7 @@ export function findLeaveForecast(
   }
   return (
     forecasts[origin.id]?.hours.find(
-      ({ atMs }) => Math.abs(atMs - plan.leaveAtMs) <= HOUR_MS / 2,
+      ({ atMs }) => atMs >= plan.leaveAtMs && atMs < plan.leaveAtMs + HOUR_MS,
     ) ?? null
   );
 }

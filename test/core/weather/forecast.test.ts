@@ -11,7 +11,7 @@ function findForecast(app, date = undefined) {
   );
 }
 
-test("takes the hour nearest to leaving, and none beyond the forecast", async () => {
+test("takes the hour of leaving, and none beyond the forecast", async () => {
   const app = await startPlanning();
 
   expect(findForecast(app)).toMatchObject({
@@ -19,6 +19,14 @@ test("takes the hour nearest to leaving, and none beyond the forecast", async ()
     condition: "rain",
   });
   expect(findForecast(app, "2027-01-22")).toBeNull();
+});
+
+test("leaving at 07:13 takes the hour that ends at 08:00", async () => {
+  const app = await startPlanning();
+
+  await app.changeDate({ arriveAt: "07:50" });
+
+  expect(findForecast(app).atMs).toBe(Date.parse("2027-01-12T08:00+01:00"));
 });
 
 test("loads the forecast again after three hours", async () => {

@@ -1,15 +1,17 @@
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
+import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
 import { PLACE_KIND_ICONS } from "../../../components/icons";
 import { IconTile } from "../../../components/IconTile";
-import { formatDate, formatWeekdays } from "../../../core/i18n/format";
+import { formatRelativeDate, formatWeekdays } from "../../../core/i18n/format";
 import { getBerlinTime } from "../../../core/time/berlinTime";
 import type { Appointment } from "../../../models/Appointment";
 import type { Occurrence } from "../../../models/Occurrence";
@@ -32,6 +34,7 @@ export function AppointmentCard({
 }: AppointmentCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const today = useAtomValue(todayAtom);
   const { oneOffDate, title, weekdays } = appointment;
   const repetition =
     oneOffDate === null ? formatWeekdays(t, weekdays) : t("appointments.once");
@@ -59,7 +62,7 @@ export function AppointmentCard({
           <AppText variant="caption" isMuted>
             {date === null
               ? repetition
-              : `${repetition} · ${formatDate(t, date)}`}
+              : `${repetition} · ${formatRelativeDate(t, date, today)}`}
           </AppText>
           {nextOccurrence && <OccurrenceChip occurrence={nextOccurrence} />}
           {!nextOccurrence && oneOffDate !== null && (

@@ -114,7 +114,7 @@ export function NextPlanCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.lg },
+  card: { padding: spacing.lg },
   labelLine: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,9 @@
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { mustAskAdminAtom } from "../../../atoms/morningAtoms";
 import { useRuntime } from "../../../atoms/runtimeAtoms";
 import { Button } from "../../../components/Button";
@@ -72,7 +74,11 @@ export function ChangeDateButton({
   return (
     <PlanLock hidesExplanation={isSecondary}>
       <Button
-        {...(isSecondary && { variant: "tonal", size: "compact" })}
+        {...(isSecondary && {
+          variant: "text",
+          size: "compact",
+          style: styles.secondary,
+        })}
         icon="calendar-edit"
         label={t("dateChange.title")}
         onPress={() => setOpenDialog("options")}
@@ -109,3 +115,7 @@ export function ChangeDateButton({
     </PlanLock>
   );
 }
+
+const styles = StyleSheet.create({
+  secondary: { marginVertical: -spacing.sm },
+});

@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
