@@ -35,6 +35,11 @@ module.exports = [
           message: "Only @date-fns/tz/tzOffset works without Intl polyfills.",
         },
       ],
+      // Text outside a `Text` throws on a phone, but not in Jest.
+      "react-native/no-raw-text": [
+        "error",
+        { skip: ["AppText", "Footnote", "LiveText", "SectionLabel"] },
+      ],
       "no-restricted-properties": [
         "error",
         { object: "Date", property: "now", message: "Use the injected clock." },

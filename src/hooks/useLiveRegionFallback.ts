@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
 /** Announces `text` on iOS, which has no live regions. */
@@ -8,11 +9,14 @@ export function announceWithoutLiveRegion(text: string): void {
   }
 }
 
-/** For a live region that appears together with its `text`. */
+/** For a live region that appears together with its `text`. A screen behind another stays silent. */
 export function useLiveRegionFallback(text: string | undefined): void {
+  // Undefined outside the navigator, where `useIsFocused` would throw.
+  const navigation = useContext(NavigationContext);
+
   useEffect(() => {
-    if (text) {
+    if (text && (navigation?.isFocused() ?? true)) {
       announceWithoutLiveRegion(text);
     }
-  }, [text]);
+  }, [navigation, text]);
 }
