@@ -10,7 +10,7 @@ import type { IconAction } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import { PlusEndingBanner } from "../../account/components/PlusEndingBanner";
-import { RunningOccurrenceCard } from "../../morning/components/RunningOccurrenceCard";
+import { OccurrenceStatusCards } from "../../morning/components/OccurrenceStatusCards";
 import { SkipWakeAlarmButton } from "../../morning/components/SkipWakeAlarmButton";
 import { ChangeDateButton } from "../../plan/components/ChangeDateButton";
 import { ReadinessCard } from "../../readiness/components/ReadinessCard";
@@ -39,7 +39,7 @@ export function AppointmentsScreen(): ReactElement {
   if (appointments.length === 0) {
     return (
       <Screen title={t("tabs.appointments")} actions={[settingsAction]}>
-        <RunningOccurrenceCard />
+        <OccurrenceStatusCards />
         <EmptyState
           icon="bus"
           sideIcons={["home", "school"]}
@@ -70,7 +70,7 @@ export function AppointmentsScreen(): ReactElement {
         onPress: addAppointment,
       }}
     >
-      <RunningOccurrenceCard />
+      <OccurrenceStatusCards />
       <PlanBanners />
       <PlusEndingBanner />
       {nextOccurrence && (

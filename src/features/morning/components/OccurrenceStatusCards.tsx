@@ -13,7 +13,7 @@ import { ReturnCard } from "./ReturnCard";
 import { UnconfirmedArrivalCard } from "./UnconfirmedArrivalCard";
 
 /** On the main screen: the minimised mornings and trips, the cancellations, and the latest unconfirmed arrival. */
-export function RunningOccurrenceCard(): ReactElement {
+export function OccurrenceStatusCards(): ReactElement {
   const occurrences = useAtomValue(occurrencesAtom);
   const unconfirmed = occurrences
     .filter(
