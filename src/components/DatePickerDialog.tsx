@@ -56,6 +56,7 @@ function CalendarPage({
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onCancel}
         style={StyleSheet.absoluteFill}
       >
         <Screen

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -31,12 +32,22 @@ export function TimePickerDialog({
   if (!isVisible || !isFocused) {
     return null;
   }
+
+  function handleBackdropPress(): void {
+    // The number pad of iOS has no key that closes it, so this tap must not discard a typed time.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      cardProps.onCancel();
+    }
+  }
+
   return (
     <Modal transparent onRequestClose={cardProps.onCancel}>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => cardProps.onCancel()}
+        onPress={handleBackdropPress}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>

@@ -1,4 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { TimePickerDialog } from "../../src/components/TimePickerDialog";
 import { createUserActions } from "../support/createUserActions";
@@ -8,7 +9,9 @@ const { press, pickTime, typeText } = createUserActions(() => screen, {
   settle: () => act(() => jest.advanceTimersByTimeAsync(500)),
 });
 
-async function openPicker() {
+afterEach(() => jest.restoreAllMocks());
+
+async function openPicker(onCancel) {
   const onConfirm = jest.fn();
   await renderComponent(
     <TimePickerDialog
@@ -16,6 +19,7 @@ async function openPicker() {
       title="Ankunft"
       value="07:30"
       onConfirm={onConfirm}
+      onCancel={onCancel}
     />,
   );
   return onConfirm;
@@ -73,4 +77,47 @@ test.each([
 
   expect(screen.getByRole("alert")).toHaveTextContent(message);
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+function pressBackdrop() {
+  fireEvent.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
+}
+
+test("a tap on the backdrop cancels", async () => {
+  const onCancel = jest.fn();
+  await openPicker(onCancel);
+
+  pressBackdrop();
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+test("a tap on the backdrop closes only the keyboard while that is open", async () => {
+  const onCancel = jest.fn();
+  await openPicker(onCancel);
+  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+
+  pressBackdrop();
+
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(onCancel).not.toHaveBeenCalled();
+});
+
+test("VoiceOver's escape gesture cancels", async () => {
+  const onCancel = jest.fn();
+  await openPicker(onCancel);
+
+  fireEvent(screen.getByRole("heading"), "accessibilityEscape");
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+test("the keyboard's return key confirms the typed time", async () => {
+  const onConfirm = await openPicker();
+
+  await typeText("Minute", "42");
+  fireEvent(screen.getByLabelText("Minute"), "submitEditing");
+
+  expect(onConfirm).toHaveBeenCalledWith("07:42");
 });

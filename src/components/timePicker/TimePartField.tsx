@@ -13,6 +13,7 @@ interface TimePartFieldProps {
   text: string;
   isInvalid: boolean;
   onChangeText: (text: string) => void;
+  onSubmitEditing: () => void;
 }
 
 export function TimePartField({
@@ -21,6 +22,7 @@ export function TimePartField({
   text,
   isInvalid,
   onChangeText,
+  onSubmitEditing,
 }: TimePartFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
@@ -39,6 +41,7 @@ export function TimePartField({
       cursorColor={colors.primary}
       keyboardAppearance={dark ? "dark" : "light"}
       onChangeText={onChangeText}
+      onSubmitEditing={onSubmitEditing}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={[

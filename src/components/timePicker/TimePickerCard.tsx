@@ -77,7 +77,10 @@ export function TimePickerCard({
   }
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.elevation.level3 }]}>
+    <View
+      onAccessibilityEscape={onCancel}
+      style={[styles.card, { backgroundColor: colors.elevation.level3 }]}
+    >
       <AppText role="heading" variant="subtitle" style={styles.title}>
         {title}
       </AppText>
@@ -88,6 +91,7 @@ export function TimePickerCard({
           text={input.hours}
           isInvalid={invalidPart === "hours"}
           onChangeText={handleHoursText}
+          onSubmitEditing={handleConfirm}
         />
         <AppText aria-hidden variant="display">
           :
@@ -98,6 +102,7 @@ export function TimePickerCard({
           text={input.minutes}
           isInvalid={invalidPart === "minutes"}
           onChangeText={(text) => changeText("minutes", text)}
+          onSubmitEditing={handleConfirm}
         />
       </View>
       {invalidPart && (
