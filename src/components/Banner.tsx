@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,6 +18,8 @@ interface BannerProps {
   title?: string;
   message?: string;
   tone?: BannerTone;
+  /** The message changes with the clock, which a screen reader must not announce each time. */
+  showsAge?: boolean;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
@@ -46,19 +48,21 @@ export function Banner({
   title,
   message,
   tone = "neutral",
+  showsAge,
   action,
   onDismiss,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { color, container } = getToneColors(tone, useAppTheme());
   const isUrgent = tone === "warning" || tone === "error";
-  useLiveRegionFallback(
-    isUrgent ? [title, message].filter(Boolean).join(". ") : undefined,
-  );
+  const text = [title, message].filter(Boolean).join(". ");
+  const [initialText] = useState(text);
+  const announcement = showsAge ? initialText : text;
+  useLiveRegionFallback(isUrgent ? announcement : undefined);
 
   return (
     <View
-      aria-live="polite"
+      aria-live={showsAge ? "off" : "polite"}
       style={[styles.banner, { backgroundColor: container }]}
     >
       <View style={styles.content}>

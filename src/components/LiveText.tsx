@@ -1,11 +1,6 @@
-import {
-  type ComponentProps,
-  type ReactElement,
-  useEffect,
-  useRef,
-} from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 
-import { announceWithoutLiveRegion } from "../hooks/useLiveRegionFallback";
+import { useLiveRegionFallback } from "../hooks/useLiveRegionFallback";
 import { AppText } from "./AppText";
 
 interface LiveTextProps extends ComponentProps<typeof AppText> {
@@ -15,14 +10,12 @@ interface LiveTextProps extends ComponentProps<typeof AppText> {
 /** A text that a screen reader announces whenever it changes. */
 export function LiveText(props: LiveTextProps): ReactElement {
   const text = props.children;
-  const previousText = useRef(text);
-
-  useEffect(() => {
-    if (text !== previousText.current) {
-      previousText.current = text;
-      announceWithoutLiveRegion(text);
-    }
-  }, [text]);
+  const [initialText] = useState(text);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && text !== initialText) {
+    setHasChanged(true);
+  }
+  useLiveRegionFallback(hasChanged ? text : undefined);
 
   // Unlike `View`, `Text` ignores `aria-live`.
   return <AppText accessibilityLiveRegion="polite" {...props} />;
