@@ -94,9 +94,12 @@ export class WordMatcher {
     if (wordPostings.length > 0 && wordPostings.every(hasEntries)) {
       matchedWordCounts.fill(0);
       penalties.fill(0);
-      wordPostings.forEach((postings, wordIndex) => {
+      for (const [wordIndex, postings] of wordPostings.entries()) {
         matchCount = this.narrowMatches(postings, wordIndex);
-      });
+        if (matchCount === 0) {
+          break;
+        }
+      }
       new Set(optionalWords).forEach((word) => this.applyBonus(word));
     }
     return { entryIndexes: entryIndexes.subarray(0, matchCount), penalties };

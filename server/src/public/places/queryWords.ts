@@ -16,11 +16,13 @@ const CONNECTIVES = createWordSet(
 );
 /** Words that say nothing about which place is meant. */
 const STOP_WORDS = createWordSet(
-  "Bushaltestelle Deutschland Germany Gleis Haltestelle Hansestadt Hausnummer Nr Ortsteil OT Steig",
+  "Bushaltestelle Deutschland Germany Haltestelle",
 );
+/** Words that only introduce the number or name after them. */
+const LABEL_WORDS = createWordSet("Gleis Hansestadt Hausnummer Nr Ortsteil OT");
 /** Words that people add to a station's name, and that only some feeds have. */
 const STATION_WORDS = createWordSet(
-  "Bahn Bahnhof Bf Bhf Bus SBahn Station Tram UBahn",
+  "Bahn Bahnhof Bf Bhf Bus SBahn Station Steig Tram UBahn",
 );
 
 /** All words are normalized. */
@@ -69,23 +71,40 @@ function isHouseNumber(words: string[], index: number): boolean {
     : words[index].length === 1 && isNumber(previousWord);
 }
 
-/** A connective that comes first belongs to the name, and one that comes last may be half a word. */
-function isOptional(words: string[], index: number): boolean {
-  const isInnerWord = index > 0 && index < words.length - 1;
+/** A connective belongs to the name if it comes first, or before a number as in "Nesow B 104". */
+function isOptionalConnective(words: string[], index: number): boolean {
+  const nextWord = words[index + 1];
   return (
-    (isInnerWord && isConnective(words[index])) ||
-    (words.length > 1 && STOP_WORDS.has(words[index])) ||
+    index > 0 &&
+    isConnective(words[index]) &&
+    (!isNumber(nextWord) || isPostcode(nextWord))
+  );
+}
+
+/** The last word may be incomplete: "Berlin Ot" is the start of "Berlin Ottostraße". */
+function isOptional(words: string[], index: number): boolean {
+  const isComplete = index < words.length - 1;
+  return (
+    (isComplete && isOptionalConnective(words, index)) ||
+    (isComplete && LABEL_WORDS.has(words[index])) ||
+    STOP_WORDS.has(words[index]) ||
     isHouseNumber(words, index)
   );
 }
 
 export function parseQueryWords(text: string): QueryWords {
   const allWords = splitNormalizedWords(text).slice(0, MAX_WORD_COUNT);
-  return {
-    allWords,
-    requiredWords: allWords.filter((_, index) => !isOptional(allWords, index)),
-    optionalWords: allWords.filter((_, index) => isOptional(allWords, index)),
-  };
+  const optionalWords = allWords.filter((_, index) =>
+    isOptional(allWords, index),
+  );
+  // "Haltestelle 1" has nothing else to match.
+  if (optionalWords.length === allWords.length) {
+    return { allWords, requiredWords: allWords, optionalWords: [] };
+  }
+  const requiredWords = allWords.filter(
+    (_, index) => !isOptional(allWords, index),
+  );
+  return { allWords, requiredWords, optionalWords };
 }
 
 /** The words that follow an inner connective, such as the river in "Frankfurt am Main". After "in" comes a town. */

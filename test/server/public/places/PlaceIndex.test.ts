@@ -83,6 +83,7 @@ test.each([
   ["D-79098 Freiburg", "79098 Freiburg im Breisgau"],
   ["Haltestelle Bertoldsbrunnen", "Bertoldsbrunnen"],
   ["U-Bahn München Ost", "München Ost"],
+  ["Goethestraße in 80331 München", "Goethestraße, München"],
   ["Goethestraße in München", "Goethestraße, München"],
   ["münchenhbf", "München Hauptbahnhof"],
   ["12 Goethestraße", "Goethe-Str."],
@@ -159,6 +160,24 @@ test.each([
     { name, ...FREIBURG },
   ];
   expect(await findNames(text, stations)).toEqual([name, otherName]);
+});
+
+test.each([
+  ["Am Steig", "Am Steig", "Am Markt"],
+  ["Am Steig 3", "Am Steig", "Am Markt"],
+  ["Alte Steig", "Alte Steige", "Alte Post"],
+  ["Berlin Gleis", "Gleisdreieck, Berlin", "Berlin Hbf"],
+  ["Berlin Ot", "Ottostraße, Berlin", "Berlin Hbf"],
+  ["Haltestelle 1", "Haltestelle 1, Wittenhagen", "Haltestelle 2, Au"],
+  ["Nesow B104", "Nesow B104, Rehna", "Nesow"],
+  ["Celle Hbf Gleis 3", "Celle Hbf", "Celle Markt"],
+  ["Celle Hbf Steig 3", "Celle Hbf", "Celle Markt"],
+])("%j finds %j and not %j", async (text, name, otherName) => {
+  const stations = [
+    { name: otherName, ...FREIBURG },
+    { name, ...FREIBURG },
+  ];
+  expect(await findNames(text, stations)).toEqual([name]);
 });
 
 test("a road's number is required, with or without a space", async () => {
