@@ -30,12 +30,11 @@ function isServed(row: CsvRow, columnName: string): boolean {
   return type === REGULAR_SERVICE || type === TELL_THE_DRIVER;
 }
 
-/** On-demand service in an area has a location in place of a stop. */
-function isAreaService(row: CsvRow): boolean {
-  return (
-    !row.hasValue("stop_id") &&
-    (row.hasValue("location_id") || row.hasValue("location_group_id"))
-  );
+/** On-demand service has a time window in place of times, and may have an area in place of a stop. */
+function isOnDemand(row: CsvRow): boolean {
+  return row.hasValue("stop_id")
+    ? row.hasValue("start_pickup_drop_off_window")
+    : row.hasValue("location_id") || row.hasValue("location_group_id");
 }
 
 /** Returns the rows grouped by trip index. */
@@ -58,7 +57,7 @@ export async function readStopTimes(
       ],
     },
     (row) => {
-      if (isAreaService(row)) {
+      if (isOnDemand(row)) {
         return;
       }
       const arrivalSec = row.getTimeSec("arrival_time", NO_TIME);

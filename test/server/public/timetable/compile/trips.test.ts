@@ -48,6 +48,34 @@ describe("boarding rules", () => {
       "07:00-07:10 T1",
     ]);
   });
+
+  describe("a stop that is served on demand within a time window", () => {
+    const WINDOW =
+      "07:15 arrival_time= departure_time= start_pickup_drop_off_window=07:00:00 end_pickup_drop_off_window=09:00:00 pickup_type=2 drop_off_type=3";
+
+    it("gets no interpolated arrival", async () => {
+      const timetable = await loadFeed({
+        trips: {
+          T1: `A 07:00, B ${WINDOW}, C 07:20`,
+          T2: "A 07:30, B 07:40",
+        },
+      });
+
+      expect(describeConnections(timetable, "A", "B")).toEqual([
+        "07:30-07:40 T2",
+      ]);
+    });
+
+    it("leaves the scheduled part of its trip usable", async () => {
+      const timetable = await loadFeed({
+        trips: { T1: `A 07:00, B 07:10, C ${WINDOW}` },
+      });
+
+      expect(describeConnections(timetable, "A", "B")).toEqual([
+        "07:00-07:10 T1",
+      ]);
+    });
+  });
 });
 
 describe("valid but unusual trips", () => {
