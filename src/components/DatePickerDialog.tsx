@@ -41,6 +41,7 @@ function CalendarPage({
     value ?? { startDate: minDate, endDate: minDate },
   );
   const [isEndAwaited, setIsEndAwaited] = useState(false);
+  const isSingleDay = startDate === endDate;
   useBackPress(true, onCancel);
 
   /** In a range, a press sets the start, and the next one on a later date sets the end. */
@@ -84,6 +85,11 @@ function CalendarPage({
             minDate={minDate}
             onDatePress={selectDate}
           />
+          {isRange && isSingleDay && (
+            <LiveText isMuted isCentered>
+              {t(isEndAwaited ? "datePicker.pickEnd" : "datePicker.pickStart")}
+            </LiveText>
+          )}
         </Screen>
       </View>
     </Overlay>

@@ -80,3 +80,14 @@ test.each([
     endDate: expectedDate,
   });
 });
+
+test("a range says which of its ends the next tap sets", async () => {
+  await renderDialog(DateRangePickerDialog);
+  expect(screen.getByText("Tippe auf den ersten Tag.")).toBeOnTheScreen();
+
+  fireEvent.press(getDate(/ 20\. Dez/));
+  expect(screen.getByText(/Tippe auf den letzten/)).toBeOnTheScreen();
+
+  fireEvent.press(getDate(/ 23\. Dez/));
+  expect(screen.queryByText(/Tippe auf/)).toBeNull();
+});
