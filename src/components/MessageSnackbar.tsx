@@ -80,7 +80,7 @@ export function MessageSnackbar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET },
-  snackbar: { borderRadius: radii.tile },
+  snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.tile },
   content: { marginVertical: spacing.xs, marginRight: spacing.xs },
   line: { flexDirection: "row", alignItems: "center" },
   wrappingLine: { flexWrap: "wrap", justifyContent: "flex-end" },

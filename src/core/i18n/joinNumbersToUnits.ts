@@ -16,7 +16,11 @@ const SPACE_AFTER_NUMBER_PATTERN = new RegExp(
   "g",
 );
 
-/** Replaces the space in "7 Min." or "12. Jan." by one at which a line does not break. */
+const SPACE_BEFORE_NUMBER_PATTERN = /\b(Bus|Tram|[Uu]m|at) (?=\d)/g;
+
+/** Replaces the space in "7 Min.", "12. Jan.", "Bus 62" or "um 07:30" by one at which a line does not break. */
 export function joinNumbersToUnits(text: string): string {
-  return text.replace(SPACE_AFTER_NUMBER_PATTERN, "$1\u00a0");
+  return text
+    .replace(SPACE_AFTER_NUMBER_PATTERN, "$1\u00a0")
+    .replace(SPACE_BEFORE_NUMBER_PATTERN, "$1\u00a0");
 }

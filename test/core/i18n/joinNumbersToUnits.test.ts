@@ -13,7 +13,14 @@ test.each([
   expect(joinNumbersToUnits(text)).toBe(expectedText);
 });
 
-test.each(["Bus 62 hält hier", "Linie 3 Mindelheim", "07:30 muss ich los"])(
+test.each([
+  ["Bus 62 um 07:01", "Bus\u00a062 um\u00a007:01"],
+  ["Be there at 07:30", "Be there at\u00a007:30"],
+])("%s cannot break before its line number or time", (text, expectedText) => {
+  expect(joinNumbersToUnits(text)).toBe(expectedText);
+});
+
+test.each(["Linie 62 hält hier", "Linie 3 Mindelheim", "07:30 muss ich los"])(
   "%s can break after its number",
   (text) => {
     expect(joinNumbersToUnits(text)).toBe(text);
