@@ -21,7 +21,10 @@ function readDefinitions(filePath: string): string[] {
   if (type === "values") {
     return readElements(filePath)
       .filter(({ parentNode }) => parentNode?.nodeName === "resources")
-      .map((element) => `${element.tagName}/${element.getAttribute("name")}`);
+      .map((element) => {
+        const valueType = element.tagName.replace(/^\w+-array$/, "array");
+        return `${valueType}/${element.getAttribute("name")}`;
+      });
   }
   const viewIds =
     type === "layout" ? readText(filePath).match(/(?<=@\+)id\/\w+/g) : null;
