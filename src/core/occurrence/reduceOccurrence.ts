@@ -1,8 +1,7 @@
 import type { OccurrenceWithPlan } from "../../models/Occurrence";
-import { canSkipWakeAlarm } from "./alarms/alarmSelectors";
 import {
   dismissDueAlarm,
-  dismissWakeAlarms,
+  skipWakeAlarm,
   snoozeDueAlarm,
 } from "./alarms/alarmTransitions";
 import {
@@ -56,9 +55,7 @@ export function reduceOccurrence(
     case "wakeAlarmDismissed":
       return dismissDueAlarm(occurrence, atMs);
     case "wakeAlarmSkipped":
-      return canSkipWakeAlarm(occurrence, atMs)
-        ? dismissWakeAlarms(occurrence, atMs)
-        : occurrence;
+      return skipWakeAlarm(occurrence, atMs);
     case "routineStarted":
       return startRoutine(occurrence, atMs);
     case "stepCompleted":

@@ -218,6 +218,15 @@ describe("a first step that was never started", () => {
       ),
     ).toEqual([]);
   });
+
+  test("is not measured across a retracted cancellation", () => {
+    const morning = createMorning()
+      .dispatch({ type: "cantGoReported", reason: "sick", note: "" })
+      .setTime("06:25")
+      .dispatch({ type: "cancellationRetracted" });
+
+    expect(measureShower(morning)).toEqual([]);
+  });
 });
 
 describe("the recovery plan", () => {

@@ -1,4 +1,5 @@
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { westOfHome } from "../../fixtures/morningFixtures";
 import { renderMorning } from "./renderMorning";
 
 const SKIP_LABEL = "Ich bin schon wach";
@@ -14,6 +15,32 @@ describe("someone who is up before the wake alarm", () => {
     expect(app.screen.getByText("Waschen")).toBeVisible();
     await app.setTime("06:53");
     expect(app.isRinging()).toBe(true);
+  });
+
+  test("can start the steps at once", async () => {
+    const app = await renderMorning("05:50");
+
+    await app.press(SKIP_LABEL);
+    await app.press("Waschen: Los geht's");
+    await app.restart();
+
+    expect(app.screen.getByText("bis 06:00")).toBeVisible();
+    expect(
+      app.screen.getByRole("timer", { name: "Losgehen in 63 Minuten" }),
+    ).toBeVisible();
+  });
+
+  test("gets no leave alarm after leaving before the planned wake time", async () => {
+    const app = await renderMorning("05:50");
+    await app.press(SKIP_LABEL);
+
+    await app.setTime("06:05");
+    await app.moveTo(westOfHome(200));
+    await app.moveTo(null);
+    await app.setTime("06:53");
+
+    expect(app.getOccurrence().status).toBe("underway");
+    expect(app.isRinging()).toBe(false);
   });
 
   test("cannot skip it more than an hour ahead", async () => {
@@ -91,4 +118,24 @@ test("the next plan labels its times when the phone is in another time zone", as
   await app.setTime("04:01");
 
   expect(app.screen.getByText("Alle Zeiten sind deutsche Zeit.")).toBeVisible();
+});
+
+test("a cancellation that is retracted offline applies the edits made meanwhile", async () => {
+  const app = await renderMorning("04:00");
+  await app.dispatch({
+    type: "cantGoReported",
+    occurrenceId: app.getOccurrence().id,
+    reason: "sick",
+    note: "",
+  });
+  await app.dispatch({
+    type: "appointmentSaved",
+    appointment: { ...app.getState().appointments[0], wakeOffsetMin: 60 },
+  });
+  await app.world.settle(() => app.device.network.setOnline(false));
+
+  await app.press("Doch gehen");
+  await app.setTime("05:53");
+
+  expect(app.isRinging()).toBe(true);
 });

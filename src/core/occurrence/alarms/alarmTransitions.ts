@@ -6,6 +6,7 @@ import type {
 } from "../../../models/Occurrence";
 import { SECOND_MS } from "../../time/units";
 import {
+  canSkipWakeAlarm,
   countSnoozesLeft,
   getDueAlarm,
   SNOOZE_DURATION_SEC,
@@ -84,6 +85,19 @@ export function dismissWakeAlarms(
     "wakeRepeat",
     atMs,
   );
+}
+
+/** The morning starts now: its steps, the departure detection and its sharing. */
+export function skipWakeAlarm(
+  occurrence: OccurrenceWithPlan,
+  atMs: number,
+): OccurrenceWithPlan {
+  return canSkipWakeAlarm(occurrence, atMs)
+    ? {
+        ...dismissWakeAlarms(occurrence, atMs),
+        plan: { ...occurrence.plan, wakeAtMs: atMs },
+      }
+    : occurrence;
 }
 
 /** Idempotent, since an event can arrive twice. */

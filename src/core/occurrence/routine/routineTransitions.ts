@@ -15,11 +15,11 @@ export function startRoutine(
     : occurrence;
 }
 
-/** The latest dismissal of a ringing wake alarm. Skipping it in advance says nothing about the steps. */
+/** The latest dismissal of a ringing wake alarm. One that never rang is dismissed no later than `wakeAtMs`. */
 function getGotUpAtMs({ alarms, plan }: OccurrenceWithPlan): number | null {
   const dismissedAtMs =
     alarms.wakeRepeat.dismissedAtMs ?? alarms.wake.dismissedAtMs;
-  return dismissedAtMs !== null && dismissedAtMs >= plan.wakeAtMs
+  return dismissedAtMs !== null && dismissedAtMs > plan.wakeAtMs
     ? dismissedAtMs
     : null;
 }

@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
 import { canSkipWakeAlarm } from "../../../core/occurrence/alarms/alarmSelectors";
-import { getBerlinTime } from "../../../core/time/berlinTime";
-import { useShowMessage } from "../../../hooks/useShowMessage";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { useClockSelector } from "../hooks/useClockSelector";
 import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
@@ -19,27 +17,16 @@ export function SkipWakeAlarmButton({
 }: SkipWakeAlarmButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const showMessage = useShowMessage();
   const isOffered = useClockSelector(
     useCallback((nowMs) => canSkipWakeAlarm(occurrence, nowMs), [occurrence]),
   );
-
-  async function skipWakeAlarm(): Promise<void> {
-    if (await dispatch({ type: "wakeAlarmSkipped" })) {
-      showMessage({
-        text: t("alarm.wakeSkipped", {
-          time: getBerlinTime(occurrence.plan.leaveAtMs),
-        }),
-      });
-    }
-  }
 
   return isOffered ? (
     <Button
       variant="tonal"
       icon="weather-sunset-up"
       label={t("alarm.skipWake")}
-      onPress={skipWakeAlarm}
+      onPress={() => dispatch({ type: "wakeAlarmSkipped" })}
     />
   ) : null;
 }
