@@ -24,6 +24,11 @@ export function isAtOrigin({ status }: Occurrence): boolean {
   return status === "waking" || status === "ringing";
 }
 
+/** At a boarding stop that lies too near the origin for a departure. */
+export function isAtNearbyStop({ originProximity, trip }: Occurrence): boolean {
+  return originProximity === "movingOut" && trip.reachedLegIndex >= 0;
+}
+
 /** Whether its alarms are due or still to come. */
 export function isBeforeDeparture(occurrence: Occurrence): boolean {
   return occurrence.status === "planned" || isAtOrigin(occurrence);

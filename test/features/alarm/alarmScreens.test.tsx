@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, BackHandler } from "react-native";
 
 import { SAMPLE_STOPS } from "../../../dev/region/samplePlaces";
 import { HOUR_MS } from "../../../src/core/time/units";
@@ -145,6 +145,7 @@ test("far from home the alarm asks, and rings if the user says that they are the
   const app = await renderMorning("06:52", { position: westOfHome(5000) });
   await app.setTime("06:53");
   expect(app.screen.getByText("Bist du woanders?")).toBeVisible();
+  expect(app.screen.queryByLabelText(/^Entspannt/)).toBeNull();
 
   await app.press("Nein, ich bin noch da");
 
@@ -167,6 +168,9 @@ test("at a stop near the door the alarm says that it ends with the ride", async 
   await app.moveTo(stop);
 
   expect(app.screen.getByText("Du bist an der Haltestelle")).toBeVisible();
+  expect(
+    app.screen.getByRole("heading", { name: "Gleich geht's los" }),
+  ).toBeVisible();
 });
 
 describe("can't go", () => {
@@ -242,4 +246,34 @@ test("the test alarm opens after 10 seconds and returns to the screen behind it"
   await app.press("Ich höre ihn");
 
   expect([app.isRinging(), app.getRouteName()]).toEqual([false, "Places"]);
+});
+
+test.each([
+  ["keeps the wake alarm in front", "06:13", true],
+  ["keeps the leave alarm in front", "06:53", true],
+  ["minimises the steps", "06:13", false],
+])("Android's back button %s", async (_, time, isRinging) => {
+  const backHandlers = [];
+  const addListener = jest
+    .spyOn(BackHandler, "addEventListener")
+    .mockImplementation((_eventName, handler) => {
+      backHandlers.unshift(handler);
+      return {
+        remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1),
+      };
+    });
+  const app = await renderMorning(time);
+  if (!isRinging) {
+    await app.press("Ich bin wach");
+  }
+  const heading = app.screen.getAllByRole("heading").at(-1);
+
+  // Android asks the newest handler first, until one returns true.
+  await app.world.settle(() => backHandlers.some((handler) => handler()));
+  addListener.mockRestore();
+
+  // A screen that closes and reopens has new elements.
+  expect(app.screen.getAllByRole("heading").includes(heading)).toBe(isRinging);
+  expect(app.getRouteName()).toBe(isRinging ? "Morning" : "Appointments");
+  expect(app.isRinging()).toBe(isRinging);
 });

@@ -46,13 +46,13 @@ function getProximity(
       : originProximity;
   }
   const stop = getBoardingStop(plan.connection);
-  const isAtNearbyStop = isWithin(
+  const isAtStop = isWithin(
     latestFix,
     stop,
     Math.min(DOORSTEP_RADIUS_METERS, getDistanceMeters(latestFix, origin) / 2),
   );
   const isOutside =
-    isAtNearbyStop ||
+    isAtStop ||
     getMinDistanceMeters(latestFix, origin) >= DOORSTEP_RADIUS_METERS;
   if (isOutside && isMoving(observation)) {
     return "movingOut";

@@ -16,6 +16,7 @@ import {
   GEOFENCE_RADIUS_METERS,
   getMinDistanceMeters,
 } from "../../../core/occurrence/detection/sensorRules";
+import { isAtNearbyStop } from "../../../core/occurrence/occurrenceSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
 
 const CARD_COLOR = "rgba(255, 255, 255, 0.35)";
@@ -34,8 +35,8 @@ export function DetectionCard({
   const { t } = useTranslation();
   const detectionStatus = useAtomValue(detectionStatusAtom);
   const fix = useAtomValue(usableFixAtom);
-  const { origin, originProximity, trip } = occurrence;
-  const isAtStop = originProximity === "movingOut" && trip.reachedLegIndex >= 0;
+  const { origin, originProximity } = occurrence;
+  const isAtStop = isAtNearbyStop(occurrence);
   const distance =
     fix && detectionStatus === "working"
       ? Math.min(

@@ -48,7 +48,6 @@ export function SnoozeButton({
 }: SnoozeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
-
   const { runAction } = useAsyncAction();
   const snoozeStatus = useClockSelector(
     useCallback((nowMs) => getSnoozeStatus(occurrence, nowMs), [occurrence]),
@@ -79,7 +78,6 @@ export function SnoozeButton({
         limit: SNOOZE_LIMIT,
       })}
       isDisabled={leftCount === 0}
-
       onPress={() => runAction(() => snoozeAlarm(runtime, occurrence.id))}
     />
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,9 +8,12 @@ import { useAppTheme } from "../../../app/theme";
 import { detectionStatusAtom } from "../../../atoms/morningAtoms";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import type { IconName } from "../../../components/Icon";
 import { describeAlarm } from "../../../core/occurrence/alarms/describeAlarm";
 import { canConfirmDeparture } from "../../../core/occurrence/detection/manualDeparture";
+import { isAtNearbyStop } from "../../../core/occurrence/occurrenceSelectors";
 import { getExpectedRides } from "../../../core/occurrence/trip/tripSelectors";
+import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { CantGoButton } from "../../morning/components/CantGoButton";
 import { LiveBufferChip } from "../../morning/components/LiveBufferChip";
 import { OccurrenceBanners } from "../../morning/components/OccurrenceBanners";
@@ -26,6 +30,23 @@ import { SnoozeButton } from "../components/SnoozeButton";
 
 const TRANSLUCENT_WHITE = "rgba(255, 255, 255, 0.45)";
 
+function describeHeading(
+  t: TFunction,
+  occurrence: OccurrenceWithPlan,
+): { icon: IconName; title: string; body: string } {
+  if (occurrence.originProximity === "far") {
+    return {
+      icon: "map-marker-alert",
+      title: t("alarm.far.title"),
+      body: t("alarm.far.message", { place: occurrence.origin.name }),
+    };
+  }
+  const { title, body } = describeAlarm(t, occurrence, "leave");
+  return isAtNearbyStop(occurrence)
+    ? { icon: "bus-stop", title: t("alarm.atStopTitle"), body }
+    : { icon: "run-fast", title, body };
+}
+
 export function LeaveAlarmScreen({
   occurrence,
   onCantGo,
@@ -39,12 +60,8 @@ export function LeaveAlarmScreen({
     useAtomValue(detectionStatusAtom),
   );
   const isFar = occurrence.originProximity === "far";
-  const { title, body } = isFar
-    ? {
-        title: t("alarm.far.title"),
-        body: t("alarm.far.message", { place: occurrence.origin.name }),
-      }
-    : describeAlarm(t, occurrence, "leave");
+  const isAtStop = isAtNearbyStop(occurrence);
+  const { icon, title, body } = describeHeading(t, occurrence);
   const [firstRide] = getExpectedRides(occurrence);
   const strongColors = { backgroundColor: onSolid, color: solid };
   const softColors = { backgroundColor: TRANSLUCENT_WHITE, color: onSolid };
@@ -59,14 +76,16 @@ export function LeaveAlarmScreen({
           style={styles.centered}
         />
       )}
-      <AppText
-        variant="caption"
-        color={onSolid}
-        isCentered
-        style={[styles.centered, styles.slack]}
-      >
-        {describeSlack(t, occurrence.plan, buffer)}
-      </AppText>
+      {!isAtStop && (
+        <AppText
+          variant="caption"
+          color={onSolid}
+          isCentered
+          style={[styles.centered, styles.slack]}
+        >
+          {describeSlack(t, occurrence.plan, buffer)}
+        </AppText>
+      )}
     </>
   );
 
@@ -105,18 +124,20 @@ export function LeaveAlarmScreen({
     <AlarmLayout
       title={title}
       announcement={body}
-      titleVariant={isFar ? "headline" : "display"}
+      titleVariant={isFar || isAtStop ? "headline" : "display"}
       color={onSolid}
       backgroundColor={solid}
       header={
         <>
-          <LiveBufferChip buffer={buffer} isOnSolid style={styles.centered} />
+          {!isFar && (
+            <LiveBufferChip buffer={buffer} isOnSolid style={styles.centered} />
+          )}
           <OccurrenceBanners occurrence={occurrence} />
         </>
       }
       emblem={
         <AlarmEmblem
-          icon={isFar ? "map-marker-alert" : "run-fast"}
+          icon={icon}
           color={onSolid}
           discColor={TRANSLUCENT_WHITE}
         />

@@ -36,6 +36,7 @@ export function LiveDataBanner({
     <Banner
       icon="cloud-off-outline"
       title={t("trip.noLiveData.title")}
+      showsAge={realtimeAgeMs !== null}
       message={
         realtimeAgeMs === null
           ? t("trip.noLiveData.timetable")

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { RouteMap } from "../../../components/RouteMap";
 import { Screen } from "../../../components/Screen";
+import { getExpectedConnection } from "../../../core/occurrence/trip/getExpectedConnection";
 import {
-  getActiveConnection,
   getExpectedRides,
   getTripPhase,
   isFollowingConnection,
@@ -30,7 +30,7 @@ export function TripScreen({
 }: OccurrenceScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useOccurrenceDispatch(occurrence.id);
-  const isLastStretch = useClockSelector(
+  const isAfterLastRide = useClockSelector(
     useCallback(
       (nowMs) => getTripPhase(occurrence, nowMs).kind === "toDestination",
       [occurrence],
@@ -38,7 +38,7 @@ export function TripScreen({
   );
   const { origin, destination, trip } = occurrence;
   const isFollowing = isFollowingConnection(occurrence);
-  const isArrivalNext = isFollowing ? isLastStretch : trip.isDriven;
+  const isArrivalNext = isFollowing ? isAfterLastRide : trip.isDriven;
 
   const missedButton = getExpectedRides(occurrence).length > 0 && (
     <LongLabelButton
@@ -77,7 +77,7 @@ export function TripScreen({
           <LiveDataBanner occurrence={occurrence} />
           <TripTimeline occurrence={occurrence} />
           <RouteMap
-            connection={getActiveConnection(occurrence)}
+            connection={getExpectedConnection(occurrence)}
             origin={origin}
             destination={destination}
           />
