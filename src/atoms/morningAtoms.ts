@@ -5,16 +5,21 @@ import { selectAtom } from "jotai/utils";
 import { mustAskAdminToCancel } from "../core/account/accountSelectors";
 import { getDetectionStatus } from "../core/occurrence/detection/manualDeparture";
 import { getUsableFix } from "../core/occurrence/detection/sensorRules";
+import { isArrivalUnconfirmed } from "../core/occurrence/occurrenceSelectors";
 import { selectMorningViews } from "../core/occurrence/selectMorningViews";
 import { getBerlinOffsetMs } from "../core/time/berlinTime";
 import { runtimeAtom } from "./runtimeAtoms";
-import { appStateAtom } from "./stateAtoms";
+import { appStateAtom, occurrencesAtom } from "./stateAtoms";
 import { currentMinuteMsAtom, nowMsAtom } from "./timeAtoms";
 
 export const morningViewsAtom = selectAtom(
   atom((get) => selectMorningViews(get(appStateAtom), get(nowMsAtom))),
   (views) => views,
   isEqual,
+);
+
+export const unconfirmedArrivalsAtom = atom((get) =>
+  get(occurrencesAtom).filter(isArrivalUnconfirmed),
 );
 
 export const detectionStatusAtom = atom((get) =>

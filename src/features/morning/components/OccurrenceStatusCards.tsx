@@ -1,11 +1,11 @@
 import { useAtomValue } from "jotai";
 import { Fragment, type ReactElement } from "react";
 
+import { unconfirmedArrivalsAtom } from "../../../atoms/morningAtoms";
 import { occurrencesAtom } from "../../../atoms/stateAtoms";
 import {
   getRunningOccurrences,
   hasPlan,
-  isArrivalUnconfirmed,
 } from "../../../core/occurrence/occurrenceSelectors";
 import { SharingIndicator } from "../../family/components/SharingIndicator";
 import { CancellationBanner } from "./CancellationBanner";
@@ -15,11 +15,8 @@ import { UnconfirmedArrivalCard } from "./UnconfirmedArrivalCard";
 /** On the main screen: the minimised mornings and trips, the cancellations, and the latest unconfirmed arrival. */
 export function OccurrenceStatusCards(): ReactElement {
   const occurrences = useAtomValue(occurrencesAtom);
-  const unconfirmed = occurrences
-    .filter(
-      (occurrence) =>
-        isArrivalUnconfirmed(occurrence) && !occurrence.isOutcomeAcknowledged,
-    )
+  const unconfirmed = useAtomValue(unconfirmedArrivalsAtom)
+    .filter(({ isOutcomeAcknowledged }) => !isOutcomeAcknowledged)
     .at(-1);
   return (
     <>

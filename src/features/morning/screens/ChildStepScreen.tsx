@@ -30,7 +30,6 @@ export function ChildStepScreen({
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const navigation = useNavigation();
-
   const buffer = useLiveBuffer(occurrence);
   const dispatch = useOccurrenceDispatch(occurrence.id);
   const step = getCurrentStep(occurrence);

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -19,11 +19,8 @@ export function OpenSourceScreen(): ReactElement {
   const { colors } = useAppTheme();
   const [openNotice, setOpenNotice] = useState<Notice | null>(null);
 
-  function renderNotice({
-    item,
-    index,
-  }: ListRenderItemInfo<Notice>): ReactElement {
-    return (
+  const renderNotice = useCallback(
+    ({ item, index }: ListRenderItemInfo<Notice>) => (
       <View
         style={[
           styles.row,
@@ -39,8 +36,9 @@ export function OpenSourceScreen(): ReactElement {
           onPress={() => setOpenNotice(item)}
         />
       </View>
-    );
-  }
+    ),
+    [colors.surface],
+  );
 
   return (
     <Screen title={t("openSource.title")} isScrollable={false}>

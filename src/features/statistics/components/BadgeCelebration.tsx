@@ -56,7 +56,6 @@ export function BadgeCelebration({
             <BadgeEmblem badge={badge} size={72} />
           </Animated.View>
         ))}
-
         <View aria-live="polite">
           <AppText
             role="heading"

@@ -1,21 +1,24 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, useMappingHelper } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
-import { type ReactElement, type ReactNode, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-import { occurrencesAtom } from "../../../atoms/stateAtoms";
+import { unconfirmedArrivalsAtom } from "../../../atoms/morningAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { Sheet } from "../../../components/Sheet";
 import { formatRelativeDate } from "../../../core/i18n/format";
-import {
-  getOccurrenceId,
-  isArrivalUnconfirmed,
-} from "../../../core/occurrence/occurrenceSelectors";
+import { getOccurrenceId } from "../../../core/occurrence/occurrenceSelectors";
 import type { DaySummary } from "../../../core/statistics/summarizeRecords";
 import type { HistoryRecord } from "../../../models/HistoryRecord";
 import { ArrivalQuestion } from "../../morning/components/ArrivalQuestion";
@@ -27,40 +30,56 @@ interface DayListProps {
   footer?: ReactNode;
 }
 
-/** The latest day first. An unconfirmed arrival can be answered until it is archived. */
-export function DayList({ days, header, footer }: DayListProps): ReactElement {
-  const { t } = useTranslation();
-  const today = useAtomValue(todayAtom);
-  const unconfirmed =
-    useAtomValue(occurrencesAtom).filter(isArrivalUnconfirmed);
-  const [questionId, setQuestionId] = useState<string | null>(null);
-  const questionOccurrence = unconfirmed.find(({ id }) => id === questionId);
+interface DaySectionProps {
+  day: DaySummary;
+  onConfirm: (occurrenceId: string) => void;
+}
 
-  function renderRecord(record: HistoryRecord): ReactElement {
+function DaySection({ day, onConfirm }: DaySectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { getMappingKey } = useMappingHelper();
+  const today = useAtomValue(todayAtom);
+  const unconfirmed = useAtomValue(unconfirmedArrivalsAtom);
+
+  function renderRecord(record: HistoryRecord, index: number): ReactElement {
     const recordId = getOccurrenceId(record);
     const canConfirm = unconfirmed.some(({ id }) => id === recordId);
     return (
       <RecordRow
-        key={recordId}
+        key={getMappingKey(recordId, index)}
         record={record}
-        onPress={canConfirm ? () => setQuestionId(recordId) : undefined}
+        onPress={canConfirm ? () => onConfirm(recordId) : undefined}
       />
     );
   }
 
-  function renderDay({ item }: { item: DaySummary }): ReactElement {
-    return (
-      <View style={styles.section}>
-        <SectionLabel>{formatRelativeDate(t, item.date, today)}</SectionLabel>
-        <RowGroup>{item.records.map(renderRecord)}</RowGroup>
-      </View>
-    );
-  }
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{formatRelativeDate(t, day.date, today)}</SectionLabel>
+      <RowGroup>{day.records.map(renderRecord)}</RowGroup>
+    </View>
+  );
+}
+
+/** The latest day first. An unconfirmed arrival can be answered until it is archived. */
+export function DayList({ days, header, footer }: DayListProps): ReactElement {
+  const { t } = useTranslation();
+  const [questionId, setQuestionId] = useState<string | null>(null);
+  const questionOccurrence = useAtomValue(unconfirmedArrivalsAtom).find(
+    ({ id }) => id === questionId,
+  );
+  const reversedDays = useMemo(() => [...days].reverse(), [days]);
+  const renderDay = useCallback(
+    ({ item }: { item: DaySummary }) => (
+      <DaySection day={item} onConfirm={setQuestionId} />
+    ),
+    [],
+  );
 
   return (
     <>
       <FlashList
-        data={[...days].reverse()}
+        data={reversedDays}
         keyExtractor={({ date }) => date}
         renderItem={renderDay}
         maintainVisibleContentPosition={{ disabled: true }}
