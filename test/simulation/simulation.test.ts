@@ -3,6 +3,9 @@ import { runSimulation } from "./runSimulation";
 /** Three households, which between them have a daylight saving day, bike days and a second appointment. */
 const QUICK_RUN = { morningCount: 45, firstSeed: 12 };
 
+/** With it, each fault first violates the invariant that is meant to catch it. */
+const FAULT_RUN = { morningCount: 45, firstSeed: 307 };
+
 jest.setTimeout(300_000);
 
 // Jest gives each file a copy of the environment, so zone changes take effect only in main.ts.
@@ -57,8 +60,7 @@ describe("a fault injected on purpose is caught", () => {
     [
       "events are acknowledged before they are stored",
       acknowledgeOnRead,
-      // A lost snooze event can show as a fourth snooze first.
-      /is lost|fourth snooze/,
+      /is lost/,
     ],
     [
       "alarms start a minute late",
@@ -74,7 +76,7 @@ describe("a fault injected on purpose is caught", () => {
       /fourth snooze|schedule differs/,
     ],
   ])("%s", async (_, injectFault, expectedMessage) => {
-    await expect(runSimulation({ ...QUICK_RUN, injectFault })).rejects.toThrow(
+    await expect(runSimulation({ ...FAULT_RUN, injectFault })).rejects.toThrow(
       expectedMessage,
     );
   });

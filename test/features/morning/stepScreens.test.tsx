@@ -1,3 +1,6 @@
+import { within } from "@testing-library/react-native";
+import { Dimensions, ScrollView } from "react-native";
+
 import { renderMorning } from "./renderMorning";
 
 async function wakeUp(settings = {}) {
@@ -21,7 +24,7 @@ describe("the checklist", () => {
     ).toBeVisible();
     expect(
       app.screen.getByText(
-        "Noch 5 Min. Luft für Bus 62. Mit der nächsten Fahrt kommst du 13 Min. zu spät.",
+        "Noch 5 Min. Luft für Bus 62. Mit der nächsten Fahrt wärst du 13 Min. zu spät.",
       ),
     ).toBeVisible();
   });
@@ -154,6 +157,30 @@ describe("child mode", () => {
     expect(app.device.speech.spokenTexts).toHaveLength(6);
     expect(app.device.speech.spokenTexts.at(-1)).toBe(
       "Du bist startklar! – Losgehen in 5 Minuten",
+    );
+  });
+});
+
+describe("the current step", () => {
+  const defaultWindow = Dimensions.get("window");
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    ["scrolls with a list that fits", 844, 1, true],
+    ["is pinned on a small phone", 568, 1, false],
+    ["is pinned with large text", 844, 2, false],
+  ])("%s", async (_, height, fontScale, isInScrollView) => {
+    Dimensions.set({ window: { ...defaultWindow, height, fontScale } });
+    const app = await wakeUp();
+
+    await app.press("Waschen: Los geht's");
+    await app.press("Waschen: Fertig");
+
+    const scrollView = app.screen.UNSAFE_getAllByType(ScrollView).at(-1);
+    const query = { name: /: Fertig$/ };
+    expect(app.screen.getAllByRole("button", query)).toHaveLength(1);
+    expect(within(scrollView).queryByRole("button", query) !== null).toBe(
+      isInScrollView,
     );
   });
 });
