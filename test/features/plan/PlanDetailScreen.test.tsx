@@ -4,6 +4,7 @@ import {
 } from "../../../dev/examples/schoolExample";
 import { grantPlus } from "../../../dev/family/sampleFamily";
 import { SAMPLE_PLACES } from "../../../dev/region/samplePlaces";
+import { RouteSketch } from "../../../src/components/RouteSketch";
 import {
   getBerlinTime,
   toBerlinInstant,
@@ -86,6 +87,8 @@ describe("timeline", () => {
     }
     expect(app.screen.getByText("4 Min. Puffer")).toBeOnTheScreen();
     expect(listLeaveTimes(app)[0]).toBe("06:53");
+    const { markers } = app.screen.UNSAFE_getByType(RouteSketch).props;
+    expect(markers.map(({ label }) => label)).toEqual(["07:04", "07:22"]);
   });
 
   test("a cancelled date says so, and has no buffer", async () => {

@@ -13,6 +13,7 @@ import { RowGroup } from "../../../components/RowGroup";
 import { Sheet } from "../../../components/Sheet";
 import { WeatherHint } from "../../../components/WeatherHint";
 import { isBeforeDeparture } from "../../../core/occurrence/occurrenceSelectors";
+import { getExpectedConnection } from "../../../core/occurrence/trip/getExpectedConnection";
 import { findDateChange } from "../../../core/planning/appointmentSelectors";
 import { isSelfPaced } from "../../../core/planning/connections";
 import { resolveDateRules } from "../../../core/planning/scheduledDays";
@@ -59,7 +60,7 @@ export function PlanContent({
   const isMapFirst = height / fontScale >= MIN_HEIGHT_FOR_MAP_FIRST;
   const map = (
     <RouteMap
-      connection={plan.connection}
+      connection={getExpectedConnection(occurrence)}
       origin={origin}
       destination={destination}
     />
