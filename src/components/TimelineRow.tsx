@@ -11,6 +11,8 @@ import { TimeText } from "./TimeText";
 
 const TIME_COLUMN_WIDTH = 48;
 const NODE_SIZE = 28;
+/** Above this, the time stands over the title, whose words need the column's width. */
+const MAX_TIME_COLUMN_FONT_SCALE = 1.5;
 
 interface TimelineRowProps {
   timeMs: number;
@@ -64,21 +66,24 @@ export function TimelineRow({
     passed: { stroke: colors.outlineVariant, strokeWidth: 5 },
   };
   const textColor = node === "passed" ? colors.onSurfaceVariant : undefined;
+  const hasTimeColumn = fontScale <= MAX_TIME_COLUMN_FONT_SCALE;
+  const time = (
+    <TimeText
+      timeMs={timeMs}
+      previousTimeMs={previousTimeMs}
+      color={textColor}
+    />
+  );
 
   return (
     <View style={styles.row}>
-      <View
-        style={[
-          styles.firstLine,
-          { width: TIME_COLUMN_WIDTH * Math.min(fontScale, 2) },
-        ]}
-      >
-        <TimeText
-          timeMs={timeMs}
-          previousTimeMs={previousTimeMs}
-          color={textColor}
-        />
-      </View>
+      {hasTimeColumn && (
+        <View
+          style={[styles.firstLine, { width: TIME_COLUMN_WIDTH * fontScale }]}
+        >
+          {time}
+        </View>
+      )}
       <View aria-hidden>
         <View style={[styles.node, { backgroundColor: nodeColors.background }]}>
           <Icon
@@ -96,6 +101,7 @@ export function TimelineRow({
         </View>
       </View>
       <View style={[styles.content, rail && styles.contentBeforeNext]}>
+        {!hasTimeColumn && time}
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" color={textColor} style={styles.title}>
             {title}
@@ -126,7 +132,7 @@ const styles = StyleSheet.create({
   rail: { flex: 1 },
   content: { flex: 1 },
   contentBeforeNext: { paddingBottom: spacing.md },
-  title: { maxWidth: "100%" },
+  title: { maxWidth: "100%", marginVertical: 3 },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,10 +1,13 @@
 import type { ParseKeys } from "i18next";
 
 import { FORMAT_VERSION } from "../../../src/core/storage/stateStorage";
+import { changePlace } from "../../examples/changePlace";
 import { saveSchoolExample } from "../../examples/schoolExample";
 import type { Phone } from "../../preview/phone/Phone";
 import type { CatalogueEntry } from "../CatalogueEntry";
 import { pressButtons } from "../pressButtons";
+
+const LONG_WORD = "Wirtschaftsberufsfachschulzentrum";
 
 async function failReconcile({ device, runtime }: Phone): Promise<void> {
   device.permissions.getStatuses = () =>
@@ -64,7 +67,7 @@ export const entries: CatalogueEntry[] = [
   {
     name: "picker-time-invalid",
     setUp: openPlan,
-    async interact(page, t) {
+    interact: async (page, t) => {
       await pressButtons(
         page,
         t("dateChange.title"),
@@ -89,6 +92,18 @@ export const entries: CatalogueEntry[] = [
     name: "skipped-day",
     setUp: openPlan,
     interact: pressLabels("dateChange.title", "dateChange.skip"),
+  },
+  {
+    name: "timeline-long-word",
+    setUp: async (phone) => {
+      await openPlan(phone);
+      await changePlace(phone.runtime, "school", { name: LONG_WORD });
+    },
+    interact: (page) =>
+      page
+        .getByText(LONG_WORD, { exact: true })
+        .last()
+        .evaluate((title) => title.scrollIntoView()),
   },
   {
     name: "picker-dates",
