@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   wideControl: { flexGrow: 1, justifyContent: "space-between" },
-  value: { minWidth: 68 },
+  value: { minWidth: 60 },
 });

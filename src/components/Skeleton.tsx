@@ -5,6 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 
+const LINE_WIDTHS = ["45%", "85%", "65%"] as const;
+const LINE_PITCH = 28;
+
 interface SkeletonProps {
   /** The height of each block that will appear. */
   heights: number[];
@@ -23,11 +26,21 @@ export function Skeleton({ heights }: SkeletonProps): ReactElement {
       {heights.map((height, index) => (
         <View
           key={index}
-          style={[
-            styles.block,
-            { height, backgroundColor: colors.surfaceVariant },
-          ]}
-        />
+          style={[styles.block, { height, backgroundColor: colors.surface }]}
+        >
+          {LINE_WIDTHS.slice(
+            0,
+            Math.max(1, (height - spacing.lg) / LINE_PITCH),
+          ).map((width) => (
+            <View
+              key={width}
+              style={[
+                styles.line,
+                { width, backgroundColor: colors.surfaceVariant },
+              ]}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
@@ -35,5 +48,6 @@ export function Skeleton({ heights }: SkeletonProps): ReactElement {
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.md, alignSelf: "stretch" },
-  block: { borderRadius: radii.card },
+  block: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  line: { height: LINE_PITCH - spacing.md, borderRadius: radii.pill },
 });
