@@ -62,7 +62,7 @@ test("dismissing changes no time and lasts over a restart", async () => {
 
 test.each([
   ["Frühstücken", 9, /bleibt gleich/],
-  ["Lindenplatz", 3, /klingelt 3 Min\. später/],
+  ["Lindenplatz", 3, /klingelt dann 3 Min\. später/],
   ["Schulzentrum", 15, /frühere Verbindung/],
 ])(
   "words the effect of %s taking %i minutes",
