@@ -8,7 +8,18 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
 } from "./primitives";
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).email();
+/** zod's email pattern in lower case, with Latin letters such as umlauts in the domain. */
+const EMAIL_PATTERN =
+  /^(?!\.)(?!.*\.\.)[\w'+.-]*[\w+-]@([a-z0-9ß-öø-ž][a-z0-9ß-öø-ž-]*\.)+[a-z]{2,}$/;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(254)
+  .regex(EMAIL_PATTERN)
+  .meta({ format: "idn-email" });
 
 export const signInCodeSchema = z
   .string()

@@ -1,3 +1,4 @@
+import { fireEvent } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import {
@@ -103,6 +104,20 @@ describe("sign-in", () => {
 
     expect(app.screen.getByText(/Kein Netz/)).toBeOnTheScreen();
     expect(app.screen.getByDisplayValue("mama@example.org")).toBeOnTheScreen();
+  });
+
+  it("uses one attempt when the keyboard's key follows the last digit", async () => {
+    const { app } = await openScreen("SignIn");
+    await requestCode(app);
+    const field = app.screen.getByLabelText("Code");
+
+    fireEvent.changeText(field, "000000");
+    fireEvent(field, "submitEditing");
+    await app.world.settle();
+
+    expect(
+      app.device.network.requests.filter(({ path }) => path === "/auth/verify"),
+    ).toHaveLength(1);
   });
 
   it("signs in as soon as the code is complete, also with a space in it", async () => {
@@ -238,4 +253,13 @@ describe("the account screen", () => {
     expect(app.screen.getByText("Ganz ohne Konto")).toBeOnTheScreen();
     expect(app.getState().appointments).toHaveLength(1);
   });
+});
+
+it("signs in with an umlaut in the domain", async () => {
+  const { app, readCode } = await openScreen("Account");
+  await app.navigate("SignIn");
+  await requestCode(app, "Jana@Müller.de");
+  await app.typeText("Code", readCode("jana@xn--mller-kva.de"));
+
+  expect(app.getState().account.snapshot.account.email).toBe("jana@müller.de");
 });

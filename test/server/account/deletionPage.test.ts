@@ -44,6 +44,19 @@ describe("account deletion on the web", () => {
     expect(await admin.getOutcome("getState")).toBe("unauthorized");
   });
 
+  it("deletes the account of an address with an umlaut domain", async () => {
+    const asciiAddress = "jana@xn--mller-kva.de";
+    const user = await scenario.signIn(asciiAddress);
+
+    await submitForm({ email: "jana@müller.de" });
+    await submitForm({
+      email: "jana@müller.de",
+      code: scenario.backend.mailer.getLatestCode(asciiAddress),
+    });
+
+    expect(await user.getOutcome("getState")).toBe("unauthorized");
+  });
+
   it("answers the same for an address without an account", async () => {
     const user = await scenario.createUser();
 

@@ -43,6 +43,38 @@ describeWithEachStore("sign-in", (scenario) => {
     expect((await client.withToken(token).getState()).account.id).toBe(user.id);
   });
 
+  it.each(["MÜLLER.de", "mu\u0308ller.de", "xn--mller-kva.de"])(
+    "opens the account of müller.de with the domain %j",
+    async (domain) => {
+      const localPart = randomUUID();
+      const getAccount = async (address) => {
+        await client.call("requestCode", { body: { email: address } });
+        const code = scenario.backend.mailer.getLatestCode(
+          `${localPart}@xn--mller-kva.de`,
+        );
+        const { token } = await client.call("verifyCode", {
+          body: { email: address, code },
+        });
+        return (await client.withToken(token).getState()).account;
+      };
+
+      const { id } = await getAccount(`${localPart}@müller.de`);
+
+      expect(await getAccount(`${localPart}@${domain}`)).toMatchObject({
+        id,
+        email: `${localPart}@müller.de`,
+      });
+    },
+  );
+
+  it("does not take straße.de for strasse.de", async () => {
+    await client.call("requestCode", { body: { email: "jana@straße.de" } });
+
+    expect(scenario.backend.mailer.mails.at(-1).to).toBe(
+      "jana@xn--strae-oqa.de",
+    );
+  });
+
   it("answers and mails the same for a known and an unknown address", async () => {
     const known = await scenario.createUser();
     const results = [];
@@ -124,6 +156,8 @@ describeWithEachStore("sign-in", (scenario) => {
     "a@example.org\r\nBcc: b@example.org",
     "a@example.org, b@example.org",
     "nobody",
+    "jürgen@example.org",
+    "jana@xn--müller.de",
   ])("refuses the address %j", async (address) => {
     expect(
       await client.getOutcome("requestCode", { body: { email: address } }),

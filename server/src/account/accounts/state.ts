@@ -1,5 +1,6 @@
 import type { AccountState } from "@startklar/api-schema/account";
 
+import { toUnicodeAddress } from "../auth/emailAddress";
 import { listIntroductions } from "../family/confirmation";
 import { listInvites } from "../family/invites";
 import { findOwnJoin } from "../family/joins";
@@ -22,7 +23,7 @@ export async function getState(context: CallerContext): Promise<AccountState> {
     serverTime: now.toISOString(),
     account: {
       id: account.id,
-      email: account.email,
+      email: account.email && toUnicodeAddress(account.email),
       profile: account.profile,
       storeAccountToken: account.storeAccountToken,
       ...getAgeGroup(account, membership?.self.isMarkedAsChild ?? false, now),

@@ -12,6 +12,7 @@ import type { RequestContext, RouteInput } from "../http/Handler";
 import { enforceRateLimit } from "../rateLimits";
 import type { Database } from "../store/AccountStore";
 import { buildCodeMail, CODE_LIFETIME_MIN, type CodeRequest } from "./codeMail";
+import { toAsciiAddress } from "./emailAddress";
 import { createSession } from "./sessions";
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -100,23 +101,21 @@ export async function requestCode(
   context: SignInContext,
   { body }: RouteInput<"requestCode">,
 ): Promise<Record<string, never>> {
-  await sendSignInCode(context, { ...body, purpose: "signIn" });
+  const email = toAsciiAddress(body.email);
+  await sendSignInCode(context, { ...body, email, purpose: "signIn" });
   return {};
 }
 
-export function verifyCode(
+export async function verifyCode(
   context: SignInContext,
   { body }: RouteInput<"verifyCode">,
 ): Promise<{ token: string }> {
-  return redeemSignInCode(context, body, async (db) => {
-    const [existingAccount] = await db.accounts.find({ email: body.email });
+  const email = toAsciiAddress(body.email);
+  return redeemSignInCode(context, { ...body, email }, async (db) => {
+    const [existingAccount] = await db.accounts.find({ email });
     const account =
       existingAccount ??
-      (await createAccount(db, {
-        email: body.email,
-        profile: null,
-        expiresAt: null,
-      }));
+      (await createAccount(db, { email, profile: null, expiresAt: null }));
     const { token } = await createSession({ db, now: context.now }, account.id);
     return { token };
   });

@@ -66,7 +66,7 @@ function renderStep(page: DeletionPage, language: Language): string {
       return `<p>${texts.explanation}</p><p>${texts.children}</p>
         <form method="post">
           <label>${texts.emailLabel}
-            <input name="email" type="email" autocomplete="email" value="${email}" required></label>
+            <input name="email" inputmode="email" autocapitalize="none" autocomplete="email" value="${email}" required></label>
           <button>${texts.sendCode}</button>
         </form>`;
     case "code":

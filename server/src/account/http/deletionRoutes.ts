@@ -6,6 +6,7 @@ import type { ApiServer } from "../../shared/createBaseServer";
 import type { AccountDependencies } from "../AccountDependencies";
 import { AccountError } from "../AccountError";
 import { deleteAccount } from "../accounts/accounts";
+import { toAsciiAddress } from "../auth/emailAddress";
 import { redeemSignInCode, sendSignInCode } from "../auth/signIn";
 import { type DeletionPage, renderDeletionPage } from "./deletionPage";
 import { logServiceError } from "./logServiceError";
@@ -31,10 +32,11 @@ async function submitForm(
   request: FastifyRequest,
   form: z.infer<typeof formSchema>,
 ): Promise<DeletionPage> {
-  const email = emailSchema.safeParse(form.email).data;
-  if (!email) {
+  const address = emailSchema.safeParse(form.email).data;
+  if (!address) {
     throw new AccountError("invalid_request", "email is not an address");
   }
+  const email = toAsciiAddress(address);
   const now = new Date(dependencies.clock.getNowMs());
   const context = { dependencies, now, clientAddress: request.ip };
   if (form.code === undefined) {

@@ -47,9 +47,16 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
     ),
   );
 
-  function submitIfComplete(code: string): void {
-    if (signInCodeSchema.safeParse(code).success && !formState.isSubmitting) {
+  // Each request uses up one of the code's attempts.
+  function submitIfIdle(): void {
+    if (!formState.isSubmitting) {
       void submitForm();
+    }
+  }
+
+  function submitIfComplete(code: string): void {
+    if (signInCodeSchema.safeParse(code).success) {
+      submitIfIdle();
     }
   }
 
@@ -84,7 +91,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
         autoComplete="one-time-code"
         autoFocus
         onChangeText={submitIfComplete}
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitIfIdle}
       />
       <Button
         variant="text"
