@@ -1,5 +1,4 @@
 import {
-  AppStoreServerAPIClient,
   type Environment,
   SignedDataVerifier,
 } from "@apple/app-store-server-library";
@@ -9,6 +8,7 @@ import type { Logger } from "../shared/logger";
 import type { AccountDependencies } from "./AccountDependencies";
 import type { NotConfigured } from "./AccountError";
 import type { AccountEnvironment } from "./configuration";
+import { AppStoreApiClient } from "./plus/AppStoreApiClient";
 import { createAppStoreVerifier } from "./plus/appStoreVerifier";
 import { createGooglePlayVerifier } from "./plus/googlePlayVerifier";
 import { APNS_ORIGINS, createApnsSender } from "./push/apnsSender";
@@ -85,23 +85,22 @@ export function createOptionalServices(
         format: "pem",
       }).toString();
       const checksRevocation = true;
-      const environments = (
-        variables.APP_STORE_ENVIRONMENTS as Environment[]
-      ).map((name) => ({
+      const environments = variables.APP_STORE_ENVIRONMENTS.map((name) => ({
         dataVerifier: new SignedDataVerifier(
           variables.APP_STORE_ROOT_CERTIFICATES,
           checksRevocation,
-          name,
+          name as Environment,
           applicationId,
           variables.APP_STORE_APP_ID,
         ),
-        apiClient: new AppStoreServerAPIClient(
+        apiClient: new AppStoreApiClient({
           signingKey,
-          variables.APP_STORE_KEY_ID,
-          variables.APP_STORE_ISSUER_ID,
-          applicationId,
-          name,
-        ),
+          keyId: variables.APP_STORE_KEY_ID,
+          issuerId: variables.APP_STORE_ISSUER_ID,
+          bundleId: applicationId,
+          environment: name,
+          fetch,
+        }),
       }));
       return createAppStoreVerifier(environments, variables.PLUS_PRODUCT_IDS);
     },

@@ -1,10 +1,8 @@
-import {
-  AppStoreServerAPIClient,
-  SignedDataVerifier,
-} from "@apple/app-store-server-library";
+import { SignedDataVerifier } from "@apple/app-store-server-library";
 
 import { createFakeAccountBackend } from "../../../dev/account/createFakeAccountBackend";
 import { createFakeClock } from "../../../dev/fakes/createFakeClock";
+import { AppStoreApiClient } from "../../../server/src/account/plus/AppStoreApiClient";
 import { createAppStoreVerifier } from "../../../server/src/account/plus/appStoreVerifier";
 import { sendRequest } from "./support/apiClient";
 import {
@@ -41,7 +39,8 @@ describe("App Store purchases", () => {
 
   async function respondWithStatuses({ url }) {
     const { httpStatus = 200, status = 1, transaction, renewal } = storeState;
-    const environment = url.split("/")[1];
+    const environment = url.includes("sandbox") ? "Sandbox" : "Production";
+    await storeState.responseGate;
     const lastTransaction = {
       originalTransactionId: "1000",
       status,
@@ -59,16 +58,7 @@ describe("App Store purchases", () => {
     return [httpStatus, { data: [{ lastTransactions: [lastTransaction] }] }];
   }
 
-  function createEnvironment(name) {
-    class MockApiClient extends AppStoreServerAPIClient {
-      makeFetchRequest(path, _query, method, body, headers) {
-        return fetch(`${mock.origin}/${name}${path}`, {
-          method,
-          body,
-          headers,
-        });
-      }
-    }
+  function createEnvironment(name, timeoutMs) {
     return {
       dataVerifier: new SignedDataVerifier(
         [signer.root.der],
@@ -77,19 +67,21 @@ describe("App Store purchases", () => {
         BUNDLE_ID,
         APP_ID,
       ),
-      apiClient: new MockApiClient(
-        createP8Key(),
-        "key",
-        "issuer",
-        BUNDLE_ID,
-        name,
-      ),
+      apiClient: new AppStoreApiClient({
+        signingKey: createP8Key(),
+        keyId: "key",
+        issuerId: "issuer",
+        bundleId: BUNDLE_ID,
+        environment: name,
+        fetch: mock.fetch,
+        timeoutMs,
+      }),
     };
   }
 
-  async function setUpServer(environmentNames) {
+  async function setUpServer(environmentNames, timeoutMs) {
     const appStore = createAppStoreVerifier(
-      environmentNames.map(createEnvironment),
+      environmentNames.map((name) => createEnvironment(name, timeoutMs)),
       ["plus"],
     );
     scenario = createScenario(
@@ -150,7 +142,7 @@ describe("App Store purchases", () => {
       willRenew: true,
     });
     expect(mock.requests.at(-1).url).toBe(
-      "/Production/inApps/v1/subscriptions/1000",
+      "/api.storekit.apple.com/inApps/v1/subscriptions/1000",
     );
   });
 
@@ -246,5 +238,14 @@ describe("App Store purchases", () => {
       "service_unavailable",
     );
     expect(await sendNotification("DID_RENEW")).toBe(503);
+  });
+
+  it("answers 503 when the App Store never responds", async () => {
+    await setUpServer(["Production"], 50);
+    storeState = { responseGate: new Promise(() => {}) };
+
+    expect((await submitReceipt(signTransaction())).code).toBe(
+      "service_unavailable",
+    );
   });
 });

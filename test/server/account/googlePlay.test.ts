@@ -245,6 +245,16 @@ describe("Google Play purchases", () => {
     expect(await getSubscription()).toBeNull();
   });
 
+  it("answers a notification with 503, not 401, while Google's keys cannot be loaded", async () => {
+    const fetchMock = jest.spyOn(global, "fetch");
+    fetchMock.mockResolvedValueOnce(new Response(null, { status: 500 }));
+
+    const status = await sendNotification(buildEvent(4));
+    fetchMock.mockRestore();
+
+    expect(status).toBe(503);
+  });
+
   it("answers 503 during an outage", async () => {
     responses[`${PURCHASES_PATH}/subscriptionsv2/tokens/first`] = [500, {}];
 

@@ -7,6 +7,12 @@ import type { StoreNotification } from "./ReceiptVerifier";
 
 const GOOGLE_KEYS_URL = new URL("https://www.googleapis.com/oauth2/v3/certs");
 const SUBSCRIPTION_REVOKED = 12;
+/** jose's errors for a key set that could not be loaded, which say nothing about the token. */
+const KEY_OUTAGE_CODES = [
+  errors.JOSEError.code,
+  errors.JWKSInvalid.code,
+  errors.JWKSTimeout.code,
+];
 
 const pubSubPushSchema = z.object({ message: z.object({ data: z.base64() }) });
 
@@ -79,7 +85,10 @@ export function createNotificationReader(
         payload.email === options.pushEmail && payload.email_verified === true
       );
     } catch (error) {
-      if (error instanceof errors.JOSEError) {
+      if (
+        error instanceof errors.JOSEError &&
+        !KEY_OUTAGE_CODES.includes(error.code)
+      ) {
         return false;
       }
       throw error;
