@@ -56,15 +56,17 @@ export function getOtherPartyId(
   return toMemberId === ownId ? fromMemberId : toMemberId;
 }
 
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
 /** The device chooses `id`, so it can withdraw a request that is still queued. */
 export const cantGoCreationSchema = z.object({
   id: idSchema,
   occurrenceId: occurrenceIdSchema,
   title: titleSchema,
   reason: messageSchema,
+  /** The planned time to be there, as `HH:mm` in Europe/Berlin. Earlier app versions omit it. */
+  arriveAt: timeOfDaySchema.optional(),
 });
-
-const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const cantGoAnswerSchema = z.discriminatedUnion("answer", [
   z.object({ answer: z.enum(["ok", "goNow"]) }),
@@ -75,6 +77,7 @@ export type CantGoAnswer = z.infer<typeof cantGoAnswerSchema>;
 
 export const cantGoRequestSchema = cantGoCreationSchema.extend({
   childId: idSchema,
+  arriveAt: timeOfDaySchema.nullable().default(null),
   answer: z.enum(["pending", "ok", "goNow", "okLater"]),
   laterTime: timeOfDaySchema.nullable(),
   answeredById: idSchema.nullable(),

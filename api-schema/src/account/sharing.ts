@@ -26,14 +26,18 @@ export const shareRegistrationSchema = z.object({
     .refine(hasNoDuplicates, "Duplicate recipient ID"),
   /** The recipients get a notice if no departure has been reported by then. */
   deadlineAt: isoInstantSchema,
+  /** Allows plan changes for this share. An app sets it if it explains them to the child. */
+  announcesChanges: z.boolean().optional(),
 });
 export type ShareRegistration = z.infer<typeof shareRegistrationSchema>;
 
-export const ownShareSchema = shareRegistrationSchema.extend({
-  occurrenceId: occurrenceIdSchema,
-  /** Whether the recipients can see the trip now. */
-  isVisible: z.boolean(),
-});
+export const ownShareSchema = shareRegistrationSchema
+  .omit({ announcesChanges: true })
+  .extend({
+    occurrenceId: occurrenceIdSchema,
+    /** Whether the recipients can see the trip now. */
+    isVisible: z.boolean(),
+  });
 export type OwnShare = z.infer<typeof ownShareSchema>;
 
 export const tripDetailsSchema = z.object({

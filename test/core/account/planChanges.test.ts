@@ -44,6 +44,19 @@ describe("the evening before a child's shared trip", () => {
     );
   });
 
+  it("a pause that is removed again leaves no notice", async () => {
+    const { mother, child } = await startSharing();
+    const fields = {
+      appointmentIds: ["lessons"],
+      pause: { startDate: "2027-01-12", endDate: "2027-01-18" },
+    };
+    await child.dispatch({ type: "pauseAdded", ...fields });
+
+    await child.dispatch({ type: "pauseRemoved", ...fields });
+
+    expect(getPlanChanges(mother)).toEqual([]);
+  });
+
   it("a later arrival notifies the admin once", async () => {
     const { mother, child } = await startSharing();
 

@@ -45,6 +45,7 @@ describe("in free time", () => {
         (day) => ({
           recipientIds: [mother.id],
           deadlineAt: `2027-01-${day}T06:03:00.000Z`,
+          announcesChanges: true,
         }),
       ),
     );

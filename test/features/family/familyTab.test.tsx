@@ -192,6 +192,22 @@ describe("a can't-go request", () => {
     expect(parent.screen.queryByText("Mia hat abgesagt")).toBeNull();
   });
 
+  it("shows the usual arrival time, and accepts only a later one", async () => {
+    const { parent, child } = await renderRingingChild();
+    await askFamily(child);
+    expect(parent.screen.getByText(/Schule um 07:30/)).toBeOnTheScreen();
+
+    await parent.press("Später …");
+    await parent.pickTime("07:30");
+
+    expect(
+      parent.screen.getByText("Wähle eine Zeit nach 07:30."),
+    ).toBeOnTheScreen();
+    expect(child.getState().occurrences[0].cantGoRequest.answer).toBe(
+      "pending",
+    );
+  });
+
   it("offers no later time once its day has passed", async () => {
     const { world, parent, child } = await renderRingingChild();
     await askFamily(child);
@@ -234,4 +250,18 @@ it("shows a child's pause as news that the admin can close", async () => {
   await parent.press("Schließen: Mia: Die Fahrt am Di, 12. Jan. fällt weg");
 
   expect(parent.getState().account.snapshot.planChanges).toEqual([]);
+});
+
+it("tells a child who shares a trip that the admins hear of a pause", async () => {
+  const { world, child, parentId } = await renderFamily();
+  const explanation = /erfahren es die gewählten Admins/;
+  await world.settle(() => saveSchoolExample(child.runtime));
+  await child.navigate("PlanOverview");
+  expect(child.screen.queryByText(explanation)).toBeNull();
+
+  await world.settle(() =>
+    saveSchoolExample(child.runtime, { shareWith: [parentId] }),
+  );
+
+  expect(child.screen.getByText(explanation)).toBeOnTheScreen();
 });

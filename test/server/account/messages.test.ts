@@ -125,6 +125,21 @@ describeWithEachStore("family messages", (scenario) => {
       expect(await getRequests(await scenario.addMember(parent))).toEqual([]);
     });
 
+    it("shows the usual arrival time, or null if the app sent none", async () => {
+      await child.call(
+        "createCantGoRequest",
+        scenario.buildCantGo({
+          occurrenceId: "training:2027-01-12",
+          arriveAt: "16:00",
+        }),
+      );
+
+      expect(await getRequests(parent)).toMatchObject([
+        { arriveAt: null },
+        { arriveAt: "16:00" },
+      ]);
+    });
+
     it.each([
       { answer: "ok" },
       { answer: "goNow" },

@@ -460,6 +460,18 @@ describeWithEachStore("sharing", (scenario) => {
       },
     );
 
+    it("tells nobody if the child's app has not registered the share for it", async () => {
+      const { params, body } = scenario.buildRegistration([parent]);
+      await child.call("registerShare", {
+        params,
+        body: { ...body, announcesChanges: undefined },
+      });
+
+      await deleteShare();
+
+      expect(await getChangeKinds()).toEqual([]);
+    });
+
     it("does not let the notice about a later date hide an earlier one", async () => {
       for (const date of ["2027-01-14", "2027-01-15", "2027-01-13"]) {
         const params = { occurrenceId: `lessons:${date}` };

@@ -73,6 +73,7 @@ export async function createCantGoRequest(
   await db.cantGoRequests.save({
     ...body,
     childId: self.id,
+    arriveAt: body.arriveAt ?? null,
     answer: "pending",
     laterTime: null,
     answeredById: null,

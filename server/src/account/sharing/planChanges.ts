@@ -5,9 +5,10 @@ import {
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
 
-import { getAdminIds, type Membership } from "../family/membership";
+import { getAdminIds, getIds, type Membership } from "../family/membership";
 import type { TransactionContext } from "../http/Handler";
 import { hasPlus } from "../plus/entitlement";
+import { enqueueStateChange } from "../push/pushMessages";
 import type { ShareRecord } from "../store/records";
 import { createNotices } from "./notices";
 
@@ -72,7 +73,7 @@ export async function announcePlanChange(
     share.status === "planned" &&
     share.deadlineAt > now &&
     share.deadlineAt <= addDays(now, MAX_LEAD_DAYS);
-  if (!self.isChild || !isUpcoming) {
+  if (!self.isChild || !share.announcesChanges || !isUpcoming) {
     return;
   }
   const adminIds = getAdminIds(members).filter((id) =>
@@ -87,4 +88,26 @@ export async function announcePlanChange(
   ) {
     await notifyAdmins(context, share, "postponed", keptIds);
   }
+}
+
+/** Deletes the `removed` notices of a trip that is shared with their recipients again. */
+export async function retractRemoval(
+  context: TransactionContext,
+  {
+    memberId,
+    occurrenceId,
+    recipientIds,
+  }: Pick<ShareRecord, "memberId" | "occurrenceId" | "recipientIds">,
+): Promise<void> {
+  const notices = await context.db.notices.find({
+    kind: "removed",
+    memberId,
+    occurrenceId,
+    recipientId: recipientIds,
+  });
+  await context.db.notices.delete({ id: getIds(notices) });
+  await enqueueStateChange(
+    context,
+    notices.map(({ recipientId }) => recipientId),
+  );
 }

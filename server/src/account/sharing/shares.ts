@@ -16,7 +16,7 @@ import type { CallerContext, RouteInput } from "../http/Handler";
 import { requirePlus } from "../plus/entitlement";
 import type { Database } from "../store/AccountStore";
 import type { ShareRecord } from "../store/records";
-import { announcePlanChange } from "./planChanges";
+import { announcePlanChange, retractRemoval } from "./planChanges";
 
 const MAX_SHARE_COUNT = 500;
 const MAX_DEADLINE_LEAD_DAYS = 400;
@@ -116,6 +116,7 @@ export async function registerShare(
     ...previous,
     recipientIds,
     deadlineAt,
+    announcesChanges: body.announcesChanges ?? false,
     checkAt: keepsDeadline
       ? previous.checkAt
       : max([deadlineAt, addMinutes(now, MIN_CHECK_DELAY_MIN)]),
@@ -123,6 +124,9 @@ export async function registerShare(
     expiresAt: addHours(deadlineAt, SHARE_RETENTION_HOURS),
   });
   await pruneEnvelopes(db, id, recipientIds);
+  if (membership.self.isChild) {
+    await retractRemoval(context, { memberId, ...params, recipientIds });
+  }
 }
 
 export async function deleteShare(

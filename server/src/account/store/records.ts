@@ -100,6 +100,7 @@ export interface ShareRecord extends StoredRecord {
   occurrenceId: string;
   recipientIds: string[];
   deadlineAt: Date;
+  announcesChanges: boolean;
   /** When to check for a departure; null once that is done. */
   checkAt: Date | null;
   status: StatusReport["status"];

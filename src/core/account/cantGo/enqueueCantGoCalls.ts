@@ -5,6 +5,7 @@ import type { AccountState } from "../../../models/AccountState";
 import type { AppState } from "../../../models/AppState";
 import type { Occurrence } from "../../../models/Occurrence";
 import { omitKey } from "../../state/records";
+import { getBerlinTime } from "../../time/berlinTime";
 import { getOwnMember } from "../accountSelectors";
 import { enqueueNumberedCall, removeCalls } from "../outbox";
 import { toServerText } from "../toServerText";
@@ -23,7 +24,7 @@ export function isAwaitingAnswer({
 
 function createRequest(
   account: AccountState,
-  { id: occurrenceId, title, cantGoRequest }: Occurrence,
+  { id: occurrenceId, title, arriveByMs, cantGoRequest }: Occurrence,
   nowMs: number,
 ): AccountState {
   if (!cantGoRequest || !account.sessionId) {
@@ -43,6 +44,7 @@ function createRequest(
     occurrenceId,
     title: toServerText(title, MAX_TITLE_LENGTH),
     reason: encodeCantGoReason(cantGoRequest),
+    arriveAt: getBerlinTime(arriveByMs),
   };
   return enqueueNumberedCall(
     {

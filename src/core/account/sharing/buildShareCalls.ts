@@ -50,6 +50,7 @@ export function buildRegistrationCall(share: Share): AccountCall {
       body: {
         recipientIds: getRecipientIds(share),
         deadlineAt: toIsoInstant(deadlineAtMs),
+        announcesChanges: true,
       },
     },
   };

@@ -45,6 +45,7 @@ function StaleBanner(): ReactElement {
     <Banner
       tone="warning"
       icon="cloud-off-outline"
+      showsAge
       title={t("account.stale")}
       message={lines.join("\n")}
       action={{

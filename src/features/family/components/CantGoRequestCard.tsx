@@ -31,9 +31,13 @@ import { useAccountAction } from "../../account/hooks/useAccountAction";
 import { DecisionButtons } from "./DecisionButtons";
 import { PromptCard } from "./PromptCard";
 
-/** The time picker starts at the first full hour that is more than an hour away. */
-function proposeLaterTime(nowMs: number): string {
-  return getBerlinTime((Math.floor(nowMs / HOUR_MS) + 2) * HOUR_MS);
+/** Stands in for the arrival time that a request from an earlier app version lacks. */
+const TYPICAL_ARRIVAL_TIME = "07:30";
+
+/** The first full hour that is after the planned arrival and more than an hour away. */
+function proposeLaterTime(arriveByMs: number, nowMs: number): string {
+  const earliestMs = Math.max(arriveByMs, nowMs + HOUR_MS);
+  return getBerlinTime((Math.floor(earliestMs / HOUR_MS) + 1) * HOUR_MS);
 }
 
 interface CantGoRequestCardProps {
@@ -54,6 +58,10 @@ export function CantGoRequestCard({
   const date = getOccurrenceDate(request.occurrenceId);
   const today = getBerlinDate(nowMs);
   const age = formatAge(t, nowMs - Date.parse(request.createdAt));
+  const { title, arriveAt } = request;
+  const trip = arriveAt
+    ? t("cantGoRequest.trip", { title, time: arriveAt })
+    : title;
 
   function sendAnswer(answer: CantGoAnswer): void {
     void runQueuedAction(
@@ -64,10 +72,12 @@ export function CantGoRequestCard({
 
   function handleLaterTime(laterTime: string): void {
     setIsPickingTime(false);
-    if (toBerlinInstant(date, laterTime) > nowMs) {
-      sendAnswer({ answer: "okLater", laterTime });
-    } else {
+    if (toBerlinInstant(date, laterTime) <= nowMs) {
       showMessage({ text: t("cantGoRequest.laterTooEarly") });
+    } else if (arriveAt && laterTime <= arriveAt) {
+      showMessage({ text: t("cantGoRequest.notLater", { time: arriveAt }) });
+    } else {
+      sendAnswer({ answer: "okLater", laterTime });
     }
   }
 
@@ -93,7 +103,7 @@ export function CantGoRequestCard({
   return (
     <PromptCard
       title={describeCantGoRequest(t, account, request, today)}
-      message={`${describeCantGoReason(t, request.reason)}\n${request.title} · ${age}`}
+      message={`${describeCantGoReason(t, request.reason)}\n${trip} · ${age}`}
     >
       <DecisionButtons
         subjectId={request.id}
@@ -103,7 +113,10 @@ export function CantGoRequestCard({
       <TimePickerDialog
         isVisible={isPickingTime}
         title={t("cantGoRequest.laterTitle", { name })}
-        value={date === today ? proposeLaterTime(nowMs) : "09:00"}
+        value={proposeLaterTime(
+          toBerlinInstant(date, arriveAt ?? TYPICAL_ARRIVAL_TIME),
+          nowMs,
+        )}
         onConfirm={handleLaterTime}
         onCancel={() => setIsPickingTime(false)}
       />

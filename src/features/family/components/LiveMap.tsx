@@ -26,6 +26,7 @@ function PositionAge({ atMs }: { atMs: number }): ReactElement {
     <Banner
       tone="warning"
       icon="map-marker-question-outline"
+      showsAge
       message={t("sharedTrip.oldPosition", { age })}
     />
   ) : (

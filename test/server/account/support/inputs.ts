@@ -48,6 +48,7 @@ export function createInputBuilders(clock) {
       body: {
         recipientIds: recipients.map(({ id }) => id),
         deadlineAt: getInstant(deadlineOffsetMin),
+        announcesChanges: true,
       },
     }),
     buildReport: (status, overrides) => ({
