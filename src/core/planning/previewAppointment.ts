@@ -7,7 +7,7 @@ import { resolveOrNull } from "../api/resolveOrNull";
 import { refreshAppointmentHolidays } from "../holidays/schoolHolidays";
 import { isSameLocation } from "../places/placeSelectors";
 import type { AppContext } from "../state/Reconciler";
-import { findAppointment } from "./appointmentSelectors";
+import { findAppointment, findDateChange } from "./appointmentSelectors";
 import {
   chooseDayRoute,
   type RouteChoice,
@@ -18,7 +18,7 @@ import { createSearchLoader } from "./createSearchLoader";
 import { loadDaySearches } from "./loadDaySearches";
 import { planUnconfirmedDay } from "./planAppointment";
 import { planDay } from "./planDay";
-import { findRoute, setRoute } from "./routes";
+import { findBikeRoute, findRoute, setRoute } from "./routes";
 import { listRingingDays, type ScheduledDay } from "./scheduledDays";
 
 /** Today can be out of reach, and the day after it without service. */
@@ -27,7 +27,8 @@ const MAX_PREVIEW_DAY_COUNT = 3;
 export type AppointmentPreview =
   | {
       outcome: "onTime" | "late";
-      route: Route;
+      /** Undefined if the bike serves every day and no other route was found. */
+      route: Route | undefined;
       date: string;
       arriveByMs: number;
       plan: Plan;
@@ -77,6 +78,39 @@ async function resolveRoute(
     : { outcome: "chosen", route: formerRoute };
 }
 
+function buildPreview(
+  { date, arriveByMs }: ScheduledDay,
+  plan: Plan,
+  route?: Route,
+): AppointmentPreview {
+  const outcome = plan.arriveEstimateMs <= arriveByMs ? "onTime" : "late";
+  return { outcome, route, date, arriveByMs, plan };
+}
+
+/** Null unless every weekday goes by bike. A date without the bike keeps its times, unconfirmed. */
+function previewBikeDay(
+  appointment: Appointment,
+  day: ScheduledDay,
+): AppointmentPreview | null {
+  const bikeRoute = findBikeRoute(appointment, day.origin.id);
+  const isAlwaysByBike =
+    bikeRoute &&
+    (day.isByBike ||
+      findDateChange(appointment, day.date)?.isByBike === false) &&
+    appointment.weekdays.every((weekday) =>
+      bikeRoute.weekdays.includes(weekday),
+    );
+  const plan =
+    isAlwaysByBike &&
+    planDay(
+      { appointment, searches: [], excludedLegs: [] },
+      { ...day, isByBike: true },
+    );
+  return plan
+    ? buildPreview(day, { ...plan, isConfirmed: day.isByBike })
+    : null;
+}
+
 async function previewDay(
   context: AppContext,
   draft: Appointment,
@@ -87,7 +121,7 @@ async function previewDay(
   }
   const choice = await resolveRoute(context, draft, day);
   if (choice.outcome !== "chosen") {
-    return choice;
+    return previewBikeDay(draft, day) ?? choice;
   }
   const { route } = choice;
   const { dependencies } = context;
@@ -107,11 +141,7 @@ async function previewDay(
     excludedLegs: [],
   };
   const plan = planDay(input, day) ?? planUnconfirmedDay(input, day, [], nowMs);
-  if (!plan) {
-    return { outcome: "noConnection" };
-  }
-  const outcome = plan.arriveEstimateMs <= day.arriveByMs ? "onTime" : "late";
-  return { outcome, route, date: day.date, arriveByMs: day.arriveByMs, plan };
+  return plan ? buildPreview(day, plan, route) : { outcome: "noConnection" };
 }
 
 /** Plans the next reachable date of an appointment that need not be saved. */

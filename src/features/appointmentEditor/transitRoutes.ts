@@ -29,7 +29,7 @@ export async function findTransitRoute(
   draft: Appointment,
 ): Promise<TransitRoute | null> {
   const preview = await previewAppointment(context, { ...draft, routes: [] });
-  if ("route" in preview && preview.route.mode === "transit") {
+  if ("route" in preview && preview.route?.mode === "transit") {
     return preview.route;
   }
   if (preview.outcome === "unreachable") {

@@ -174,6 +174,46 @@ test("the duration of the bike days stays when all days go by bike", async () =>
   ]);
 });
 
+describe("with no stop nearby", () => {
+  const NO_ALARM_WARNING = /Ohne Weg gibt es keinen Wecker/;
+  const moveHome = (runtime) =>
+    movePlace(runtime, "home", SAMPLE_PLACES.remoteHome);
+
+  test.each(["2027-01-12", "2027-01-13"])(
+    "a cyclist who leaves the bike at home on %s is not warned of a missing alarm",
+    async (date) => {
+      const app = await openSavedAppointment(BY_BIKE, async (runtime) => {
+        await moveHome(runtime);
+        await runtime.dispatcher.dispatch({
+          type: "dateChanged",
+          appointmentId: "lessons",
+          date,
+          changes: { isByBike: false },
+        });
+      });
+      const leaveTime = getLeaveTime(app.getPlan("2027-01-12"));
+
+      expect(app.screen.queryByText(NO_ALARM_WARNING)).toBeNull();
+      expect(app.screen.getByText(`Los ${leaveTime}`)).toBeOnTheScreen();
+      expect(
+        app.screen.getByRole("button", { name: "Speichern" }),
+      ).toBeTruthy();
+    },
+  );
+
+  test.each([
+    ["on one weekday only", [2], {}],
+    ["no longer", [], { weekdays: [], oneOffDate: "2027-01-12" }],
+  ])("someone who cycles %s is warned", async (_, weekdays, overrides) => {
+    const app = await openSavedAppointment(
+      { ...overrides, bikeRoutes: [{ ...BY_BIKE.routes[0], weekdays }] },
+      moveHome,
+    );
+
+    expect(app.screen.getByText(NO_ALARM_WARNING)).toBeOnTheScreen();
+  });
+});
+
 describe("when the time of a saved appointment changes", () => {
   /** The planner would choose Lindenplatz, to which this user has learned to walk in 5 minutes. */
   async function changeTime(isProposed) {

@@ -57,7 +57,10 @@ export function AppointmentEditor({
   const { height, fontScale } = useWindowDimensions();
   const hasRoomInFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER_PREVIEW;
   const sectionProps = { draft, onChange, onOpenSheet: setOpenSheet };
-  const lacksPlan = !firstProblem && !preview.isLoading && !preview.route;
+  const lacksPlan =
+    !firstProblem &&
+    !preview.isLoading &&
+    !(preview.value && "plan" in preview.value);
 
   useEffect(() => {
     if (addedPlace) {

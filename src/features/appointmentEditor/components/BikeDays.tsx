@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
 import { MinuteStepper } from "../../../components/MinuteStepper";
-import { RowGroup } from "../../../components/RowGroup";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { WeekdayPicker } from "../../../components/WeekdayPicker";
 import { getBikeRoute, upsertRoute } from "../../../core/planning/routes";
@@ -36,7 +35,7 @@ export function BikeDays({
   }
 
   return (
-    <RowGroup>
+    <>
       <SwitchRow
         label={t("editor.travel.bikeDays")}
         description={t("editor.travel.bikeDaysHint")}
@@ -60,7 +59,7 @@ export function BikeDays({
           onChange={(durationMin) => changeRoute({ durationMin })}
         />
       )}
-    </RowGroup>
+    </>
   );
 }
 

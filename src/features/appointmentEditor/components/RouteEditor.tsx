@@ -29,6 +29,7 @@ export function RouteEditor(props: RouteChoiceProps): ReactElement {
   const { route, isLoading, preview, changeRoute, changeMode, proposeStops } =
     useRouteChoice(props);
   const mode = route?.mode ?? "transit";
+  const offersBikeDays = mode !== "bike" && draft.weekdays.length > 0;
 
   return (
     <>
@@ -68,16 +69,6 @@ export function RouteEditor(props: RouteChoiceProps): ReactElement {
           )}
         </>
       )}
-      {mode === "transit" && (
-        <RowGroup>
-          <SwitchRow
-            label={t("editor.travel.localOnly")}
-            description={t("editor.travel.localOnlyHint")}
-            value={draft.localOnly}
-            onChange={(localOnly) => onChange({ localOnly })}
-          />
-        </RowGroup>
-      )}
       {route && "durationMin" in route && (
         <RowGroup>
           <MinuteStepper
@@ -91,7 +82,19 @@ export function RouteEditor(props: RouteChoiceProps): ReactElement {
       {route?.mode === "manual" && (
         <ManualRouteFields route={route} onChange={changeRoute} />
       )}
-      {mode !== "bike" && draft.weekdays.length > 0 && <BikeDays {...props} />}
+      {(mode === "transit" || offersBikeDays) && (
+        <RowGroup>
+          {mode === "transit" && (
+            <SwitchRow
+              label={t("editor.travel.localOnly")}
+              description={t("editor.travel.localOnlyHint")}
+              value={draft.localOnly}
+              onChange={(localOnly) => onChange({ localOnly })}
+            />
+          )}
+          {offersBikeDays && <BikeDays {...props} />}
+        </RowGroup>
+      )}
       {preview && <PreviewSummary draft={draft} preview={preview} />}
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { timetableStatusesAtom } from "../../../atoms/planningAtoms";
 import { Banner } from "../../../components/Banner";
+import { EmptyState } from "../../../components/EmptyState";
 import { Skeleton } from "../../../components/Skeleton";
 import { useDispatchEvent } from "../../../hooks/useDispatchEvent";
 import type { Occurrence } from "../../../models/Occurrence";
@@ -12,11 +13,14 @@ import type { Occurrence } from "../../../models/Occurrence";
 interface PlanProblemBannerProps {
   /** One that should ring but has no plan. */
   occurrence: Occurrence;
+  /** For a screen that has no other content. */
+  fillsScreen?: boolean;
 }
 
 /** Why there is no alarm and what to do about it; a skeleton while the first plan loads. */
 export function PlanProblemBanner({
   occurrence: { appointmentId, title },
+  fillsScreen,
 }: PlanProblemBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,13 +43,15 @@ export function PlanProblemBanner({
           onPress: () =>
             navigation.navigate("AppointmentEditor", { appointmentId }),
         };
-  return (
-    <Banner
-      tone="error"
-      icon="alarm-off"
-      title={t("planProblem.title", { title })}
-      message={t(`planProblem.${problem}`)}
-      action={action}
-    />
+  const content = {
+    icon: "alarm-off",
+    title: t("planProblem.title", { title }),
+    message: t(`planProblem.${problem}`),
+    action,
+  } as const;
+  return fillsScreen ? (
+    <EmptyState {...content} />
+  ) : (
+    <Banner tone="error" {...content} />
   );
 }

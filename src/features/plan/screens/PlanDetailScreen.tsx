@@ -81,7 +81,7 @@ export function PlanDetailScreen({
     >
       {silence && <SilentDay occurrence={occurrence} silence={silence} />}
       {!silence && !occurrence.plan && (
-        <PlanProblemBanner occurrence={occurrence} />
+        <PlanProblemBanner fillsScreen occurrence={occurrence} />
       )}
       {hasPlan(occurrence) && (
         <PlanContent appointment={appointment} occurrence={occurrence} />
