@@ -29,7 +29,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
   useBackPress(isVisible, onClose);
 
@@ -66,7 +66,12 @@ export function Sheet({
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.sm}
           onClose={onClose}
-          style={[styles.sheet, { backgroundColor: colors.background }]}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.background },
+            // In the dark theme, the dimmed screen is almost as dark as the sheet.
+            dark && { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
+          ]}
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
@@ -124,5 +129,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1, marginLeft: spacing.sm },
+  title: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.sm },
 });
