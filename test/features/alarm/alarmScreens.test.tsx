@@ -171,6 +171,8 @@ test("at a stop near the door the alarm says that it ends with the ride", async 
   expect(
     app.screen.getByRole("heading", { name: "Gleich geht's los" }),
   ).toBeVisible();
+  await app.setTime("07:02");
+  expect(app.screen.getByText(/^Bus 62 um 07:01 ist weg/)).toBeVisible();
 });
 
 describe("can't go", () => {

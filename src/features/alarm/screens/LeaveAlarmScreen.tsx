@@ -76,7 +76,7 @@ export function LeaveAlarmScreen({
           style={styles.centered}
         />
       )}
-      {!isAtStop && (
+      {(!isAtStop || buffer.isRideGone) && (
         <AppText
           variant="caption"
           color={onSolid}

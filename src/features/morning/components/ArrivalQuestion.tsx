@@ -1,7 +1,9 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { AppText } from "../../../components/AppText";
 import { ButtonRow } from "../../../components/ButtonRow";
@@ -12,11 +14,14 @@ import { useOccurrenceDispatch } from "../hooks/useOccurrenceDispatch";
 
 interface ArrivalQuestionProps {
   occurrence: Occurrence;
+  /** Aligns the text with the sheet's title. */
+  isInSheet?: boolean;
 }
 
 /** The body of "Were you on time?", for a card or a sheet that has this title. */
 export function ArrivalQuestion({
   occurrence: { id, arriveByMs, date, title },
+  isInSheet,
 }: ArrivalQuestionProps): ReactElement {
   const { t } = useTranslation();
   const today = useAtomValue(todayAtom);
@@ -24,7 +29,7 @@ export function ArrivalQuestion({
 
   return (
     <>
-      <AppText isMuted>
+      <AppText isMuted style={isInSheet && styles.sheetText}>
         {t("outcome.question.message", {
           date: formatRelativeDate(t, date, today),
           title,
@@ -49,3 +54,7 @@ export function ArrivalQuestion({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sheetText: { marginHorizontal: spacing.sm },
+});

@@ -1,8 +1,9 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { statisticsAtom } from "../../../atoms/progressAtoms";
 import { Chip } from "../../../components/Chip";
@@ -38,11 +39,16 @@ export function ArrivalRewards({
           style={styles.chip}
         />
       )}
-      {badges.length > 0 && <BadgeCelebration badges={badges} />}
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          <BadgeCelebration badges={badges} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { alignSelf: "center" },
+  badges: { marginTop: spacing.md },
 });

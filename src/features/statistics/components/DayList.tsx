@@ -99,7 +99,7 @@ export function DayList({ days, header, footer }: DayListProps): ReactElement {
         onClose={() => setQuestionId(null)}
       >
         {questionOccurrence && (
-          <ArrivalQuestion occurrence={questionOccurrence} />
+          <ArrivalQuestion occurrence={questionOccurrence} isInSheet />
         )}
       </Sheet>
     </>

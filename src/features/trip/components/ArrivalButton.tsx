@@ -50,7 +50,7 @@ export function ArrivalButton({
         title={t("outcome.question.title")}
         onClose={() => setIsQuestionVisible(false)}
       >
-        <ArrivalQuestion occurrence={occurrence} />
+        <ArrivalQuestion occurrence={occurrence} isInSheet />
       </Sheet>
     </>
   );
