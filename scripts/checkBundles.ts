@@ -12,8 +12,9 @@ import {
   measureBytecodeBytes,
 } from "./measureBytecodeBytes";
 
+/** `react-native-paper/src` is a second copy of Paper, from an import that its Babel plugin skips. */
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(bench|dev|scripts|server|test|node_modules\/(react-dom|react-native-web))\//;
+  /^(bench|dev|scripts|server|test|node_modules\/(react-dom|react-native-web|react-native-paper\/src))\//;
 const FIRST_SCREEN_TITLE = "Willkommen bei Startklar";
 const LAUNCH_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;

@@ -36,6 +36,8 @@ export function launchBundle(code: string, appName: string): LaunchedBundle {
   const nativeModules = createNativeModules();
   const context = createContext({
     RN$Bridgeless: true,
+    // React Native installs this by default, and Gesture Handler calls it.
+    RN$LegacyInterop_UIManager_getConstants: () => ({}),
     RN$handleException: (error: unknown) => errors.push(error) > 0,
     RN$registerCallableModule: () => undefined,
     HermesInternal: createStub({ hasPromise: () => true }),
