@@ -12,8 +12,8 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 
-/** Clears the tab bar and a footer's button. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar and a footer's button, and lines up with a floating button. */
+const BOTTOM_OFFSET = 88;
 
 /** Draws its own buttons, because those of Paper's snackbar are lower than a touch target. */
 export function MessageSnackbar(): ReactElement | null {
