@@ -198,6 +198,7 @@ describe("a can't-go request", () => {
     expect(parent.screen.getByText(/Schule um 07:30/)).toBeOnTheScreen();
 
     await parent.press("Später …");
+    expect(parent.screen.getByText(/statt um 07:30/)).toBeOnTheScreen();
     await parent.pickTime("07:30");
 
     expect(

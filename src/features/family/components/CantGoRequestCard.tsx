@@ -112,7 +112,11 @@ export function CantGoRequestCard({
       />
       <TimePickerDialog
         isVisible={isPickingTime}
-        title={t("cantGoRequest.laterTitle", { name })}
+        title={
+          arriveAt
+            ? t("cantGoRequest.laterThanTitle", { name, time: arriveAt })
+            : t("cantGoRequest.laterTitle", { name })
+        }
         value={proposeLaterTime(
           toBerlinInstant(date, arriveAt ?? TYPICAL_ARRIVAL_TIME),
           nowMs,

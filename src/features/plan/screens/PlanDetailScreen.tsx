@@ -75,7 +75,11 @@ export function PlanDetailScreen({
       ]}
       footer={
         isChangeable && (
-          <ChangeDateButton appointment={appointment} occurrence={occurrence} />
+          <ChangeDateButton
+            isSecondary={!occurrence.plan}
+            appointment={appointment}
+            occurrence={occurrence}
+          />
         )
       }
     >
