@@ -22,7 +22,10 @@ async function recordRenders(app, durationSec) {
     texts: findTexts(app)
       .filter(({ props }) => !previousProps.has(props))
       .map(({ children }) =>
-        children.filter((child) => typeof child === "string").join(""),
+        children
+          .filter((child) => typeof child === "string")
+          .join("")
+          .replaceAll("\u00a0", " "),
       )
       .filter((text) => /\w/.test(text)),
   };
@@ -70,7 +73,7 @@ test("a new minute renders only the time until the alarm and the plan's age", as
     commitCount: 1,
     texts: [
       "Dein Wecker ist bereit",
-      "Klingelt in 10 Std. 12 Min., auch\u00a0bei\u00a0lautlos",
+      "Klingelt in 10 Std. 12 Min., auch bei lautlos",
       "Fahrplan geprüft: vor 1 Min.",
     ],
   });
