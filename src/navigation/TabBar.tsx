@@ -2,8 +2,10 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { BottomNavigation } from "react-native-paper";
 
+import { useAppTheme } from "../app/theme";
 import { pendingDecisionCountAtom } from "../atoms/accountAtoms";
 import { Icon } from "../components/Icon";
 import type { TabParams } from "./routeTypes";
@@ -58,6 +60,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const pendingDecisionCount = useAtomValue(pendingDecisionCountAtom);
 
   function getLabel(scene: TabScene): string {
@@ -77,6 +80,7 @@ export function TabBar({
 
   return (
     <BottomNavigation.Bar
+      style={[styles.bar, { borderTopColor: colors.outlineVariant }]}
       navigationState={state}
       safeAreaInsets={insets}
       keyboardHidesNavigationBar={false}
@@ -97,3 +101,8 @@ export function TabBar({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Sets it off from a card of the same colour that scrolls beneath it.
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+});
