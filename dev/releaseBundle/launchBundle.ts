@@ -36,8 +36,9 @@ export function launchBundle(code: string, appName: string): LaunchedBundle {
   const nativeModules = createNativeModules();
   const context = createContext({
     RN$Bridgeless: true,
-    // React Native installs this by default, and Gesture Handler calls it.
+    // React Native installs these by default, and Gesture Handler calls them.
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     RN$handleException: (error: unknown) => errors.push(error) > 0,
     RN$registerCallableModule: () => undefined,
     HermesInternal: createStub({ hasPromise: () => true }),
