@@ -2,8 +2,8 @@ import { TRANSLATIONS } from "./translations";
 
 /** Patterns, in both languages. */
 const UNITS = [
-  "Std|Stunden?|Min|Minuten?|Sek|Tage?n?|Uhr",
-  "h|hours?|min|minutes?|s|days?",
+  "Std|Stunden?|Min|Minuten?|Sek|Sekunden?|Tage?n?|Uhr",
+  "h|hours?|min|minutes?|s|seconds?|days?",
   "km|m|%",
 ];
 

@@ -5,6 +5,7 @@ test.each([
   ["Di, 12. Jan.", "Di, 12.\u00a0Jan."],
   ["30 Mar – 16 Apr", "30\u00a0Mar – 16\u00a0Apr"],
   ["in 18 Minuten", "in 18\u00a0Minuten"],
+  ["In 10 Sekunden", "In 10\u00a0Sekunden"],
   ["last 7 days", "last 7\u00a0days"],
   ["3 min late", "3\u00a0min late"],
   ["noch 350 m", "noch 350\u00a0m"],
