@@ -34,9 +34,7 @@ export const placeFormSchema = z
       .min(1, "placeEditor.nameRequired")
       .max(MAX_PLACE_NAME_LENGTH),
     kind: placeKindSchema,
-    location: locationSchema
-      .nullable()
-      .transform((location) => locationSchema.parse(location)),
+    location: locationSchema.nullable().pipe(locationSchema),
     region: placeSchema.pick({
       federalState: true,
       municipalHolidays: true,

@@ -29,6 +29,7 @@ export function PlaceList({ places }: PlaceListProps): ReactElement {
       data={places}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.list}
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         findHome(places) ? null : (
           <View style={styles.item}>

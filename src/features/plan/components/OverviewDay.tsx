@@ -1,3 +1,4 @@
+import { useMappingHelper } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -26,6 +27,7 @@ export function OverviewDay({
 }: OverviewDayProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { getMappingKey } = useMappingHelper();
   const isEmpty = occurrences.length === 0;
   const color = isToday ? colors.primary : undefined;
   return (
@@ -50,9 +52,9 @@ export function OverviewDay({
           </AppText>
         ) : (
           <RowGroup>
-            {occurrences.map((occurrence) => (
+            {occurrences.map((occurrence, index) => (
               <OverviewRow
-                key={occurrence.id}
+                key={getMappingKey(occurrence.id, index)}
                 occurrence={occurrence}
                 onPress={() => onOpen(occurrence.id)}
               />

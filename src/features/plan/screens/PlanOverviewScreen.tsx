@@ -45,6 +45,7 @@ export function PlanOverviewScreen({
       <FlashList
         data={days}
         keyExtractor={({ date }) => date}
+        getItemType={(day) => day.occurrences.length}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
