@@ -65,7 +65,7 @@ test("a locked appointment can take the place of the free one", async () => {
   await app.world.settle(() => saveTrainingExample(app.runtime));
 
   await app.press(/Nur mit Plus/);
-  await app.press("Diesen statt des anderen nutzen");
+  await app.press("Stattdessen diesen nutzen");
   await app.goBack();
 
   expect(app.screen.getByText("Morgen · Training um 17:10")).toBeOnTheScreen();
