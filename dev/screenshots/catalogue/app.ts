@@ -1,4 +1,5 @@
-import type { ParseKeys } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
+import type { Page } from "playwright-core";
 
 import { FORMAT_VERSION } from "../../../src/core/storage/stateStorage";
 import { changePlace } from "../../examples/changePlace";
@@ -29,6 +30,19 @@ async function openPlan(phone: Phone): Promise<void> {
 async function openOverview(phone: Phone): Promise<void> {
   await saveSchoolExample(phone.runtime);
   await phone.navigate("PlanOverview");
+}
+
+async function openPlanWithLongWord(phone: Phone): Promise<void> {
+  await openPlan(phone);
+  await changePlace(phone.runtime, "school", { name: LONG_WORD });
+}
+
+async function typeInvalidMinute(page: Page, t: TFunction): Promise<void> {
+  await pressButtons(page, t("dateChange.title"), t("dateChange.otherTime"));
+  await page
+    .getByRole("textbox", { name: t("timePicker.minutes.label") })
+    .fill("75");
+  await pressButtons(page, t("common.ok"));
 }
 
 function pressLabels(...labelKeys: ParseKeys[]): CatalogueEntry["interact"] {
@@ -67,17 +81,7 @@ export const entries: CatalogueEntry[] = [
   {
     name: "picker-time-invalid",
     setUp: openPlan,
-    interact: async (page, t) => {
-      await pressButtons(
-        page,
-        t("dateChange.title"),
-        t("dateChange.otherTime"),
-      );
-      await page
-        .getByRole("textbox", { name: t("timePicker.minutes.label") })
-        .fill("75");
-      await pressButtons(page, t("common.ok"));
-    },
+    interact: typeInvalidMinute,
   },
   {
     name: "message-with-undo",
@@ -95,10 +99,7 @@ export const entries: CatalogueEntry[] = [
   },
   {
     name: "timeline-long-word",
-    setUp: async (phone) => {
-      await openPlan(phone);
-      await changePlace(phone.runtime, "school", { name: LONG_WORD });
-    },
+    setUp: openPlanWithLongWord,
     interact: (page) =>
       page
         .getByText(LONG_WORD, { exact: true })
