@@ -236,7 +236,7 @@ export const accountRoutes = {
     response: z.object({ locations: z.array(sharedLocationSchema) }),
   },
   dismissNotice: {
-    summary: "Delete a notice or a plan change",
+    summary: "Delete a notice",
     method: "DELETE",
     path: "/notices/:id",
     authentication: "session",

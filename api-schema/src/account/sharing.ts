@@ -26,18 +26,14 @@ export const shareRegistrationSchema = z.object({
     .refine(hasNoDuplicates, "Duplicate recipient ID"),
   /** The recipients get a notice if no departure has been reported by then. */
   deadlineAt: isoInstantSchema,
-  /** Allows plan changes for this share. An app sets it if it explains them to the child. */
-  announcesChanges: z.boolean().optional(),
 });
 export type ShareRegistration = z.infer<typeof shareRegistrationSchema>;
 
-export const ownShareSchema = shareRegistrationSchema
-  .omit({ announcesChanges: true })
-  .extend({
-    occurrenceId: occurrenceIdSchema,
-    /** Whether the recipients can see the trip now. */
-    isVisible: z.boolean(),
-  });
+export const ownShareSchema = shareRegistrationSchema.extend({
+  occurrenceId: occurrenceIdSchema,
+  /** Whether the recipients can see the trip now. */
+  isVisible: z.boolean(),
+});
 export type OwnShare = z.infer<typeof ownShareSchema>;
 
 export const tripDetailsSchema = z.object({
@@ -115,13 +111,3 @@ export const noticeSchema = z.object({
   createdAt: isoInstantSchema,
 });
 export type Notice = z.infer<typeof noticeSchema>;
-
-/** Tells an admin that a child's coming trip changed without an admin's answer. It has no title. */
-export const planChangeSchema = noticeSchema.extend({
-  kind: z.enum([
-    /** The trip was paused or deleted, or is no longer shared with this admin. */
-    "removed",
-    "postponed",
-  ]),
-});
-export type PlanChange = z.infer<typeof planChangeSchema>;

@@ -10,12 +10,7 @@ import {
   pendingJoinSchema,
 } from "./family";
 import { cantGoRequestSchema, nudgeSchema, proposalSchema } from "./messages";
-import {
-  noticeSchema,
-  ownShareSchema,
-  planChangeSchema,
-  sharedTripSchema,
-} from "./sharing";
+import { noticeSchema, ownShareSchema, sharedTripSchema } from "./sharing";
 
 /** Everything that the app shows about the account and its family. Lists are oldest first. */
 export const accountStateSchema = z.object({
@@ -39,7 +34,5 @@ export const accountStateSchema = z.object({
   /** Received and not expired. */
   nudges: z.array(nudgeSchema),
   notices: z.array(noticeSchema),
-  /** Apart from `notices`, because earlier app versions reject a notice of an unknown kind. */
-  planChanges: z.array(planChangeSchema).default([]),
 });
 export type AccountState = z.infer<typeof accountStateSchema>;

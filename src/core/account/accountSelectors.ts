@@ -3,7 +3,6 @@ import {
   type Member,
   type Notice,
   type Nudge,
-  type PlanChange,
   type Proposal,
   type SharedTrip,
   SHARING_GRACE_MS,
@@ -136,10 +135,9 @@ export function isProposalOpen({ status }: Proposal): boolean {
   return status === "open" || status === "countered";
 }
 
-/** Of both kinds, without those whose dismissal is queued. */
-export function getNotices(account: AccountState): (Notice | PlanChange)[] {
-  const { notices = [], planChanges = [] } = account.snapshot ?? {};
-  return [...notices, ...planChanges].filter(
+/** Without those whose dismissal is queued. */
+export function getNotices(account: AccountState): Notice[] {
+  return (account.snapshot?.notices ?? []).filter(
     ({ id }) => !hasQueuedCalls(account, id),
   );
 }

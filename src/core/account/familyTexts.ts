@@ -3,7 +3,6 @@ import {
   getOccurrenceDate,
   type Notice,
   type PendingJoin,
-  type PlanChange,
 } from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
@@ -36,7 +35,7 @@ export function formatNames(t: TFunction, names: string[]): string {
 export function describeNotice(
   t: TFunction,
   account: AccountState,
-  notice: Notice | PlanChange,
+  notice: Notice,
 ): { title: string; body: string } {
   // Without a report, `reportedAt` is the time of the registration, which can be weeks old.
   const key =
@@ -46,7 +45,6 @@ export function describeNotice(
   const values = {
     name: getMemberName(t, account, notice.memberId),
     time: getBerlinTime(Date.parse(notice.reportedAt)),
-    date: formatDate(t, getOccurrenceDate(notice.occurrenceId)),
     title: notice.title ?? t("familyNotice.unknownTitle"),
   };
   return {

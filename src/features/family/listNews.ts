@@ -1,8 +1,4 @@
-import {
-  getOtherPartyId,
-  type Notice,
-  type PlanChange,
-} from "@startklar/api-schema/account";
+import { getOtherPartyId, type Notice } from "@startklar/api-schema/account";
 import type { TFunction } from "i18next";
 
 import { getNotices } from "../../core/account/accountSelectors";
@@ -20,8 +16,7 @@ import { formatSchedule } from "../account/formatSchedule";
 
 export interface NewsItem {
   id: string;
-  kind:
-    (Notice | PlanChange)["kind"] | "cantGoAnswer" | "accepted" | "rejected";
+  kind: Notice["kind"] | "cantGoAnswer" | "accepted" | "rejected";
   title: string;
   body: string;
   /** ISO instant */
@@ -32,7 +27,7 @@ export interface NewsItem {
 /** The answered request already says so. */
 function isApprovedCancellation(
   { snapshot }: AccountState,
-  notice: Notice | PlanChange,
+  notice: Notice,
 ): boolean {
   return (
     notice.kind === "cancelled" &&

@@ -45,19 +45,15 @@ describe("in free time", () => {
         (day) => ({
           recipientIds: [mother.id],
           deadlineAt: `2027-01-${day}T06:03:00.000Z`,
-          announcesChanges: true,
         }),
       ),
     );
     expect(getTrips(mother)).toEqual([]);
   });
 
-  it("does not announce an adult's skipped trip, and raises no alert for it", async () => {
-    const { world, mother, father } = await startSharing(null);
-    await saveSchoolExample(father.runtime, { shareWith: [mother.id] });
-    await world.settle();
-
-    await father.dispatch({
+  it("does not announce a cancellation, and raises no alert for it", async () => {
+    const { world, mother, child } = await startSharing();
+    await child.dispatch({
       type: "dateChanged",
       appointmentId: "lessons",
       date: "2027-01-12",
@@ -65,10 +61,7 @@ describe("in free time", () => {
     });
     await world.setTime("07:10");
 
-    expect(mother.account.snapshot).toMatchObject({
-      notices: [],
-      planChanges: [],
-    });
+    expect(mother.account.snapshot.notices).toEqual([]);
   });
 
   it("sends nothing for an appointment that is not shared", async () => {

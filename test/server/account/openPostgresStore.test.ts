@@ -65,7 +65,7 @@ describe("openPostgresStore", () => {
     await store.close();
 
     expect(records).toMatchObject([
-      { status: "planned", announcesChanges: false },
+      { status: "planned" },
       { title: "Schule", arriveAt: null },
     ]);
   });

@@ -42,6 +42,6 @@ export async function getState(context: CallerContext): Promise<AccountState> {
     cantGoRequests: membership ? await listCantGoRequests(db, membership) : [],
     proposals: await listProposals(db, account.id),
     nudges: await listNudges(db, account.id),
-    ...(await listNotices(db, account.id)),
+    notices: await listNotices(db, account.id),
   };
 }

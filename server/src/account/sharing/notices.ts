@@ -1,10 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type {
-  AccountState,
-  Notice,
-  PlanChange,
-} from "@startklar/api-schema/account";
+import type { Notice } from "@startklar/api-schema/account";
 import { addHours } from "date-fns/addHours";
 
 import type {
@@ -77,20 +73,17 @@ export function dismissNotice(
 export async function listNotices(
   db: Database,
   recipientId: string,
-): Promise<Pick<AccountState, "notices" | "planChanges">> {
-  const notices: Notice[] = [];
-  const planChanges: PlanChange[] = [];
-  for (const { kind, ...record } of await db.notices.find({ recipientId })) {
-    const fields = {
-      ...record,
-      reportedAt: record.reportedAt.toISOString(),
-      createdAt: record.createdAt.toISOString(),
-    };
-    if (kind === "removed" || kind === "postponed") {
-      planChanges.push({ ...fields, kind });
-    } else {
-      notices.push({ ...fields, kind });
-    }
-  }
-  return { notices, planChanges };
+): Promise<Notice[]> {
+  const records = await db.notices.find({ recipientId });
+  return records.map(
+    ({ id, kind, memberId, occurrenceId, title, reportedAt, createdAt }) => ({
+      id,
+      kind,
+      memberId,
+      occurrenceId,
+      title,
+      reportedAt: reportedAt.toISOString(),
+      createdAt: createdAt.toISOString(),
+    }),
+  );
 }

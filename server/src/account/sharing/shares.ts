@@ -16,7 +16,6 @@ import type { CallerContext, RouteInput } from "../http/Handler";
 import { requirePlus } from "../plus/entitlement";
 import type { Database } from "../store/AccountStore";
 import type { ShareRecord } from "../store/records";
-import { announcePlanChange, retractRemoval } from "./planChanges";
 
 const MAX_SHARE_COUNT = 500;
 const MAX_DEADLINE_LEAD_DAYS = 400;
@@ -91,12 +90,7 @@ export async function registerShare(
 
   const id = buildShareId(memberId, params.occurrenceId);
   const previous = await db.shares.get(id);
-  if (previous) {
-    await announcePlanChange(context, membership, previous, {
-      recipientIds,
-      deadlineAt,
-    });
-  } else {
+  if (!previous) {
     await requirePlus(context, memberId);
     if ((await db.shares.find({ memberId })).length >= MAX_SHARE_COUNT) {
       throw new AccountError(
@@ -116,7 +110,6 @@ export async function registerShare(
     ...previous,
     recipientIds,
     deadlineAt,
-    announcesChanges: body.announcesChanges ?? false,
     checkAt: keepsDeadline
       ? previous.checkAt
       : max([deadlineAt, addMinutes(now, MIN_CHECK_DELAY_MIN)]),
@@ -124,28 +117,15 @@ export async function registerShare(
     expiresAt: addHours(deadlineAt, SHARE_RETENTION_HOURS),
   });
   await pruneEnvelopes(db, id, recipientIds);
-  if (membership.self.isChild) {
-    await retractRemoval(context, { memberId, ...params, recipientIds });
-  }
 }
 
-export async function deleteShare(
-  context: CallerContext,
+export function deleteShare(
+  { db, caller }: CallerContext,
   { params }: RouteInput<"deleteShare">,
 ): Promise<void> {
-  const { db, caller } = context;
-  const share = await db.shares.get(
+  return deleteShares(db, [
     buildShareId(caller.account.id, params.occurrenceId),
-  );
-  if (share) {
-    await announcePlanChange(
-      context,
-      await requireMembership(context),
-      share,
-      null,
-    );
-    await deleteShares(db, [share.id]);
-  }
+  ]);
 }
 
 export async function deleteOwnShares(

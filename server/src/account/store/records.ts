@@ -5,7 +5,6 @@ import type {
   Invite,
   Notice,
   Nudge,
-  PlanChange,
   Profile,
   Proposal,
   PushRegistration,
@@ -100,7 +99,6 @@ export interface ShareRecord extends StoredRecord {
   occurrenceId: string;
   recipientIds: string[];
   deadlineAt: Date;
-  announcesChanges: boolean;
   /** When to check for a departure; null once that is done. */
   checkAt: Date | null;
   status: StatusReport["status"];
@@ -123,7 +121,7 @@ interface TripRecord extends StoredRecord {
 export interface NoticeRecord extends StoredRecord {
   recipientId: string;
   memberId: string;
-  kind: (Notice | PlanChange)["kind"];
+  kind: Notice["kind"];
   occurrenceId: string;
   title: string | null;
   reportedAt: Date;

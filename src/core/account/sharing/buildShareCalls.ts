@@ -50,7 +50,6 @@ export function buildRegistrationCall(share: Share): AccountCall {
       body: {
         recipientIds: getRecipientIds(share),
         deadlineAt: toIsoInstant(deadlineAtMs),
-        announcesChanges: true,
       },
     },
   };

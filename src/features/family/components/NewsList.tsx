@@ -26,8 +26,6 @@ const APPEARANCES: Record<NewsItem["kind"], [IconName, BufferLevel?]> = {
   arrived: ["flag-checkered", "relaxed"],
   missed: ["alarm-off", "hurry"],
   cancelled: ["calendar-remove-outline"],
-  removed: ["calendar-remove-outline", "tight"],
-  postponed: ["clock-plus-outline", "tight"],
   cantGoAnswer: ["message-reply-text-outline"],
   accepted: ["handshake-outline", "relaxed"],
   rejected: ["calendar-remove-outline"],

@@ -14,7 +14,6 @@ import { RowGroup } from "../../../components/RowGroup";
 import { SectionLabel } from "../../../components/SectionLabel";
 import {
   getOtherMembers,
-  getOwnMember,
   getSharingRestriction,
 } from "../../../core/account/accountSelectors";
 import { formatNames } from "../../../core/account/familyTexts";
@@ -90,11 +89,6 @@ function SharingOptions({
           <Footnote icon="shield-check-outline">
             {t("sharing.explanation", { minutes: DEPARTURE_DEADLINE_MIN })}
           </Footnote>
-          {getOwnMember(account)?.isChild && (
-            <Footnote icon="bell-outline">
-              {t("sharing.childExplanation")}
-            </Footnote>
-          )}
         </>
       )}
     </>

@@ -18,7 +18,6 @@ import { useAccountAction } from "../../account/hooks/useAccountAction";
 const TERMS = [
   { name: "what", icon: "eye-outline" },
   { name: "when", icon: "clock-outline" },
-  { name: "planChanges", icon: "bell-outline" },
   { name: "encryption", icon: "lock-outline" },
   { name: "withdrawal", icon: "undo-variant" },
 ] as const;

@@ -2,11 +2,9 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ownMemberAtom } from "../../../atoms/accountAtoms";
 import { appointmentsAtom } from "../../../atoms/stateAtoms";
 import { todayAtom } from "../../../atoms/timeAtoms";
 import { DateRangePickerDialog } from "../../../components/DatePickerDialog";
-import { Footnote } from "../../../components/Footnote";
 import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/Row";
 import { RowGroup } from "../../../components/RowGroup";
@@ -31,9 +29,6 @@ export function PauseSection(): ReactElement {
   const showMessage = useShowMessage();
   const today = useAtomValue(todayAtom);
   const appointments = useAtomValue(appointmentsAtom);
-  const isSharingChild =
-    useAtomValue(ownMemberAtom)?.isChild &&
-    appointments.some(({ shareWith }) => shareWith.length > 0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unassignedPause, setUnassignedPause] = useState<Pause | null>(null);
 
@@ -106,9 +101,6 @@ export function PauseSection(): ReactElement {
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
-      {isSharingChild && (
-        <Footnote icon="bell-outline">{t("sharing.childExplanation")}</Footnote>
-      )}
       <DateRangePickerDialog
         isVisible={isPickerOpen}
         title={t("overview.pauseDates")}

@@ -48,7 +48,6 @@ export function createInputBuilders(clock) {
       body: {
         recipientIds: recipients.map(({ id }) => id),
         deadlineAt: getInstant(deadlineOffsetMin),
-        announcesChanges: true,
       },
     }),
     buildReport: (status, overrides) => ({
