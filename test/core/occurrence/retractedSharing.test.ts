@@ -73,6 +73,17 @@ describe("a shared trip whose cancellation is retracted", () => {
     expect(listNoticeKinds(mother)).toEqual(["cancelled"]);
   });
 
+  test("does not announce an earlier missed connection again", async () => {
+    const { world, mother, father } = await startAdultMorning("06:54");
+    await world.setTime("07:02");
+    await father.moveTo(POSITION_ON_THE_WAY);
+    await father.dispatch(CANT_GO_EVENT);
+
+    await father.dispatch(RETRACTION_EVENT);
+
+    expect(listNoticeKinds(mother)).toEqual(["cancelled", "missedConnection"]);
+  });
+
   test("does not let a child reuse the admin's OK", async () => {
     const { world, mother, child } = await startFamily({ shareMode: "status" });
     await world.setTime("06:54");

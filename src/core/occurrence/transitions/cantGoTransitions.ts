@@ -49,6 +49,8 @@ export function retractCancellation(
     ...occurrence,
     cancellation: null,
     isOutcomeAcknowledged: false,
+    // Sharing starts anew, and the server announces every count above zero.
+    trip: { ...occurrence.trip, missedConnectionCount: 0 },
   };
   if (leftAtMs !== null) {
     return { ...resumed, status: "underway" };
