@@ -19,6 +19,7 @@ interface RowProps extends RowContent {
   value?: string;
   /** In place of the chevron. It may be a control only if the row has no `onPress`. */
   trailing?: ReactNode;
+  hidesChevron?: boolean;
   onPress?: () => void;
   role?: "button" | "link" | "switch" | "radio" | "checkbox";
   isChecked?: boolean;
@@ -33,6 +34,7 @@ export function Row({
   leading,
   value,
   trailing,
+  hidesChevron,
   onPress,
   role,
   isChecked,
@@ -40,7 +42,7 @@ export function Row({
   isDestructive,
 }: RowProps): ReactElement {
   const { colors } = useAppTheme();
-  const hasChevron = onPress && !isDestructive;
+  const hasChevron = onPress && !isDestructive && !hidesChevron;
 
   const content = (
     <>

@@ -117,5 +117,5 @@ export function ChangeDateButton({
 }
 
 const styles = StyleSheet.create({
-  secondary: { marginVertical: -spacing.sm },
+  secondary: { marginVertical: -spacing.md },
 });

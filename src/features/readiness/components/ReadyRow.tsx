@@ -47,6 +47,8 @@ export function ReadyRow({ onPress }: ReadyRowProps): ReactElement {
             ? describeAlarmTime(nextAlarm.startAtMs)
             : t("readiness.noAlarm")
         }
+        // A chevron would push the description onto a second line.
+        hidesChevron
         onPress={onPress}
       />
     </RowGroup>
