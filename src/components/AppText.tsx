@@ -7,7 +7,7 @@ import {
   type TextVariant,
   typeScale,
 } from "../app/typography";
-import { joinNumbersToUnits } from "../core/i18n/joinNumbersToUnits";
+import { insertNoBreakSpaces } from "../core/i18n/insertNoBreakSpaces";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -44,7 +44,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {typeof children === "string" ? joinNumbersToUnits(children) : children}
+      {typeof children === "string" ? insertNoBreakSpaces(children) : children}
     </Text>
   );
 }

@@ -19,7 +19,7 @@ const SPACE_AFTER_NUMBER_PATTERN = new RegExp(
 const SPACE_BEFORE_NUMBER_PATTERN = /\b(Bus|Tram|[Uu]m|at) (?=\d)/g;
 
 /** Replaces the space in "7 Min.", "12. Jan.", "Bus 62" or "um 07:30" by one at which a line does not break. */
-export function joinNumbersToUnits(text: string): string {
+export function insertNoBreakSpaces(text: string): string {
   return text
     .replace(SPACE_AFTER_NUMBER_PATTERN, "$1\u00a0")
     .replace(SPACE_BEFORE_NUMBER_PATTERN, "$1\u00a0");

@@ -1,4 +1,4 @@
-import { joinNumbersToUnits } from "../../../src/core/i18n/joinNumbersToUnits";
+import { insertNoBreakSpaces } from "../../../src/core/i18n/insertNoBreakSpaces";
 
 test.each([
   ["9 Std. 32 Min. Puffer", "9\u00a0Std. 32\u00a0Min. Puffer"],
@@ -11,19 +11,19 @@ test.each([
   ["noch 350 m", "noch 350\u00a0m"],
   ["92 % pünktlich", "92\u00a0% pünktlich"],
 ])("%s cannot break before its unit", (text, expectedText) => {
-  expect(joinNumbersToUnits(text)).toBe(expectedText);
+  expect(insertNoBreakSpaces(text)).toBe(expectedText);
 });
 
 test.each([
   ["Bus 62 um 07:01", "Bus\u00a062 um\u00a007:01"],
   ["Be there at 07:30", "Be there at\u00a007:30"],
 ])("%s cannot break before its line number or time", (text, expectedText) => {
-  expect(joinNumbersToUnits(text)).toBe(expectedText);
+  expect(insertNoBreakSpaces(text)).toBe(expectedText);
 });
 
 test.each(["Linie 62 hält hier", "Linie 3 Mindelheim", "07:30 muss ich los"])(
   "%s can break after its number",
   (text) => {
-    expect(joinNumbersToUnits(text)).toBe(text);
+    expect(insertNoBreakSpaces(text)).toBe(text);
   },
 );
