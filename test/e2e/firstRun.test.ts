@@ -37,7 +37,7 @@ test("a new user gets from onboarding to a plan in at most 15 taps after the per
   await page.getByText("Losgehen um").waitFor();
 
   const screenText = await page.locator("body").innerText();
-  expect(screenText).toMatch(/06:53[^]*06:13[^]*07:01[^]*Bus 62[^]*07:23/);
+  expect(screenText).toMatch(/06:53[^]*06:13[^]*07:01[^]*Bus\s62[^]*07:23/);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
   expect(errors).toEqual([]);
 });
