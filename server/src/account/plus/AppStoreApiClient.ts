@@ -36,7 +36,9 @@ export class AppStoreApiClient extends AppStoreServerAPIClient {
     ...[path, query, method, body, headers]: Parameters<FetchRequest>
   ): ReturnType<FetchRequest> {
     const { environment, fetch, timeoutMs = REQUEST_TIMEOUT_MS } = this.options;
-    const response = fetch(`${API_ORIGINS[environment]}${path}?${query}`, {
+    const url = new URL(path, API_ORIGINS[environment]);
+    url.search = query.toString();
+    const response = fetch(url.href, {
       method,
       body,
       headers,
