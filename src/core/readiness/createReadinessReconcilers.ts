@@ -1,4 +1,3 @@
-import { createThemeReconciler } from "../platform/createThemeReconciler";
 import type { AppContext, Reconciler } from "../state/Reconciler";
 import { MINUTE_MS } from "../time/units";
 import { refreshPermissions } from "./permissionService";
@@ -6,13 +5,12 @@ import { refreshPermissions } from "./permissionService";
 /** Volume and charging change while the app is open. */
 const CONDITION_MAX_AGE_MS = MINUTE_MS;
 
-/** Reads the system's permissions and condition into the state, and hands it the theme. */
+/** Reads the system's permissions and condition into the state. */
 export function createReadinessReconcilers(
   context: AppContext,
 ): Record<string, Reconciler> {
   const { dependencies, dispatcher } = context;
   return {
-    theme: createThemeReconciler(context),
     async permissions(cause) {
       if (cause === "refresh") {
         await refreshPermissions(context);

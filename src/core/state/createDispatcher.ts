@@ -10,6 +10,7 @@ import {
 } from "../storage/stateStorage";
 import type { AppEvent } from "./AppEvent";
 import { createEmitter } from "./createEmitter";
+import { createSerializer } from "./createSerializer";
 import { reduceApp } from "./reduceApp";
 
 /** The only writer of the app's state. */
@@ -30,8 +31,8 @@ export function createDispatcher(
   clock: Clock,
 ): Dispatcher {
   const changes = createEmitter();
+  const runSerially = createSerializer();
   let state = initialState;
-  let queue: Promise<unknown> = Promise.resolve();
 
   async function applyEvent(
     event: AppEvent,
@@ -51,12 +52,8 @@ export function createDispatcher(
 
   return {
     getState: () => state,
-    dispatch(event, extraEntries) {
-      const result = queue.then(() => applyEvent(event, extraEntries));
-      // The caller handles a rejection; the queue only needs to continue.
-      queue = Promise.allSettled([result]);
-      return result;
-    },
+    dispatch: (event, extraEntries) =>
+      runSerially(storage, () => applyEvent(event, extraEntries)),
     subscribe: changes.subscribe,
   };
 }

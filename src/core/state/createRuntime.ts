@@ -5,6 +5,7 @@ import { createNotificationReconciler } from "../notifications/createNotificatio
 import { createMorningReconcilers } from "../occurrence/createMorningReconcilers";
 import { createPlanningReconcilers } from "../planning/createPlanningReconcilers";
 import type { AppDependencies } from "../platform/AppDependencies";
+import { createThemeReconciler } from "../platform/createThemeReconciler";
 import { createReadinessReconcilers } from "../readiness/createReadinessReconcilers";
 import { createProgressReconcilers } from "../statistics/createProgressReconcilers";
 import { loadState } from "../storage/stateStorage";
@@ -47,6 +48,7 @@ export async function createRuntime(
     ...createProgressReconcilers(context),
     ...createAccountReconcilers(context),
     notifications: createNotificationReconciler(context),
+    theme: createThemeReconciler(context),
     widgets: createWidgetReconciler(context),
   });
   let lastIntervalIndex: number | undefined;
