@@ -4,6 +4,7 @@ import type { ComponentProps } from "react";
 import { LEG_MODE_ICONS, PLACE_KIND_ICONS } from "../../components/icons";
 import type { TimelineRow } from "../../components/TimelineRow";
 import { formatLine } from "../../core/i18n/format";
+import { getExpectedStopTimes } from "../../core/occurrence/trip/getExpectedConnection";
 import {
   type ExpectedLeg,
   getEstimatedArrivalMs,
@@ -17,13 +18,14 @@ type TimelineRowProps = ComponentProps<typeof TimelineRow>;
 /** The current ride shows the stop just passed and all that follow; a later one only its two ends. */
 function buildRideRows(
   t: TFunction,
-  { leg, stopTimesMs }: ExpectedLeg,
+  ride: ExpectedLeg,
   isCurrent: boolean,
   nowMs: number,
 ): TimelineRowProps[] {
+  const { leg, stopTimesMs } = ride;
   const lastIndex = leg.stopTimes.length - 1;
   const nextIndex = stopTimesMs.findIndex((timeMs) => timeMs > nowMs);
-  return leg.stopTimes.flatMap(
+  return getExpectedStopTimes(ride).flatMap(
     ({ stopName, timeMs }, index): TimelineRowProps[] => {
       const isShown = isCurrent
         ? index >= nextIndex - 1
@@ -33,7 +35,7 @@ function buildRideRows(
       }
       const row = {
         title: stopName,
-        timeMs: stopTimesMs[index] ?? timeMs,
+        timeMs,
         lineColor: leg.color,
         node: "line",
         rail: "ride",

@@ -12,6 +12,7 @@ import { StopList } from "../../../components/StopList";
 import { TimelineRow } from "../../../components/TimelineRow";
 import { Touchable } from "../../../components/Touchable";
 import { formatDuration } from "../../../core/i18n/format";
+import { getExpectedStopTimes } from "../../../core/occurrence/trip/getExpectedConnection";
 import type { ExpectedLeg } from "../../../core/occurrence/trip/tripSelectors";
 import {
   getLastStop,
@@ -36,13 +37,8 @@ export function RideRows({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { leg, stopTimesMs } = ride;
-  const intermediateStops = leg.stopTimes
-    .map((stop, index) => ({
-      ...stop,
-      timeMs: stopTimesMs[index] ?? stop.timeMs,
-    }))
-    .slice(1, -1);
+  const { leg } = ride;
+  const intermediateStops = getExpectedStopTimes(ride).slice(1, -1);
   const duration = formatDuration(t, getLegDurationMin(leg));
 
   return (
