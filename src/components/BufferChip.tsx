@@ -4,12 +4,10 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { useAppTheme } from "../app/theme";
 import { formatBufferMinutes } from "../core/i18n/format";
+import { preventLineBreaks } from "../core/i18n/insertNoBreakSpaces";
 import type { BufferLevel } from "../models/Plan";
 import { Chip } from "./Chip";
 import { BUFFER_LEVEL_ICONS } from "./icons";
-
-/** Makes a chip that wraps break between the level and the minutes. */
-const NO_BREAK_SPACE = "\u00a0";
 
 interface BufferChipProps {
   level: BufferLevel;
@@ -36,8 +34,9 @@ export function BufferChip({
   const levelText = t(`bufferLevel.${level}`);
   const minutesText =
     bufferMin === undefined ? null : formatBufferMinutes(t, bufferMin);
+  // A chip that wraps breaks between the level and the minutes.
   const fullText = minutesText
-    ? `${levelText} · ${minutesText.replaceAll(" ", NO_BREAK_SPACE)}`
+    ? `${levelText} · ${preventLineBreaks(minutesText)}`
     : levelText;
   const visibleText = {
     level: levelText,

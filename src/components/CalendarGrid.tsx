@@ -4,10 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { formatShortWeekday } from "../core/i18n/format";
 import { listDatesOfMonth } from "../core/statistics/months";
-import { getWeekday } from "../core/time/calendar";
+import { getWeekday, WEEKDAYS } from "../core/time/calendar";
 import { AppText } from "./AppText";
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** A cell cannot grow with its text. */
 export const CELL_MAX_FONT_SCALE = 1.4;

@@ -5,10 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { radii, sizes } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { formatShortWeekday, formatWeekday } from "../core/i18n/format";
+import { WEEKDAYS } from "../core/time/calendar";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface WeekdayPickerProps {
   /** ISO weekdays, sorted. */

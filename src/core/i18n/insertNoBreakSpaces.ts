@@ -24,3 +24,8 @@ export function insertNoBreakSpaces(text: string): string {
     .replace(SPACE_AFTER_NUMBER_PATTERN, "$1\u00a0")
     .replace(SPACE_BEFORE_NUMBER_PATTERN, "$1\u00a0");
 }
+
+/** Keeps all of `text` on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}

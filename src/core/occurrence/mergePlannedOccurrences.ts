@@ -1,6 +1,7 @@
 import type { AppState } from "../../models/AppState";
 import type { Occurrence } from "../../models/Occurrence";
 import type { PlannedOccurrence } from "../../models/Plan";
+import { findAppointment } from "../planning/appointmentSelectors";
 import { compareOccurrences } from "../storage/stateStorage";
 import { hasPlan, isAtOrigin } from "./occurrenceSelectors";
 import { advanceOccurrence } from "./transitions/advanceOccurrence";
@@ -52,8 +53,9 @@ export function mergePlannedOccurrences(
       occurrences.push(merged);
     }
   }
-  const isAppointmentDeleted = !state.appointments.some(
-    ({ id }) => id === appointmentId,
+  const isAppointmentDeleted = !findAppointment(
+    state.appointments,
+    appointmentId,
   );
   for (const occurrence of existingById.values()) {
     if (isKeptWithoutPlanning(occurrence, isAppointmentDeleted, nowMs)) {

@@ -1,5 +1,6 @@
 import type { AppState } from "../../models/AppState";
 import { hasPlus } from "../account/hasPlus";
+import { findAppointment } from "../planning/appointmentSelectors";
 import { reducePlanning } from "../planning/reducePlanning";
 import type { AppEvent } from "../state/AppEvent";
 import { dismissTestAlarm, requestTestAlarm } from "./alarms/testAlarm";
@@ -74,10 +75,7 @@ function applyCancellationRetraction(
     state.occurrences,
     occurrenceId,
   )?.appointmentId;
-  if (
-    !appointmentId ||
-    !state.appointments.some(({ id }) => id === appointmentId)
-  ) {
+  if (!appointmentId || !findAppointment(state.appointments, appointmentId)) {
     return state;
   }
   return reducePlanning(

@@ -1,7 +1,7 @@
 import isEqual from "fast-deep-equal";
 
 import type { Appointment, DateChange, Pause } from "../../models/Appointment";
-import { countDaysBetween } from "../time/calendar";
+import { countDaysBetween, WEEKDAYS } from "../time/calendar";
 import { findDateChange, isInPause } from "./appointmentSelectors";
 import { findRoute, upsertRoute } from "./routes";
 import { resolveDateRules } from "./scheduledDays";
@@ -13,8 +13,6 @@ export const NO_DATE_CHANGE: Omit<DateChange, "date"> = {
   departAt: null,
   isByBike: null,
 };
-
-const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Turns an origin's bike route into bike days on all weekdays, so that replanning chooses another route beside it. */
 function convertToBikeDays(
@@ -30,7 +28,7 @@ function convertToBikeDays(
     routes: appointment.routes.filter((other) => other !== route),
     bikeRoutes: upsertRoute(appointment.bikeRoutes, {
       ...route,
-      weekdays: ALL_WEEKDAYS,
+      weekdays: WEEKDAYS,
     }),
   };
 }

@@ -3,6 +3,9 @@ import { DAY_MS } from "./units";
 // Dates are `yyyy-MM-dd` strings. They parse as UTC midnight, where every day has 24 hours, so
 // none of this depends on the device's zone.
 
+/** As `getWeekday` numbers them. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS)
     .toISOString()

@@ -9,6 +9,7 @@ import { Banner } from "../../../components/Banner";
 import { getShareRecipients } from "../../../core/account/accountSelectors";
 import { formatNames } from "../../../core/account/familyTexts";
 import { isFinished } from "../../../core/occurrence/occurrenceSelectors";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import type { Occurrence } from "../../../models/Occurrence";
 import { NudgeBanner } from "./NudgeBanner";
 import { UnsentRequestBanner } from "./UnsentRequestBanner";
@@ -24,8 +25,9 @@ export function SharingIndicator({
   const { t } = useTranslation();
   const account = useAtomValue(accountAtom);
   const nowMs = useAtomValue(currentMinuteMsAtom);
-  const appointment = useAtomValue(appointmentsAtom).find(
-    ({ id }) => id === occurrence.appointmentId,
+  const appointment = findAppointment(
+    useAtomValue(appointmentsAtom),
+    occurrence.appointmentId,
   );
   const recipients =
     appointment && !isFinished(occurrence)

@@ -7,6 +7,7 @@ import { todayAtom } from "../../../atoms/timeAtoms";
 import { Banner } from "../../../components/Banner";
 import { formatRelativeDate } from "../../../core/i18n/format";
 import { canRetractCancellation } from "../../../core/occurrence/transitions/cantGoTransitions";
+import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import { addCalendarDays } from "../../../core/time/calendar";
 import type { OccurrenceWithPlan } from "../../../models/Occurrence";
 import { useClockSelector } from "../hooks/useClockSelector";
@@ -34,7 +35,7 @@ export function CancellationBanner({
   if (
     !isRetractable ||
     date > addCalendarDays(today, 1) ||
-    !appointments.some(({ id }) => id === appointmentId)
+    !findAppointment(appointments, appointmentId)
   ) {
     return null;
   }

@@ -6,6 +6,7 @@ import { appointmentsAtom, occurrencesAtom } from "../../../atoms/stateAtoms";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { formatDate } from "../../../core/i18n/format";
+import { preventLineBreaks } from "../../../core/i18n/insertNoBreakSpaces";
 import { hasPlan } from "../../../core/occurrence/occurrenceSelectors";
 import { findAppointment } from "../../../core/planning/appointmentSelectors";
 import type { ScreenProps } from "../../../navigation/routeTypes";
@@ -58,7 +59,7 @@ export function PlanDetailScreen({
     );
   }
   const { silence, status } = occurrence;
-  const unbrokenDate = formatDate(t, occurrence.date).replaceAll(" ", "\u00a0");
+  const unbrokenDate = preventLineBreaks(formatDate(t, occurrence.date));
   const isChangeable = status === "planned" || status === "waking";
   return (
     <Screen
